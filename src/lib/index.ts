@@ -1,0 +1,4 @@
+export * from './airportTime';
+export * from './formatNumber';
+export * from './formatText';
+export * from './formatTime';

@@ -1,0 +1,21 @@
+import { StyleSheet } from 'react-native';
+
+import { useTheme } from './ThemeProvider';
+import type { Theme } from './themes';
+
+/** Returns a hook for the current theme's style sheet. `createStyles` runs once per theme. */
+export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  createStyles: (theme: Theme) => Styles,
+): () => Styles {
+  const stylesByTheme = new Map<Theme, Styles>();
+
+  function getStyles(theme: Theme): Styles {
+    const styles = stylesByTheme.get(theme) ?? StyleSheet.create(createStyles(theme));
+    stylesByTheme.set(theme, styles);
+    return styles;
+  }
+
+  return function useThemedStyles() {
+    return getStyles(useTheme());
+  };
+}
