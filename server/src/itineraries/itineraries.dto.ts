@@ -12,7 +12,7 @@ const createTextSchema = (maxLength: number) =>
   z
     .string()
     .max(maxLength)
-    .refine((text) => !/[\0\p{Surrogate}]/u.test(text), 'must be valid Unicode text without NUL');
+    .refine(text => !/[\0\p{Surrogate}]/u.test(text), 'must be valid Unicode text without NUL');
 
 export const itineraryStepSchema = z
   .object({
@@ -65,7 +65,7 @@ export const itinerarySchema = z
       .array(itineraryStepSchema)
       .max(MAX_STEP_COUNT)
       .refine(
-        (steps) => new Set(steps.map((step) => step.id)).size === steps.length,
+        steps => new Set(steps.map(step => step.id)).size === steps.length,
         'step ids must be unique',
       ),
     updatedAt: instantSchema.describe('When the user last edited it. The later edit wins a sync.'),

@@ -1,0 +1,5 @@
+import type { Clock } from '../src/lib/clock.js';
+
+export class SimulatedTravelTimeProvider {
+  constructor(_clock: Clock) {}
+}

@@ -1,0 +1,63 @@
+import { Logger as WorkerLogger, run, runMigrations, runOnce } from 'graphile-worker';
+import type { RunnerOptions, Task } from 'graphile-worker';
+import type { Logger } from 'pino';
+import type { ServerContext } from '../context.js';
+import type { Database } from '../database/database.js';
+import { describeError } from '../lib/errors.js';
+import type { Job } from './job.js';
+import { startRecurringJob } from './recurring-jobs.js';
+
+const JOB_CONCURRENCY = 4;
+const QUEUE_POLL_INTERVAL_MS = 1000;
+
+export interface JobRunner {
+  stop: () => Promise<void>;
+}
+
+export async function migrateJobQueue(database: Database, logger: Logger): Promise<void> {
+  await runMigrations({ pgPool: database.$client, logger: createWorkerLogger(logger) });
+}
+
+export async function startJobRunner(context: ServerContext, jobs: Job[]): Promise<JobRunner> {
+  const runner = await run({ ...createRunnerOptions(context, jobs), concurrency: JOB_CONCURRENCY });
+  const timers = jobs.map(job => startRecurringJob(context, job));
+  return {
+    async stop() {
+      timers.forEach(clearInterval);
+      await runner.stop();
+    },
+  };
+}
+
+/** Runs queued jobs until none is due. */
+export async function runDueJobs(context: ServerContext, jobs: Job[]): Promise<void> {
+  await runOnce(createRunnerOptions(context, jobs));
+}
+
+function createRunnerOptions(context: ServerContext, jobs: Job[]): RunnerOptions {
+  return {
+    pgPool: context.database.$client,
+    logger: createWorkerLogger(context.logger),
+    taskList: Object.fromEntries(jobs.map(job => [job.name, createTask(context, job)])),
+    parsedCronItems: [],
+    pollInterval: QUEUE_POLL_INTERVAL_MS,
+    noHandleSignals: true,
+  };
+}
+
+function createTask(context: ServerContext, job: Job): Task {
+  return async payload => {
+    try {
+      await job.run(context, payload);
+    } catch (error) {
+      // The queue stores and logs the message, which must not contain query parameters.
+      throw new Error(describeError(error), { cause: error });
+    }
+  };
+}
+
+/** Forwards messages without their metadata, which contains job payloads. */
+function createWorkerLogger(logger: Logger): WorkerLogger {
+  const levels = { error: 'error', warning: 'warn', info: 'debug', debug: 'trace' } as const;
+  return new WorkerLogger(() => (level, message) => logger[levels[level]](message));
+}

@@ -1,0 +1,3 @@
+export interface PaymentGateway {
+  cancelIntent(intentId: string): Promise<void>;
+}
