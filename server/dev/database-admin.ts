@@ -7,7 +7,7 @@ export function replaceDatabaseName(databaseUrl: string, databaseName: string): 
   return url.toString();
 }
 
-function getDatabaseName(databaseUrl: string): string {
+export function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
@@ -32,7 +32,7 @@ export async function dropDatabase(databaseUrl: string): Promise<void> {
   );
 }
 
-async function withMaintenanceClient(
+export async function withMaintenanceClient(
   databaseUrl: string,
   operation: (client: pg.Client) => Promise<unknown>,
 ): Promise<void> {

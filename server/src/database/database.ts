@@ -43,9 +43,9 @@ export function createConnectionError(databaseUrl: string, cause: unknown): Erro
 // Socket errors, then SQLSTATE connection exceptions, shutdown states and too_many_connections.
 const UNAVAILABLE_CODE_PATTERN =
   /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|08...|57P0[123]|53300)$/;
-// node-postgres gives these errors no code.
+// These errors have no code, or one that other failures share.
 const UNAVAILABLE_MESSAGE_PATTERN =
-  /^Connection terminated|^timeout exceeded when trying to connect|is not queryable$/;
+  /^Connection terminated|^timeout exceeded when trying to connect|is not queryable$|not currently accepting connections$/;
 
 export function isDatabaseUnavailable(error: unknown): boolean {
   return (

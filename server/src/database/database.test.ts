@@ -1,0 +1,16 @@
+import { describe, expect, it } from 'vitest';
+import { createLogger } from '../lib/logger.js';
+import { connectDatabase } from './database.js';
+
+describe('connectDatabase', () => {
+  it('names DATABASE_URL, the host and the cause when PostgreSQL is unreachable', async () => {
+    const connection = connectDatabase(
+      'postgres://user:secret@127.0.0.1:1/godwit',
+      createLogger('silent'),
+    );
+
+    await expect(connection).rejects.toThrow(
+      'Cannot connect to PostgreSQL at 127.0.0.1:1 (DATABASE_URL): connect ECONNREFUSED 127.0.0.1:1',
+    );
+  });
+});
