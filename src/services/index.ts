@@ -1,0 +1,10 @@
+export type * from './appServices';
+export type * from './dateTimePicker';
+export type * from './device';
+export type * from './eventStream';
+export type * from './location';
+export type * from './map';
+export type * from './notifications';
+export type * from './payment';
+export type * from './push';
+export type * from './tokenStorage';

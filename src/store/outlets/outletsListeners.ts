@@ -1,0 +1,3 @@
+import type { AppStartListening } from '../types';
+
+export function registerOutletsListeners(_startListening: AppStartListening): void {}

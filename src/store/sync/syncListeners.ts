@@ -1,0 +1,3 @@
+import type { AppStartListening } from '../types';
+
+export function registerSyncListeners(_startListening: AppStartListening): void {}
