@@ -14,6 +14,59 @@ CREATE TABLE "terminals" (
 	"version" integer DEFAULT 1 NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "flight_change_events" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "flight_change_events_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"flight_id" text NOT NULL,
+	"field" text NOT NULL,
+	"previous_value" text,
+	"value" text,
+	"occurred_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "flight_feed_health" (
+	"id" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"last_success_at" timestamp with time zone,
+	"record_count" integer DEFAULT 0 NOT NULL,
+	"skipped_record_count" integer DEFAULT 0 NOT NULL,
+	"last_error_at" timestamp with time zone,
+	"last_error_message" text,
+	"consecutive_failure_count" integer DEFAULT 0 NOT NULL,
+	"retry_at" timestamp with time zone,
+	CONSTRAINT "flight_feed_health_single_row" CHECK ("flight_feed_health"."id")
+);
+--> statement-breakpoint
+CREATE TABLE "flight_schedule_days" (
+	"date" date NOT NULL,
+	"direction" text NOT NULL,
+	"fetched_at" timestamp with time zone,
+	"next_fetch_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "flight_schedule_days_date_direction_pk" PRIMARY KEY("date","direction")
+);
+--> statement-breakpoint
+CREATE TABLE "flights" (
+	"id" text PRIMARY KEY NOT NULL,
+	"direction" text NOT NULL,
+	"scheduled_date" date NOT NULL,
+	"flight_iata" text NOT NULL,
+	"codeshare_iatas" text[] NOT NULL,
+	"airline_name" text NOT NULL,
+	"other_airport_iata" text NOT NULL,
+	"other_airport_name" text NOT NULL,
+	"other_airport_city" text NOT NULL,
+	"other_airport_country_code" text,
+	"is_international" boolean NOT NULL,
+	"scheduled" timestamp with time zone NOT NULL,
+	"estimated" timestamp with time zone,
+	"actual" timestamp with time zone,
+	"terminal" text,
+	"gate" text,
+	"baggage_belt" text,
+	"status" text NOT NULL,
+	"search_terms" text[] NOT NULL,
+	"is_live" boolean NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "idempotency_keys" (
 	"user_id" uuid NOT NULL,
 	"operation_id" text NOT NULL,
@@ -52,6 +105,9 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_points_balance_check" CHECK ("users"."points_balance" >= 0)
 );
 --> statement-breakpoint
+ALTER TABLE "flight_change_events" ADD CONSTRAINT "flight_change_events_flight_id_flights_id_fk" FOREIGN KEY ("flight_id") REFERENCES "public"."flights"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "screening_times" ADD CONSTRAINT "screening_times_terminal_terminals_code_fk" FOREIGN KEY ("terminal") REFERENCES "public"."terminals"("code") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "flight_change_events_flight_id_index" ON "flight_change_events" USING btree ("flight_id","id");--> statement-breakpoint
+CREATE INDEX "flights_scheduled_date_index" ON "flights" USING btree ("scheduled_date","direction");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");
