@@ -83,6 +83,86 @@ CREATE TABLE "rate_limits" (
 	"expire" bigint
 );
 --> statement-breakpoint
+CREATE TABLE "outlets" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"specialty" text NOT NULL,
+	"category" text NOT NULL,
+	"description" text NOT NULL,
+	"terminal" text NOT NULL,
+	"airside" boolean NOT NULL,
+	"location_description" text NOT NULL,
+	"nearest_gate" integer,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"hours" jsonb NOT NULL,
+	"is_temporarily_closed" boolean DEFAULT false NOT NULL,
+	"visit_minutes" integer NOT NULL,
+	"artwork" text NOT NULL,
+	"color" text NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"archived_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "benefit_passes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"benefit_id" uuid NOT NULL,
+	"year" integer NOT NULL,
+	"code" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	"redeemed_at" timestamp with time zone,
+	CONSTRAINT "benefit_passes_code_unique" UNIQUE("code")
+);
+--> statement-breakpoint
+CREATE TABLE "offers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"outlet_id" uuid,
+	"title" text NOT NULL,
+	"description" text NOT NULL,
+	"min_tier" "tier" NOT NULL,
+	"valid_to" timestamp with time zone NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"archived_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "points_transactions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "points_transactions_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"delta" integer NOT NULL,
+	"tier_points_delta" integer NOT NULL,
+	"reason" text NOT NULL,
+	"description" text NOT NULL,
+	"reference" text,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "points_transactions_reference_unique" UNIQUE("reference")
+);
+--> statement-breakpoint
+CREATE TABLE "tier_benefits" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"tier" "tier" NOT NULL,
+	"title" text NOT NULL,
+	"description" text NOT NULL,
+	"icon" text NOT NULL,
+	"uses_per_year" integer NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"archived_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "vouchers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"value_cents" integer NOT NULL,
+	"points_cost" integer NOT NULL,
+	"code" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	"redeemed_at" timestamp with time zone,
+	CONSTRAINT "vouchers_code_unique" UNIQUE("code")
+);
+--> statement-breakpoint
 CREATE TABLE "screening_times" (
 	"terminal" text PRIMARY KEY NOT NULL,
 	"wait_min" integer NOT NULL,
@@ -107,7 +187,16 @@ CREATE TABLE "users" (
 --> statement-breakpoint
 ALTER TABLE "flight_change_events" ADD CONSTRAINT "flight_change_events_flight_id_flights_id_fk" FOREIGN KEY ("flight_id") REFERENCES "public"."flights"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "outlets" ADD CONSTRAINT "outlets_terminal_terminals_code_fk" FOREIGN KEY ("terminal") REFERENCES "public"."terminals"("code") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "benefit_passes" ADD CONSTRAINT "benefit_passes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "benefit_passes" ADD CONSTRAINT "benefit_passes_benefit_id_tier_benefits_id_fk" FOREIGN KEY ("benefit_id") REFERENCES "public"."tier_benefits"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offers" ADD CONSTRAINT "offers_outlet_id_outlets_id_fk" FOREIGN KEY ("outlet_id") REFERENCES "public"."outlets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "points_transactions" ADD CONSTRAINT "points_transactions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vouchers" ADD CONSTRAINT "vouchers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "screening_times" ADD CONSTRAINT "screening_times_terminal_terminals_code_fk" FOREIGN KEY ("terminal") REFERENCES "public"."terminals"("code") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "flight_change_events_flight_id_index" ON "flight_change_events" USING btree ("flight_id","id");--> statement-breakpoint
 CREATE INDEX "flights_scheduled_date_index" ON "flights" USING btree ("scheduled_date","direction");--> statement-breakpoint
-CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");
+CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "benefit_passes_user_index" ON "benefit_passes" USING btree ("user_id","year");--> statement-breakpoint
+CREATE INDEX "points_transactions_user_index" ON "points_transactions" USING btree ("user_id","sequence_number");--> statement-breakpoint
+CREATE INDEX "vouchers_user_index" ON "vouchers" USING btree ("user_id");
