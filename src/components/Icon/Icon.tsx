@@ -1,0 +1,20 @@
+import {
+  MaterialDesignIcons,
+  type MaterialDesignIconsIconName,
+} from '@react-native-vector-icons/material-design-icons/static';
+
+import { useTheme, type ColorName } from '../../theme';
+
+export type IconName = MaterialDesignIconsIconName;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** A decorative glyph. The control or text beside it carries the accessible name. */
+export function Icon({ name, size = 22, color = 'textPrimary' }: IconProps) {
+  const { colors } = useTheme();
+  return <MaterialDesignIcons aria-hidden name={name} size={size} color={colors[color]} />;
+}

@@ -1,0 +1,4 @@
+export * from './FieldError';
+export * from './FormInput';
+export * from './Input';
+export * from './TextField';

@@ -1,0 +1,3 @@
+export * from './Screen';
+export * from './useBottomClearance';
+export * from './useRefreshControl';

@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { createThemedStyles, radii, spacing } from '../../theme';
+import { Icon } from '../Icon';
+import { IconButton } from '../IconButton';
+import { TextField, type TextFieldProps } from '../Input';
+
+const MAXIMUM_QUERY_LENGTH = 100;
+
+interface SearchFieldProps extends Omit<TextFieldProps, 'style' | 'onFocus' | 'onBlur'> {
+  /** The accessible name. */
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+}
+
+export function SearchField({ label, value, onChangeText, ...props }: SearchFieldProps) {
+  const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View style={[styles.frame, isFocused && styles.focused]}>
+      <Icon name="magnify" color="textSecondary" />
+      <TextField
+        role="searchbox"
+        aria-label={label}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="search"
+        maxLength={MAXIMUM_QUERY_LENGTH}
+        value={value}
+        onChangeText={onChangeText}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        {...props}
+      />
+      {value !== '' && (
+        <IconButton
+          variant="plain"
+          icon="close-circle"
+          label="Clear search"
+          onPress={() => onChangeText('')}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  frame: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm + spacing.xxs,
+    minHeight: 48,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+    borderWidth: 1.5,
+    borderColor: colors.surface,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.card,
+  },
+  focused: { borderColor: colors.primary },
+}));

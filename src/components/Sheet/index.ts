@@ -1,0 +1,2 @@
+export * from './Sheet';
+export { SheetHost } from './SheetHost';

@@ -1,0 +1,94 @@
+import { AccessibilityInfo, Pressable, View } from 'react-native';
+import FlashMessage, {
+  hideMessage,
+  showMessage,
+  type MessageComponentProps,
+} from 'react-native-flash-message';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createThemedStyles, durations, radii, spacing } from '../../theme';
+import { IconTile } from '../IconTile';
+import { Text } from '../Text';
+
+const TOAST_DURATION_MS = 4000;
+const ERROR_TOAST_DURATION_MS = 6000;
+
+const MESSAGE_TYPES = {
+  success: 'success',
+  info: 'info',
+  warning: 'warning',
+  error: 'danger',
+} as const;
+
+export interface ToastOptions {
+  message: string;
+  description?: string;
+  tone?: keyof typeof MESSAGE_TYPES;
+}
+
+/** Shows a toast in the mounted `ToastHost`. It does nothing when no UI is mounted. */
+export function showToast({ message, description, tone = 'success' }: ToastOptions) {
+  AccessibilityInfo.announceForAccessibility([message, description].filter(Boolean).join(' '));
+  showMessage({
+    message,
+    description,
+    type: MESSAGE_TYPES[tone],
+    duration: tone === 'error' ? ERROR_TOAST_DURATION_MS : TOAST_DURATION_MS,
+  });
+}
+
+function ToastIcon({ type }: { type: string | undefined }) {
+  switch (type) {
+    case 'success':
+      return <IconTile shape="circle" size={32} tone="solid" icon="check" />;
+    case 'danger':
+      return <IconTile shape="circle" size={32} tone="error" icon="alert-circle-outline" />;
+    case 'warning':
+      return <IconTile shape="circle" size={32} tone="warning" icon="alert-outline" />;
+    default:
+      return <IconTile shape="circle" size={32} tone="info" icon="information-outline" />;
+  }
+}
+
+function ToastMessage({ message: { message, description, type } }: MessageComponentProps) {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  return (
+    <Pressable
+      role="alert"
+      onPress={() => hideMessage()}
+      style={[styles.toast, { marginTop: top + spacing.xs }]}>
+      <ToastIcon type={type} />
+      <View style={styles.text}>
+        <Text variant="labelSmall">{message}</Text>
+        {description ? <Text variant="caption">{description}</Text> : null}
+      </View>
+    </Pressable>
+  );
+}
+
+export function ToastHost() {
+  return (
+    <FlashMessage
+      position="top"
+      animationDuration={durations.normal}
+      MessageComponent={ToastMessage}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginHorizontal: spacing.gutter,
+    padding: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+  },
+  text: { flex: 1 },
+}));
