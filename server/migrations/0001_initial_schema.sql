@@ -1,4 +1,33 @@
 CREATE TYPE "public"."tier" AS ENUM('Base', 'Silver', 'Gold', 'Platinum');--> statement-breakpoint
+CREATE TABLE "address_areas" (
+	"id" integer PRIMARY KEY NOT NULL,
+	"kind" text NOT NULL,
+	"name" text NOT NULL,
+	"locality" text NOT NULL,
+	"name_words" "tsvector" NOT NULL,
+	"locality_words" "tsvector" NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"is_in_auckland" boolean NOT NULL,
+	"address_count" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "address_spellings" (
+	"key" text NOT NULL,
+	"word" text NOT NULL,
+	CONSTRAINT "address_spellings_pk" PRIMARY KEY("key","word")
+);
+--> statement-breakpoint
+CREATE TABLE "addresses" (
+	"street_id" integer NOT NULL,
+	"number" integer NOT NULL,
+	"number_high" integer,
+	"suffix" text,
+	"unit" text,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "terminals" (
 	"code" text PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,
@@ -194,6 +223,9 @@ ALTER TABLE "offers" ADD CONSTRAINT "offers_outlet_id_outlets_id_fk" FOREIGN KEY
 ALTER TABLE "points_transactions" ADD CONSTRAINT "points_transactions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vouchers" ADD CONSTRAINT "vouchers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "screening_times" ADD CONSTRAINT "screening_times_terminal_terminals_code_fk" FOREIGN KEY ("terminal") REFERENCES "public"."terminals"("code") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "address_areas_street_words_index" ON "address_areas" USING gin ("name_words") WITH (fastupdate=off) WHERE kind = 'street';--> statement-breakpoint
+CREATE INDEX "address_areas_suburb_words_index" ON "address_areas" USING gin ("name_words") WITH (fastupdate=off) WHERE kind = 'suburb';--> statement-breakpoint
+CREATE INDEX "addresses_street_number_index" ON "addresses" USING btree ("street_id","number");--> statement-breakpoint
 CREATE INDEX "flight_change_events_flight_id_index" ON "flight_change_events" USING btree ("flight_id","id");--> statement-breakpoint
 CREATE INDEX "flights_scheduled_date_index" ON "flights" USING btree ("scheduled_date","direction");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint

@@ -1,0 +1,91 @@
+import type { Executor } from '../database/database.js';
+import {
+  buildSearchTerms,
+  findBuildings,
+  findStreets,
+  findSuburbs,
+  type AddressRow,
+} from './address-lookup.js';
+import { parseAddressQuery } from './address-query.js';
+import {
+  calculateBuildingCost,
+  MAX_COST_ABOVE_BEST,
+  MISSING_NUMBER_COST,
+  rankStreets,
+  rankSuburbs,
+  type RankedArea,
+} from './address-ranking.js';
+import type { AddressMatch } from './addresses.dto.js';
+import { formatHouseNumber, type HouseNumber } from './house-number.js';
+
+const MAX_MATCH_COUNT = 5;
+
+interface RankedMatch extends AddressMatch {
+  cost: number;
+}
+
+/** Returns the best matches for `query`: addresses, or else streets, or else suburbs. */
+export async function searchAddresses(executor: Executor, query: string): Promise<AddressMatch[]> {
+  const { houseNumber, words } = parseAddressQuery(query);
+  if (words.length === 0) return [];
+
+  const terms = await buildSearchTerms(executor, words);
+  const [suburbs, streets] = await Promise.all([
+    findSuburbs(executor, terms),
+    findStreets(executor, terms, houseNumber),
+  ]);
+  const rankedSuburbs = rankSuburbs(terms, suburbs, houseNumber !== null);
+  const rankedStreets = keepNearBest(rankStreets(terms, streets, rankedSuburbs));
+  const streetMatches = houseNumber
+    ? await matchHouseNumber(executor, rankedStreets, houseNumber)
+    : rankedStreets.map(street => toAreaMatch(street, 'street'));
+  const suburbMatches = rankedSuburbs.map(suburb => toAreaMatch(suburb, 'suburb'));
+
+  const matches = keepNearBest([...suburbMatches, ...streetMatches]);
+  const isAddressFound = matches[0]?.matchPrecision === 'address';
+  return matches
+    .filter(({ matchPrecision }) => !isAddressFound || matchPrecision === 'address')
+    .slice(0, MAX_MATCH_COUNT)
+    .map(({ label, lat, lng, matchPrecision }) => ({ label, lat, lng, matchPrecision }));
+}
+
+/** Sorts by ascending cost, and drops what is much worse than the best. */
+function keepNearBest<Item extends { cost: number }>(items: Item[]): Item[] {
+  const maxCost = Math.min(...items.map(({ cost }) => cost)) + MAX_COST_ABOVE_BEST;
+  return items.filter(({ cost }) => cost <= maxCost).sort((a, b) => a.cost - b.cost);
+}
+
+async function matchHouseNumber(
+  executor: Executor,
+  streets: RankedArea[],
+  houseNumber: HouseNumber,
+): Promise<RankedMatch[]> {
+  const streetIds = streets.map(({ area }) => area.id);
+  const buildings = await findBuildings(executor, streetIds, houseNumber);
+  return streets.flatMap(street => {
+    const streetBuildings = buildings.filter(({ streetId }) => streetId === street.area.id);
+    return streetBuildings.length > 0
+      ? streetBuildings.map(building => toAddressMatch(street, building, houseNumber))
+      : toAreaMatch({ ...street, cost: street.cost + MISSING_NUMBER_COST }, 'street');
+  });
+}
+
+function toAreaMatch({ area, cost }: RankedArea, matchPrecision: 'street' | 'suburb'): RankedMatch {
+  return { label: formatAreaLabel(area), lat: area.lat, lng: area.lng, matchPrecision, cost };
+}
+
+function toAddressMatch(street: RankedArea, building: AddressRow, typed: HouseNumber): RankedMatch {
+  // Another unit's row stands for the whole building, so its unit is left out of the label.
+  const unit = building.unit === typed.unit ? building.unit : null;
+  return {
+    label: `${formatHouseNumber({ ...building, unit })} ${formatAreaLabel(street.area)}`,
+    lat: building.lat,
+    lng: building.lng,
+    matchPrecision: 'address',
+    cost: street.cost + calculateBuildingCost(building, typed),
+  };
+}
+
+function formatAreaLabel({ name, locality }: RankedArea['area']): string {
+  return locality ? `${name}, ${locality}` : name;
+}

@@ -1,0 +1,21 @@
+const EARTH_RADIUS_KM = 6371;
+
+/** WGS 84 degrees. */
+export interface Position {
+  lat: number;
+  lng: number;
+}
+
+function toRadians(degrees: number): number {
+  return (degrees * Math.PI) / 180;
+}
+
+/** Returns the great-circle distance, by the haversine formula. */
+export function calculateDistanceKm(from: Position, to: Position): number {
+  const haversine =
+    Math.sin(toRadians(to.lat - from.lat) / 2) ** 2 +
+    Math.cos(toRadians(from.lat)) *
+      Math.cos(toRadians(to.lat)) *
+      Math.sin(toRadians(to.lng - from.lng) / 2) ** 2;
+  return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(haversine)));
+}
