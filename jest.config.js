@@ -20,7 +20,7 @@ module.exports = {
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer',
   },
   transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setupJest.ts'],
   testTimeout: 60_000,
 };

@@ -5,7 +5,7 @@ import { useServices } from './useServices';
 const CLOCK_CHECK_INTERVAL_MS = 1_000;
 const DEFAULT_RESOLUTION_MS = 15_000;
 
-function subscribeToClock(listener: () => void): () => void {
+export function subscribeToClock(listener: () => void): () => void {
   const timer = setInterval(listener, CLOCK_CHECK_INTERVAL_MS);
   return () => clearInterval(timer);
 }

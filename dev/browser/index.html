@@ -1,0 +1,36 @@
+<!doctype html>
+<html lang="en-NZ">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Godwit preview</title>
+    <link rel="icon" href="data:," />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      /* Phones draw neither scroll bar tracks nor a focus ring around text fields. */
+      * {
+        scrollbar-width: none;
+      }
+      input,
+      textarea {
+        outline: none;
+      }
+      [data-time]::before {
+        content: attr(data-time);
+      }
+    </style>
+  </head>
+  <body>
+    <main id="root"></main>
+    <script src="/dev/browser/index.bundle?platform=web&lazy=false"></script>
+  </body>
+</html>

@@ -1,0 +1,4 @@
+import './rendererShims';
+import { startPreview } from './startPreview';
+
+void startPreview();

@@ -1,0 +1,3 @@
+export function ParkingSection() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TravelSection() {
+  return null;
+}

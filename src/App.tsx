@@ -1,0 +1,12 @@
+import { AppProviders } from './AppProviders';
+import { RootNavigator } from './navigation/RootNavigator';
+import type { AppRuntime } from './runtime';
+
+/** The entry point supplies the safe-area context. */
+export function App({ runtime }: { runtime: AppRuntime }) {
+  return (
+    <AppProviders runtime={runtime}>
+      <RootNavigator />
+    </AppProviders>
+  );
+}

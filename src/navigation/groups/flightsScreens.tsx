@@ -1,0 +1,7 @@
+import { Stack } from '../Stack';
+
+export type FlightsParamList = {
+  FlightDetail: { flightId: string };
+};
+
+export const flightsScreens = <Stack.Group>{null}</Stack.Group>;

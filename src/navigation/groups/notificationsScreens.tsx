@@ -1,0 +1,7 @@
+import { Stack } from '../Stack';
+
+export type NotificationsParamList = {
+  NotificationSettings: undefined;
+};
+
+export const notificationsScreens = <Stack.Group>{null}</Stack.Group>;

@@ -1,0 +1,27 @@
+import { Component, type PropsWithChildren } from 'react';
+
+import { EmptyState, Screen } from '../../components';
+
+export class ErrorBoundary extends Component<PropsWithChildren, { hasFailed: boolean }> {
+  override state = { hasFailed: false };
+
+  static getDerivedStateFromError() {
+    return { hasFailed: true };
+  }
+
+  override render() {
+    if (!this.state.hasFailed) return this.props.children;
+
+    return (
+      <Screen>
+        <EmptyState
+          icon="alert-circle-outline"
+          tone="warning"
+          title="Something went wrong"
+          message="Your flights, journeys and reminders are still saved."
+          action={{ label: 'Back to Home', onPress: () => this.setState({ hasFailed: false }) }}
+        />
+      </Screen>
+    );
+  }
+}

@@ -1,0 +1,5 @@
+import { Text } from '../../components';
+
+export function ExploreScreen() {
+  return <Text>Explore</Text>;
+}

@@ -1,0 +1,5 @@
+import { Text } from '../../components';
+
+export function FlightsScreen() {
+  return <Text>Flights</Text>;
+}

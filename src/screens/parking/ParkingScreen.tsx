@@ -1,0 +1,5 @@
+import { Text } from '../../components';
+
+export function ParkingScreen() {
+  return <Text>Parking</Text>;
+}

@@ -1,0 +1,5 @@
+import { Text } from '../../components';
+
+export function RewardsScreen() {
+  return <Text>Rewards</Text>;
+}
