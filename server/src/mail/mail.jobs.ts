@@ -1,3 +1,4 @@
 import type { Job } from '../jobs/job.js';
+import { sendMailJob } from './mail.service.js';
 
-export const mailJobs: Job[] = [];
+export const mailJobs: Job[] = [sendMailJob];

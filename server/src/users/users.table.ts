@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { check, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, check, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../database/columns.js';
 
 export const tierEnum = pgEnum('tier', ['Base', 'Silver', 'Gold', 'Platinum']);
@@ -12,6 +12,11 @@ export const users = pgTable(
     passwordHash: text().notNull(),
     name: text().notNull(),
     phone: text(),
+    savedPlates: text()
+      .array()
+      .notNull()
+      .default(sql`'{}'`),
+    emailAlertsOn: boolean().notNull().default(true),
     memberNumber: text().notNull().unique('users_member_number_unique'),
     tier: tierEnum().notNull().default('Base'),
     pointsBalance: integer().notNull().default(0),
@@ -20,3 +25,5 @@ export const users = pgTable(
   },
   table => [check('users_points_balance_check', sql`${table.pointsBalance} >= 0`)],
 );
+
+export type UserRow = typeof users.$inferSelect;
