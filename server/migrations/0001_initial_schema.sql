@@ -1,3 +1,4 @@
+CREATE TYPE "public"."email_code_purpose" AS ENUM('sign_up', 'password_reset');--> statement-breakpoint
 CREATE TYPE "public"."tier" AS ENUM('Base', 'Silver', 'Gold', 'Platinum');--> statement-breakpoint
 CREATE TABLE "address_areas" (
 	"id" integer PRIMARY KEY NOT NULL,
@@ -41,6 +42,29 @@ CREATE TABLE "terminals" (
 	"arrivals_hall_minutes" integer NOT NULL,
 	"gate_ranges" jsonb NOT NULL,
 	"version" integer DEFAULT 1 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "email_codes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"purpose" "email_code_purpose" NOT NULL,
+	"code_hash" text,
+	"name" text,
+	"password_hash" text,
+	"failed_attempt_count" integer DEFAULT 0 NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "member_sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "refresh_tokens" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"session_id" uuid NOT NULL,
+	"used_at" timestamp with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "flight_change_events" (
@@ -96,6 +120,16 @@ CREATE TABLE "flights" (
 	"updated_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "follows" (
+	"user_id" uuid NOT NULL,
+	"flight_id" text NOT NULL,
+	"notify" boolean NOT NULL,
+	"alert_baseline" jsonb NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"deleted_at" timestamp with time zone,
+	CONSTRAINT "follows_user_id_flight_id_pk" PRIMARY KEY("user_id","flight_id")
+);
+--> statement-breakpoint
 CREATE TABLE "idempotency_keys" (
 	"user_id" uuid NOT NULL,
 	"operation_id" text NOT NULL,
@@ -110,6 +144,16 @@ CREATE TABLE "rate_limits" (
 	"key" text PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
 	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "itineraries" (
+	"user_id" uuid NOT NULL,
+	"flight_id" text NOT NULL,
+	"itinerary_id" uuid,
+	"document" jsonb,
+	"document_version" integer DEFAULT 1 NOT NULL,
+	"edited_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "itineraries_user_id_flight_id_pk" PRIMARY KEY("user_id","flight_id")
 );
 --> statement-breakpoint
 CREATE TABLE "outlets" (
@@ -204,6 +248,8 @@ CREATE TABLE "users" (
 	"password_hash" text NOT NULL,
 	"name" text NOT NULL,
 	"phone" text,
+	"saved_plates" text[] DEFAULT '{}' NOT NULL,
+	"email_alerts_on" boolean DEFAULT true NOT NULL,
 	"member_number" text NOT NULL,
 	"tier" "tier" DEFAULT 'Base' NOT NULL,
 	"points_balance" integer DEFAULT 0 NOT NULL,
@@ -214,8 +260,14 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_points_balance_check" CHECK ("users"."points_balance" >= 0)
 );
 --> statement-breakpoint
+ALTER TABLE "member_sessions" ADD CONSTRAINT "member_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_session_id_member_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."member_sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "flight_change_events" ADD CONSTRAINT "flight_change_events_flight_id_flights_id_fk" FOREIGN KEY ("flight_id") REFERENCES "public"."flights"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follows" ADD CONSTRAINT "follows_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follows" ADD CONSTRAINT "follows_flight_id_flights_id_fk" FOREIGN KEY ("flight_id") REFERENCES "public"."flights"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "itineraries" ADD CONSTRAINT "itineraries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "itineraries" ADD CONSTRAINT "itineraries_flight_id_flights_id_fk" FOREIGN KEY ("flight_id") REFERENCES "public"."flights"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "outlets" ADD CONSTRAINT "outlets_terminal_terminals_code_fk" FOREIGN KEY ("terminal") REFERENCES "public"."terminals"("code") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "benefit_passes" ADD CONSTRAINT "benefit_passes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "benefit_passes" ADD CONSTRAINT "benefit_passes_benefit_id_tier_benefits_id_fk" FOREIGN KEY ("benefit_id") REFERENCES "public"."tier_benefits"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -226,9 +278,16 @@ ALTER TABLE "screening_times" ADD CONSTRAINT "screening_times_terminal_terminals
 CREATE INDEX "address_areas_street_words_index" ON "address_areas" USING gin ("name_words") WITH (fastupdate=off) WHERE kind = 'street';--> statement-breakpoint
 CREATE INDEX "address_areas_suburb_words_index" ON "address_areas" USING gin ("name_words") WITH (fastupdate=off) WHERE kind = 'suburb';--> statement-breakpoint
 CREATE INDEX "addresses_street_number_index" ON "addresses" USING btree ("street_id","number");--> statement-breakpoint
+CREATE INDEX "email_codes_email_index" ON "email_codes" USING btree ("email","purpose");--> statement-breakpoint
+CREATE INDEX "member_sessions_user_id_index" ON "member_sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "member_sessions_expires_at_index" ON "member_sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "refresh_tokens_session_id_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "refresh_tokens_used_at_index" ON "refresh_tokens" USING btree ("used_at");--> statement-breakpoint
 CREATE INDEX "flight_change_events_flight_id_index" ON "flight_change_events" USING btree ("flight_id","id");--> statement-breakpoint
 CREATE INDEX "flights_scheduled_date_index" ON "flights" USING btree ("scheduled_date","direction");--> statement-breakpoint
+CREATE INDEX "follows_flight_id_index" ON "follows" USING btree ("flight_id");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "itineraries_flight_id_index" ON "itineraries" USING btree ("flight_id");--> statement-breakpoint
 CREATE INDEX "benefit_passes_user_index" ON "benefit_passes" USING btree ("user_id","year");--> statement-breakpoint
 CREATE INDEX "points_transactions_user_index" ON "points_transactions" USING btree ("user_id","sequence_number");--> statement-breakpoint
 CREATE INDEX "vouchers_user_index" ON "vouchers" USING btree ("user_id");

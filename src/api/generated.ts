@@ -11,6 +11,56 @@ const injectedRtkApi = api.injectEndpoints({
     getAirport: build.query<GetAirportApiResponse, GetAirportApiArg>({
       query: () => ({ url: `/airport` }),
     }),
+    signUp: build.mutation<SignUpApiResponse, SignUpApiArg>({
+      query: queryArg => ({ url: `/auth/signup`, method: 'POST', body: queryArg.signUpRequest }),
+    }),
+    verifySignUp: build.mutation<VerifySignUpApiResponse, VerifySignUpApiArg>({
+      query: queryArg => ({
+        url: `/auth/verify`,
+        method: 'POST',
+        body: queryArg.signUpVerification,
+      }),
+    }),
+    signIn: build.mutation<SignInApiResponse, SignInApiArg>({
+      query: queryArg => ({ url: `/auth/login`, method: 'POST', body: queryArg.credentials }),
+    }),
+    refreshSession: build.mutation<RefreshSessionApiResponse, RefreshSessionApiArg>({
+      query: queryArg => ({
+        url: `/auth/refresh`,
+        method: 'POST',
+        body: queryArg.refreshTokenRequest,
+      }),
+    }),
+    signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
+      query: queryArg => ({
+        url: `/auth/logout`,
+        method: 'POST',
+        body: queryArg.refreshTokenRequest,
+      }),
+    }),
+    requestPasswordReset: build.mutation<
+      RequestPasswordResetApiResponse,
+      RequestPasswordResetApiArg
+    >({
+      query: queryArg => ({
+        url: `/auth/password-reset`,
+        method: 'POST',
+        body: queryArg.passwordResetRequest,
+      }),
+    }),
+    confirmPasswordReset: build.mutation<
+      ConfirmPasswordResetApiResponse,
+      ConfirmPasswordResetApiArg
+    >({
+      query: queryArg => ({
+        url: `/auth/password-reset/confirm`,
+        method: 'POST',
+        body: queryArg.passwordReset,
+      }),
+    }),
+    changePassword: build.mutation<ChangePasswordApiResponse, ChangePasswordApiArg>({
+      query: queryArg => ({ url: `/me/password`, method: 'PUT', body: queryArg.passwordChange }),
+    }),
     streamEvents: build.query<StreamEventsApiResponse, StreamEventsApiArg>({
       query: () => ({ url: `/events` }),
     }),
@@ -27,11 +77,52 @@ const injectedRtkApi = api.injectEndpoints({
     getFlight: build.query<GetFlightApiResponse, GetFlightApiArg>({
       query: queryArg => ({ url: `/flights/${encodeURIComponent(String(queryArg.id))}` }),
     }),
+    listFollows: build.query<ListFollowsApiResponse, ListFollowsApiArg>({
+      query: () => ({ url: `/follows` }),
+    }),
+    saveFollow: build.mutation<SaveFollowApiResponse, SaveFollowApiArg>({
+      query: queryArg => ({
+        url: `/follows/${encodeURIComponent(String(queryArg.flightId))}`,
+        method: 'PUT',
+        body: queryArg.followUpdate,
+      }),
+    }),
+    deleteFollow: build.mutation<DeleteFollowApiResponse, DeleteFollowApiArg>({
+      query: queryArg => ({
+        url: `/follows/${encodeURIComponent(String(queryArg.flightId))}`,
+        method: 'DELETE',
+        params: {
+          deletedAt: queryArg.deletedAt,
+        },
+      }),
+    }),
+    mergeTrips: build.mutation<MergeTripsApiResponse, MergeTripsApiArg>({
+      query: queryArg => ({ url: `/follows/merge`, method: 'POST', body: queryArg.body }),
+    }),
     getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
       query: () => ({ url: `/health` }),
     }),
     ping: build.query<PingApiResponse, PingApiArg>({
       query: () => ({ url: `/ping` }),
+    }),
+    listItineraries: build.query<ListItinerariesApiResponse, ListItinerariesApiArg>({
+      query: () => ({ url: `/itineraries` }),
+    }),
+    saveItinerary: build.mutation<SaveItineraryApiResponse, SaveItineraryApiArg>({
+      query: queryArg => ({
+        url: `/itineraries/${encodeURIComponent(String(queryArg.flightId))}`,
+        method: 'PUT',
+        body: queryArg.itinerary,
+      }),
+    }),
+    deleteItinerary: build.mutation<DeleteItineraryApiResponse, DeleteItineraryApiArg>({
+      query: queryArg => ({
+        url: `/itineraries/${encodeURIComponent(String(queryArg.flightId))}`,
+        method: 'DELETE',
+        params: {
+          deletedAt: queryArg.deletedAt,
+        },
+      }),
     }),
     listOutlets: build.query<ListOutletsApiResponse, ListOutletsApiArg>({
       query: () => ({ url: `/outlets` }),
@@ -86,6 +177,12 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.travelTimeRequest,
       }),
     }),
+    getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
+      query: () => ({ url: `/me` }),
+    }),
+    updateProfile: build.mutation<UpdateProfileApiResponse, UpdateProfileApiArg>({
+      query: queryArg => ({ url: `/me`, method: 'PATCH', body: queryArg.profileUpdate }),
+    }),
   }),
   overrideExisting: false,
 });
@@ -96,6 +193,38 @@ export type SearchAddressesApiArg = {
 };
 export type GetAirportApiResponse = /** status 200 Success */ Airport;
 export type GetAirportApiArg = void;
+export type SignUpApiResponse = unknown;
+export type SignUpApiArg = {
+  signUpRequest: SignUpRequest;
+};
+export type VerifySignUpApiResponse = /** status 200 Success */ Session;
+export type VerifySignUpApiArg = {
+  signUpVerification: SignUpVerification;
+};
+export type SignInApiResponse = /** status 200 Success */ Session;
+export type SignInApiArg = {
+  credentials: Credentials;
+};
+export type RefreshSessionApiResponse = /** status 200 Success */ Session;
+export type RefreshSessionApiArg = {
+  refreshTokenRequest: RefreshTokenRequest;
+};
+export type SignOutApiResponse = unknown;
+export type SignOutApiArg = {
+  refreshTokenRequest: RefreshTokenRequest;
+};
+export type RequestPasswordResetApiResponse = unknown;
+export type RequestPasswordResetApiArg = {
+  passwordResetRequest: PasswordResetRequest;
+};
+export type ConfirmPasswordResetApiResponse = /** status 200 Success */ Session;
+export type ConfirmPasswordResetApiArg = {
+  passwordReset: PasswordReset;
+};
+export type ChangePasswordApiResponse = unknown;
+export type ChangePasswordApiArg = {
+  passwordChange: PasswordChange;
+};
 export type StreamEventsApiResponse = /** status 200 Success */ ServerEvent;
 export type StreamEventsApiArg = void;
 export type ListFlightsApiResponse = /** status 200 Success */ FlightBoard;
@@ -110,12 +239,49 @@ export type GetFlightApiResponse = /** status 200 Success */ FlightDetail;
 export type GetFlightApiArg = {
   id: string;
 };
+export type ListFollowsApiResponse = /** status 200 Success */ {
+  follows: Follow[];
+};
+export type ListFollowsApiArg = void;
+export type SaveFollowApiResponse = unknown;
+export type SaveFollowApiArg = {
+  flightId: string;
+  followUpdate: FollowUpdate;
+};
+export type DeleteFollowApiResponse = unknown;
+export type DeleteFollowApiArg = {
+  flightId: string;
+  /** When the user deleted the record. A later edit wins. Defaults to now. */
+  deletedAt?: string;
+};
+export type MergeTripsApiResponse = /** status 200 Success */ Trips;
+export type MergeTripsApiArg = {
+  body: {
+    follows: Follow[];
+    itineraries: Itinerary[];
+  };
+};
 export type GetHealthApiResponse = /** status 200 Success */ {
   status: 'ok';
 };
 export type GetHealthApiArg = void;
 export type PingApiResponse = unknown;
 export type PingApiArg = void;
+export type ListItinerariesApiResponse = /** status 200 Success */ {
+  itineraries: Itinerary[];
+};
+export type ListItinerariesApiArg = void;
+export type SaveItineraryApiResponse = unknown;
+export type SaveItineraryApiArg = {
+  flightId: string;
+  itinerary: Itinerary;
+};
+export type DeleteItineraryApiResponse = unknown;
+export type DeleteItineraryApiArg = {
+  flightId: string;
+  /** When the user deleted the record. A later edit wins. Defaults to now. */
+  deletedAt?: string;
+};
 export type ListOutletsApiResponse = /** status 200 Success */ OutletList;
 export type ListOutletsApiArg = void;
 export type GetRewardsApiResponse = /** status 200 Success */ Rewards;
@@ -147,6 +313,12 @@ export type ListScreeningTimesApiArg = void;
 export type EstimateTravelTimeApiResponse = /** status 200 Success */ TravelTime;
 export type EstimateTravelTimeApiArg = {
   travelTimeRequest: TravelTimeRequest;
+};
+export type GetProfileApiResponse = /** status 200 Success */ User;
+export type GetProfileApiArg = void;
+export type UpdateProfileApiResponse = /** status 200 Success */ User;
+export type UpdateProfileApiArg = {
+  profileUpdate: ProfileUpdate;
 };
 export type AddressMatch = {
   /** For example `12 Queen Street, Auckland Central, Auckland`. */
@@ -198,6 +370,54 @@ export type Terminal = {
 };
 export type Airport = {
   terminals: Terminal[];
+};
+export type SignUpRequest = {
+  email: string;
+  password: string;
+  name: string;
+};
+export type Tier = 'Base' | 'Silver' | 'Gold' | 'Platinum';
+export type User = {
+  id: string;
+  email: string;
+  name: string;
+  phone: string | null;
+  savedPlates: string[];
+  /** Whether changes to followed flights are emailed. */
+  emailAlertsOn: boolean;
+  memberNumber: string;
+  tier: Tier;
+  pointsBalance: number;
+  tierPoints: number;
+  createdAt: string;
+};
+export type Session = {
+  accessToken: string;
+  refreshToken: string;
+  user: User;
+};
+export type SignUpVerification = {
+  email: string;
+  code: string;
+};
+export type Credentials = {
+  email: string;
+  password: string;
+};
+export type RefreshTokenRequest = {
+  refreshToken: string;
+};
+export type PasswordResetRequest = {
+  email: string;
+};
+export type PasswordReset = {
+  email: string;
+  code: string;
+  password: string;
+};
+export type PasswordChange = {
+  currentPassword: string;
+  newPassword: string;
 };
 export type FlightDirection = 'departure' | 'arrival';
 export type FlightStatus =
@@ -311,6 +531,72 @@ export type FlightBoard = {
   /** The last date that has a schedule; at least today. */
   lastScheduleDate: string;
 };
+export type Follow = {
+  flightId: string;
+  /** Whether changes to the flight cause alerts. */
+  notify: boolean;
+  createdAt: string;
+};
+export type FollowUpdate = {
+  notify?: boolean;
+  /** When the user followed the flight. A later unfollow wins. Defaults to now. */
+  createdAt?: string;
+};
+export type ItineraryStep = {
+  /** Unique within the itinerary. */
+  id: string;
+  /** `arrival` is a pick-up's time from landing to the arrivals hall. */
+  type:
+    | 'travel'
+    | 'parking'
+    | 'checkin'
+    | 'screening'
+    | 'shop'
+    | 'dine'
+    | 'walk'
+    | 'custom'
+    | 'arrival';
+  /** The user's value if `source` is `user`; otherwise the value at the last edit. */
+  minutes: number;
+  /** An outlet id or a parking booking id. */
+  refId: string | null;
+  /** The name of an outlet or custom step. */
+  label: string | null;
+  order: number;
+  source: 'live' | 'estimate' | 'user';
+  /** When the user marked the step as done. */
+  completedAt: string | null;
+};
+export type Itinerary = {
+  id: string;
+  /** An arrival makes the itinerary a pick-up. */
+  flightId: string;
+  startLat: number | null;
+  startLng: number | null;
+  startLabel: string;
+  /** `position` is a device location. `none` has no coordinates. */
+  startPrecision: 'position' | 'address' | 'street' | 'suburb' | 'none';
+  mode: 'drive' | 'dropoff' | 'transit';
+  /** Null for a pick-up or an unanswered draft. */
+  hasCheckedBag: boolean | null;
+  /** Includes the minutes assigned to outlet steps. */
+  shoppingDiningMin: number;
+  bufferMin: number;
+  remindersOn: boolean;
+  /** The value at the last edit. The device recalculates it. */
+  leaveBy: string;
+  /** The value at the last edit. The device recalculates it from the flight's status. */
+  state: 'draft' | 'active' | 'departed' | 'cancelled' | 'expired';
+  /** When the user marked that they had left. */
+  leftAt: string | null;
+  steps: ItineraryStep[];
+  /** When the user last edited it. The later edit wins a sync. */
+  updatedAt: string;
+};
+export type Trips = {
+  follows: Follow[];
+  itineraries: Itinerary[];
+};
 export type OutletCategory = 'food' | 'duty_free' | 'tax_free' | 'retail';
 export type OpeningInterval = {
   /** The opening day: 1 is Monday, 7 is Sunday. */
@@ -372,7 +658,6 @@ export type Outlet = {
 export type OutletList = {
   outlets: Outlet[];
 };
-export type Tier = 'Base' | 'Silver' | 'Gold' | 'Platinum';
 export type NextTier = {
   tier: Tier;
   tierPointsNeeded: number;
@@ -494,21 +779,45 @@ export type TravelTimeRequest = {
   /** A time that can no longer be met means leaving now. */
   arriveAt: string;
 };
+export type ProfileUpdate = {
+  name?: string;
+  /** Null or an empty string removes the number. */
+  phone?: string | null;
+  savedPlates?: string[];
+  emailAlertsOn?: boolean;
+};
 export const {
   useSearchAddressesQuery,
   useLazySearchAddressesQuery,
   useGetAirportQuery,
   useLazyGetAirportQuery,
+  useSignUpMutation,
+  useVerifySignUpMutation,
+  useSignInMutation,
+  useRefreshSessionMutation,
+  useSignOutMutation,
+  useRequestPasswordResetMutation,
+  useConfirmPasswordResetMutation,
+  useChangePasswordMutation,
   useStreamEventsQuery,
   useLazyStreamEventsQuery,
   useListFlightsQuery,
   useLazyListFlightsQuery,
   useGetFlightQuery,
   useLazyGetFlightQuery,
+  useListFollowsQuery,
+  useLazyListFollowsQuery,
+  useSaveFollowMutation,
+  useDeleteFollowMutation,
+  useMergeTripsMutation,
   useGetHealthQuery,
   useLazyGetHealthQuery,
   usePingQuery,
   useLazyPingQuery,
+  useListItinerariesQuery,
+  useLazyListItinerariesQuery,
+  useSaveItineraryMutation,
+  useDeleteItineraryMutation,
   useListOutletsQuery,
   useLazyListOutletsQuery,
   useGetRewardsQuery,
@@ -525,4 +834,7 @@ export const {
   useLazyListScreeningTimesQuery,
   useEstimateTravelTimeQuery,
   useLazyEstimateTravelTimeQuery,
+  useGetProfileQuery,
+  useLazyGetProfileQuery,
+  useUpdateProfileMutation,
 } = injectedRtkApi;

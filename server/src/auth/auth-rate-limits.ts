@@ -10,7 +10,7 @@ export const AUTH_REQUESTS_PER_IP_ADDRESS: RateLimit = {
 /** A correct password resets the count. */
 export const PASSWORD_ATTEMPTS_PER_EMAIL: RateLimit = {
   name: 'password_attempts',
-  maxRequestCount: 10,
+  maxRequestCount: 20,
   windowSeconds: 15 * 60,
 };
 

@@ -1,3 +1,4 @@
 import type { Job } from '../jobs/job.js';
+import { emailFlightFollowersJob } from './follow-alerts.service.js';
 
-export const followJobs: Job[] = [];
+export const followJobs: Job[] = [emailFlightFollowersJob];

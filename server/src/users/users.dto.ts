@@ -1,14 +1,12 @@
 import { z } from 'zod';
 import { instantSchema } from '../http/schemas.js';
-import { tierEnum } from './users.table.js';
+import { tierSchema } from '../rewards/rewards.dto.js';
 
 const MAX_EMAIL_LENGTH = 254;
 const MAX_NAME_LENGTH = 100;
 const MAX_SAVED_PLATE_COUNT = 10;
 // 6 to 17 digits, with an optional leading plus sign and the separators that people type.
 const PHONE_PATTERN = /^\(?\+?(?:[ ().-]{0,3}\d){6,17}$/;
-
-export const tierSchema = z.enum(tierEnum.enumValues).meta({ id: 'Tier' });
 
 export const emailSchema = z
   .string('Enter your email address.')
@@ -80,6 +78,5 @@ export const profileUpdateSchema = z
   .partial()
   .meta({ id: 'ProfileUpdate' });
 
-export type Tier = z.output<typeof tierSchema>;
 export type User = z.output<typeof userSchema>;
 export type ProfileUpdate = z.output<typeof profileUpdateSchema>;

@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { eq } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import { getOnlyRow, type Executor, type Transaction } from '../database/database.js';
 import { createNotFoundError } from '../http/problem.js';
 import type { ProfileUpdate, User } from './users.dto.js';
@@ -24,6 +24,11 @@ export async function getUserById(executor: Executor, id: string): Promise<UserR
   const user = await findUserById(executor, id);
   if (!user) throw createNotFoundError('User', id);
   return user;
+}
+
+/** Omits ids that match no user. */
+export async function findUsersByIds(executor: Executor, ids: string[]): Promise<UserRow[]> {
+  return executor.select().from(users).where(inArray(users.id, ids));
 }
 
 /** @param email Trimmed and lower case, as `emailSchema` returns it. */
