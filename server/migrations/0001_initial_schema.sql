@@ -117,6 +117,7 @@ CREATE TABLE "flights" (
 	"status" text NOT NULL,
 	"search_terms" text[] NOT NULL,
 	"is_live" boolean NOT NULL,
+	"is_codeshare" boolean DEFAULT false NOT NULL,
 	"updated_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint

@@ -1,11 +1,12 @@
 import type { Clock } from '../../src/lib/clock.js';
+import { startFeedServer, type FeedServer } from './feed-server.js';
+import { SimulatedAirport } from './simulated-airport.js';
 
-export interface FeedSimulator {
-  url: string;
-  accessKey: string;
-  close(): Promise<void>;
+export interface FeedSimulator extends FeedServer {
+  airport: SimulatedAirport;
 }
 
-export function startFeedSimulator(_clock: Clock): Promise<FeedSimulator> {
-  return Promise.resolve({ url: 'http://127.0.0.1:1', accessKey: 'dev', close: async () => {} });
+export async function startFeedSimulator(clock: Clock): Promise<FeedSimulator> {
+  const airport = new SimulatedAirport(clock);
+  return Object.assign(await startFeedServer(airport), { airport });
 }

@@ -102,8 +102,8 @@ function buildRouteEntries(route: SimulatedRoute, routeIndex: number): Timetable
       direction,
       flightIata,
       codeshareIatas: partners
-        .filter((partner) => getSeededInteger(`${partner} ${route.firstNumber}`, 3) === 0)
-        .map((partner) => `${partner}${codeshareNumber}`),
+        .filter(partner => getSeededInteger(`${partner} ${route.firstNumber}`, 3) === 0)
+        .map(partner => `${partner}${codeshareNumber}`),
       otherAirportIata: route.airportIata,
       durationMinutes: route.durationMinutes,
       time: pickTime(route, direction, Math.floor(index / 2)),

@@ -27,6 +27,7 @@ export async function loadFlightBoard(
     .where(
       and(
         eq(flights.direction, direction),
+        eq(flights.isCodeshare, false),
         or(eq(flights.scheduledDate, date), carryOverCondition),
       ),
     )

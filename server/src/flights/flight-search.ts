@@ -27,12 +27,12 @@ function buildNumberTerms(flightIata: string): string[] {
 
 /** Builds the terms that the server and the app match a normalised query against, by prefix. */
 export function buildSearchTerms(flightIatas: string[], names: string[]): string[] {
-  const abbreviatedNames = names.map((name) => name.replace('New Zealand', 'NZ'));
+  const abbreviatedNames = names.map(name => name.replace('New Zealand', 'NZ'));
   const terms = [
     ...flightIatas.flatMap(buildNumberTerms),
     ...[...new Set([...names, ...abbreviatedNames])].flatMap(buildNameTerms),
   ];
-  return [...new Set(terms)].filter((term) => term !== '');
+  return [...new Set(terms)].filter(term => term !== '');
 }
 
 /**
@@ -43,16 +43,16 @@ export function searchFlights<T extends SearchableFlight>(flights: T[], query: s
   const normalizedQuery = normalizeSearchText(query);
   const words = query.split(/\s+/).map(normalizeSearchText);
   const hasPrefix = (flight: T, prefix: string) =>
-    flight.searchTerms.some((term) => term.startsWith(prefix));
+    flight.searchTerms.some(term => term.startsWith(prefix));
   const hasExactNumber = (flight: T) =>
     [flight.flightIata, ...flight.codeshareIatas]
       .flatMap(buildNumberTerms)
       .includes(normalizedQuery);
 
-  const phraseMatches = flights.filter((flight) => hasPrefix(flight, normalizedQuery));
+  const phraseMatches = flights.filter(flight => hasPrefix(flight, normalizedQuery));
   const matches =
     phraseMatches.length > 0
       ? phraseMatches
-      : flights.filter((flight) => words.every((word) => hasPrefix(flight, word)));
-  return [...matches.filter(hasExactNumber), ...matches.filter((match) => !hasExactNumber(match))];
+      : flights.filter(flight => words.every(word => hasPrefix(flight, word)));
+  return [...matches.filter(hasExactNumber), ...matches.filter(match => !hasExactNumber(match))];
 }

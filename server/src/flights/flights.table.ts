@@ -38,6 +38,8 @@ export const flights = pgTable(
     searchTerms: text().array().notNull(),
     /** True once the live feed has reported the flight. The schedule then no longer changes it. */
     isLive: boolean().notNull(),
+    /** True for a row that turned out to be a codeshare. It stays current, but is on no board. */
+    isCodeshare: boolean().notNull().default(false),
     updatedAt: instant().notNull(),
   },
   table => [index('flights_scheduled_date_index').on(table.scheduledDate, table.direction)],

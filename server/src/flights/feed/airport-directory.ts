@@ -21,7 +21,7 @@ const CITY_OVERRIDES: Record<string, string> = {
 };
 
 const airportsByIata = new Map<string, AirportDetails>(
-  getAllAirports().map((airport) => [
+  getAllAirports().map(airport => [
     airport.iata,
     {
       name: airport.name,

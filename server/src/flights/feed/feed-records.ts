@@ -1,0 +1,94 @@
+import { z } from 'zod';
+
+export const AIRPORT_IATA = 'AKL';
+
+const MAX_DELAY_MINUTES = 3 * 24 * 60;
+const FLIGHT_IATA_PATTERN = /^([A-Z][A-Z0-9]|[0-9][A-Z])0*(\d{1,4}[A-Z]?)$/;
+const WALL_TIME_LENGTH = 'YYYY-MM-DDTHH:mm'.length;
+const TIME_LENGTH = 'HH:mm'.length;
+
+/** A missing or malformed optional value reads as null, and the record stays usable. */
+function orNull<Schema extends z.ZodType>(schema: Schema) {
+  return schema.nullable().catch(null);
+}
+
+const codeSchema = z.string().trim().toUpperCase();
+const airportIataSchema = codeSchema.regex(/^[A-Z]{3}$/);
+const locationSchema = orNull(codeSchema.regex(/^[A-Z0-9][A-Z0-9 /-]{0,9}$/));
+
+const flightIataSchema = codeSchema
+  .regex(FLIGHT_IATA_PATTERN)
+  .transform(flightIata => flightIata.replace(FLIGHT_IATA_PATTERN, '$1$2'));
+
+const nameSchema = orNull(
+  z
+    .string()
+    .trim()
+    .regex(/^\P{C}{1,100}$/u)
+    .refine(name => name !== 'empty'),
+);
+
+/** The provider appends `+00:00` to what is the airport's wall time, so the offset is dropped. */
+const wallTimeSchema = z.iso
+  .datetime({ offset: true, local: true })
+  .startsWith('20')
+  .transform(time => time.slice(0, WALL_TIME_LENGTH));
+
+const liveEndpointSchema = z.object({
+  iata: airportIataSchema,
+  airport: nameSchema,
+  terminal: locationSchema,
+  gate: locationSchema,
+  baggage: locationSchema,
+  delay: orNull(z.number().int().min(-MAX_DELAY_MINUTES).max(MAX_DELAY_MINUTES)),
+  scheduled: orNull(wallTimeSchema),
+  estimated: orNull(wallTimeSchema),
+  actual: orNull(wallTimeSchema),
+});
+
+export const liveRecordSchema = z.object({
+  flight_status: orNull(
+    z.enum(['scheduled', 'active', 'landed', 'cancelled', 'diverted', 'incident']),
+  ),
+  departure: liveEndpointSchema,
+  arrival: liveEndpointSchema,
+  airline: orNull(z.object({ name: nameSchema })),
+  flight: z.object({
+    iata: orNull(flightIataSchema),
+    codeshared: orNull(z.object({ flight_iata: flightIataSchema, airline_name: nameSchema })),
+  }),
+});
+
+const scheduleEndpointSchema = z.object({
+  iataCode: airportIataSchema,
+  terminal: locationSchema,
+  gate: locationSchema,
+  /** `HH:mm`. Some responses have `YYYY-MM-DD HH:mm:ss`, which becomes `YYYY-MM-DDTHH:mm`. */
+  scheduledTime: orNull(
+    z.union([
+      z.iso.time().transform(time => time.slice(0, TIME_LENGTH)),
+      z
+        .string()
+        .transform(time => time.replace(' ', 'T'))
+        .pipe(wallTimeSchema),
+    ]),
+  ),
+});
+
+const scheduleAirlineSchema = orNull(z.object({ name: nameSchema }));
+
+export const scheduleRecordSchema = z.object({
+  departure: scheduleEndpointSchema,
+  arrival: scheduleEndpointSchema,
+  airline: scheduleAirlineSchema,
+  flight: z.object({ iataNumber: orNull(flightIataSchema) }),
+  codeshared: orNull(
+    z.object({
+      airline: scheduleAirlineSchema,
+      flight: z.object({ iataNumber: flightIataSchema }),
+    }),
+  ),
+});
+
+export type LiveRecord = z.output<typeof liveRecordSchema>;
+export type LiveEndpoint = LiveRecord['departure'];
