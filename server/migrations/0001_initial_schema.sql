@@ -1,4 +1,8 @@
 CREATE TYPE "public"."email_code_purpose" AS ENUM('sign_up', 'password_reset');--> statement-breakpoint
+CREATE TYPE "public"."booking_state" AS ENUM('pending', 'confirmed', 'cancelled', 'refunded', 'completed');--> statement-breakpoint
+CREATE TYPE "public"."parking_kind" AS ENUM('short', 'long', 'valet');--> statement-breakpoint
+CREATE TYPE "public"."payment_state" AS ENUM('open', 'abandoned', 'declined', 'cancelled', 'captured', 'refund_pending', 'refunded');--> statement-breakpoint
+CREATE TYPE "public"."refund_reason" AS ENUM('cancellation', 'late_capture');--> statement-breakpoint
 CREATE TYPE "public"."tier" AS ENUM('Base', 'Silver', 'Gold', 'Platinum');--> statement-breakpoint
 CREATE TABLE "address_areas" (
 	"id" integer PRIMARY KEY NOT NULL,
@@ -178,6 +182,77 @@ CREATE TABLE "outlets" (
 	"archived_at" timestamp with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "bookings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid,
+	"itinerary_id" uuid,
+	"flight_id" text,
+	"return_flight_id" text,
+	"is_late_return_notified" boolean DEFAULT false NOT NULL,
+	"product_id" text NOT NULL,
+	"product_name" text NOT NULL,
+	"product_kind" "parking_kind" NOT NULL,
+	"rate_per_day_cents" integer NOT NULL,
+	"transfer_minutes" integer NOT NULL,
+	"grooming" jsonb NOT NULL,
+	"entry_at" timestamp with time zone NOT NULL,
+	"exit_at" timestamp with time zone NOT NULL,
+	"plate" text,
+	"billable_day_count" integer NOT NULL,
+	"total_cents" integer NOT NULL,
+	"payment_ref" text,
+	"code" text NOT NULL,
+	"state" "booking_state" DEFAULT 'pending' NOT NULL,
+	"open_payment_id" uuid,
+	"hold_expires_at" timestamp with time zone,
+	"is_payment_processing" boolean DEFAULT false NOT NULL,
+	"extended_exit_at" timestamp with time zone,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "bookings_code_unique" UNIQUE("code"),
+	CONSTRAINT "bookings_stay_check" CHECK ("bookings"."exit_at" > "bookings"."entry_at")
+);
+--> statement-breakpoint
+CREATE TABLE "grooming_packages" (
+	"id" text PRIMARY KEY DEFAULT gen_random_uuid()::text NOT NULL,
+	"name" text NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"price_cents" integer NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"archived_at" timestamp with time zone,
+	CONSTRAINT "grooming_packages_price_check" CHECK ("grooming_packages"."price_cents" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "parking_products" (
+	"id" text PRIMARY KEY DEFAULT gen_random_uuid()::text NOT NULL,
+	"name" text NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"kind" "parking_kind" NOT NULL,
+	"rate_per_day_cents" integer NOT NULL,
+	"min_hours" integer NOT NULL,
+	"transfer_minutes" integer NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"archived_at" timestamp with time zone,
+	CONSTRAINT "parking_products_rate_check" CHECK ("parking_products"."rate_per_day_cents" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "payments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "payments_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"booking_id" uuid NOT NULL,
+	"user_id" uuid,
+	"amount_cents" integer NOT NULL,
+	"intent_id" text,
+	"state" "payment_state" DEFAULT 'open' NOT NULL,
+	"refund_reason" "refund_reason",
+	"last_error" text,
+	"created_at" timestamp with time zone NOT NULL,
+	"checked_at" timestamp with time zone,
+	"captured_at" timestamp with time zone,
+	"refunded_at" timestamp with time zone,
+	CONSTRAINT "payments_intent_id_unique" UNIQUE("intent_id"),
+	CONSTRAINT "payments_amount_check" CHECK ("payments"."amount_cents" > 0)
+);
+--> statement-breakpoint
 CREATE TABLE "benefit_passes" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -270,6 +345,10 @@ ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id
 ALTER TABLE "itineraries" ADD CONSTRAINT "itineraries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "itineraries" ADD CONSTRAINT "itineraries_flight_id_flights_id_fk" FOREIGN KEY ("flight_id") REFERENCES "public"."flights"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "outlets" ADD CONSTRAINT "outlets_terminal_terminals_code_fk" FOREIGN KEY ("terminal") REFERENCES "public"."terminals"("code") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_product_id_parking_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."parking_products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_open_payment_id_payments_id_fk" FOREIGN KEY ("open_payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "benefit_passes" ADD CONSTRAINT "benefit_passes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "benefit_passes" ADD CONSTRAINT "benefit_passes_benefit_id_tier_benefits_id_fk" FOREIGN KEY ("benefit_id") REFERENCES "public"."tier_benefits"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offers" ADD CONSTRAINT "offers_outlet_id_outlets_id_fk" FOREIGN KEY ("outlet_id") REFERENCES "public"."outlets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -289,6 +368,14 @@ CREATE INDEX "flights_scheduled_date_index" ON "flights" USING btree ("scheduled
 CREATE INDEX "follows_flight_id_index" ON "follows" USING btree ("flight_id");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "itineraries_flight_id_index" ON "itineraries" USING btree ("flight_id");--> statement-breakpoint
+CREATE INDEX "bookings_user_index" ON "bookings" USING btree ("user_id","entry_at");--> statement-breakpoint
+CREATE INDEX "bookings_plate_index" ON "bookings" USING btree ("plate");--> statement-breakpoint
+CREATE INDEX "bookings_entry_index" ON "bookings" USING btree ("entry_at");--> statement-breakpoint
+CREATE INDEX "bookings_confirmed_exit_index" ON "bookings" USING btree ("exit_at") WHERE "bookings"."state" = 'confirmed';--> statement-breakpoint
+CREATE INDEX "bookings_return_flight_index" ON "bookings" USING btree ("return_flight_id") WHERE "bookings"."state" = 'confirmed' and not "bookings"."is_late_return_notified";--> statement-breakpoint
+CREATE INDEX "payments_booking_index" ON "payments" USING btree ("booking_id","sequence_number");--> statement-breakpoint
+CREATE INDEX "payments_user_index" ON "payments" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "payments_unsettled_index" ON "payments" USING btree ("state","checked_at") WHERE "payments"."state" in ('open', 'abandoned', 'refund_pending');--> statement-breakpoint
 CREATE INDEX "benefit_passes_user_index" ON "benefit_passes" USING btree ("user_id","year");--> statement-breakpoint
 CREATE INDEX "points_transactions_user_index" ON "points_transactions" USING btree ("user_id","sequence_number");--> statement-breakpoint
 CREATE INDEX "vouchers_user_index" ON "vouchers" USING btree ("user_id");

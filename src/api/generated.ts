@@ -127,6 +127,86 @@ const injectedRtkApi = api.injectEndpoints({
     listOutlets: build.query<ListOutletsApiResponse, ListOutletsApiArg>({
       query: () => ({ url: `/outlets` }),
     }),
+    getParkingCatalogue: build.query<GetParkingCatalogueApiResponse, GetParkingCatalogueApiArg>({
+      query: () => ({ url: `/parking/products` }),
+    }),
+    quoteParking: build.query<QuoteParkingApiResponse, QuoteParkingApiArg>({
+      query: queryArg => ({
+        url: `/parking/quotes`,
+        method: 'POST',
+        body: queryArg.parkingQuoteRequest,
+      }),
+    }),
+    suggestParkingExit: build.query<SuggestParkingExitApiResponse, SuggestParkingExitApiArg>({
+      query: queryArg => ({
+        url: `/parking/exit-suggestion`,
+        params: {
+          productId: queryArg.productId,
+          returnFlightId: queryArg.returnFlightId,
+        },
+      }),
+    }),
+    listBookings: build.query<ListBookingsApiResponse, ListBookingsApiArg>({
+      query: () => ({ url: `/bookings` }),
+    }),
+    createBooking: build.mutation<CreateBookingApiResponse, CreateBookingApiArg>({
+      query: queryArg => ({
+        url: `/bookings`,
+        method: 'POST',
+        body: queryArg.createBookingRequest,
+        headers: {
+          'idempotency-key': queryArg['idempotency-key'],
+        },
+      }),
+    }),
+    updateBooking: build.mutation<UpdateBookingApiResponse, UpdateBookingApiArg>({
+      query: queryArg => ({
+        url: `/bookings/${encodeURIComponent(String(queryArg.id))}`,
+        method: 'PATCH',
+        body: queryArg.updateBookingRequest,
+      }),
+    }),
+    createPaymentIntent: build.mutation<CreatePaymentIntentApiResponse, CreatePaymentIntentApiArg>({
+      query: queryArg => ({
+        url: `/bookings/${encodeURIComponent(String(queryArg.id))}/payment-intent`,
+        method: 'POST',
+      }),
+    }),
+    abandonPayment: build.mutation<AbandonPaymentApiResponse, AbandonPaymentApiArg>({
+      query: queryArg => ({
+        url: `/bookings/${encodeURIComponent(String(queryArg.id))}/payment-intent`,
+        method: 'DELETE',
+      }),
+    }),
+    confirmBooking: build.mutation<ConfirmBookingApiResponse, ConfirmBookingApiArg>({
+      query: queryArg => ({
+        url: `/bookings/${encodeURIComponent(String(queryArg.id))}/confirm`,
+        method: 'POST',
+      }),
+    }),
+    cancelBooking: build.mutation<CancelBookingApiResponse, CancelBookingApiArg>({
+      query: queryArg => ({
+        url: `/bookings/${encodeURIComponent(String(queryArg.id))}/cancel`,
+        method: 'POST',
+      }),
+    }),
+    quoteExtension: build.mutation<QuoteExtensionApiResponse, QuoteExtensionApiArg>({
+      query: queryArg => ({
+        url: `/bookings/${encodeURIComponent(String(queryArg.id))}/extension-quotes`,
+        method: 'POST',
+        body: queryArg.extensionQuoteRequest,
+      }),
+    }),
+    extendBooking: build.mutation<ExtendBookingApiResponse, ExtendBookingApiArg>({
+      query: queryArg => ({
+        url: `/bookings/${encodeURIComponent(String(queryArg.id))}/extensions`,
+        method: 'POST',
+        body: queryArg.extendBookingRequest,
+        headers: {
+          'idempotency-key': queryArg['idempotency-key'],
+        },
+      }),
+    }),
     getRewards: build.query<GetRewardsApiResponse, GetRewardsApiArg>({
       query: () => ({ url: `/rewards` }),
     }),
@@ -284,6 +364,58 @@ export type DeleteItineraryApiArg = {
 };
 export type ListOutletsApiResponse = /** status 200 Success */ OutletList;
 export type ListOutletsApiArg = void;
+export type GetParkingCatalogueApiResponse = /** status 200 Success */ ParkingCatalogue;
+export type GetParkingCatalogueApiArg = void;
+export type QuoteParkingApiResponse = /** status 200 Success */ ParkingQuote;
+export type QuoteParkingApiArg = {
+  parkingQuoteRequest: ParkingQuoteRequest;
+};
+export type SuggestParkingExitApiResponse = /** status 200 Success */ ParkingExitSuggestion;
+export type SuggestParkingExitApiArg = {
+  productId: string;
+  returnFlightId: string;
+};
+export type ListBookingsApiResponse = /** status 200 Success */ BookingList;
+export type ListBookingsApiArg = void;
+export type CreateBookingApiResponse = /** status 201 Success */ Booking;
+export type CreateBookingApiArg = {
+  /** A request repeated with this key returns the first result. */
+  'idempotency-key': string;
+  createBookingRequest: CreateBookingRequest;
+};
+export type UpdateBookingApiResponse = /** status 200 Success */ Booking;
+export type UpdateBookingApiArg = {
+  id: string;
+  updateBookingRequest: UpdateBookingRequest;
+};
+export type CreatePaymentIntentApiResponse = /** status 200 Success */ PaymentIntent;
+export type CreatePaymentIntentApiArg = {
+  id: string;
+};
+export type AbandonPaymentApiResponse = unknown;
+export type AbandonPaymentApiArg = {
+  id: string;
+};
+export type ConfirmBookingApiResponse = /** status 200 Success */ Booking;
+export type ConfirmBookingApiArg = {
+  id: string;
+};
+export type CancelBookingApiResponse = /** status 200 Success */ Booking;
+export type CancelBookingApiArg = {
+  id: string;
+};
+export type QuoteExtensionApiResponse = /** status 200 Success */ ExtensionQuote;
+export type QuoteExtensionApiArg = {
+  id: string;
+  extensionQuoteRequest: ExtensionQuoteRequest;
+};
+export type ExtendBookingApiResponse = /** status 200 Success */ Booking;
+export type ExtendBookingApiArg = {
+  id: string;
+  /** A request repeated with this key returns the first result. */
+  'idempotency-key': string;
+  extendBookingRequest: ExtendBookingRequest;
+};
 export type GetRewardsApiResponse = /** status 200 Success */ Rewards;
 export type GetRewardsApiArg = void;
 export type ListTiersApiResponse = /** status 200 Success */ TierList;
@@ -658,6 +790,143 @@ export type Outlet = {
 export type OutletList = {
   outlets: Outlet[];
 };
+export type ParkingKind = 'short' | 'long' | 'valet';
+export type ParkingProduct = {
+  id: string;
+  name: string;
+  description: string;
+  kind: ParkingKind;
+  ratePerDayCents: number;
+  minHours: number;
+  /** From the car park to the terminal. */
+  transferMinutes: number;
+};
+export type GroomingPackage = {
+  id: string;
+  name: string;
+  description: string;
+  priceCents: number;
+};
+export type ParkingLimits = {
+  minLeadHours: number;
+  maxStayDays: number;
+  cancellationNoticeHours: number;
+  holdMinutes: number;
+};
+export type ParkingCatalogue = {
+  products: ParkingProduct[];
+  groomingPackages: GroomingPackage[];
+  isPaymentAvailable: boolean;
+  limits: ParkingLimits;
+};
+export type ParkingLineItem = {
+  label: string;
+  amountCents: number;
+};
+export type ParkingQuote = {
+  totalCents: number;
+  /** Included in `totalCents`. */
+  gstCents: number;
+  billableDayCount: number;
+  lineItems: ParkingLineItem[];
+  /** Cancelling at or after this instant is refused. */
+  cancellableUntil: string;
+};
+export type ParkingQuoteRequest = {
+  productId: string;
+  entryAt: string;
+  exitAt: string;
+  groomingIds?: string[];
+};
+export type ParkingExitSuggestion = {
+  exitAt: string;
+};
+export type BookingState = 'pending' | 'confirmed' | 'cancelled' | 'refunded' | 'completed';
+export type PendingPayment = {
+  amountCents: number;
+  expiresAt: string;
+  /** The gateway has the payment, and no result yet. */
+  isProcessing: boolean;
+  /** Set if the payment is for an extension. */
+  extendedExitAt: string | null;
+};
+export type ReturnFlight = {
+  id: string;
+  flightIata: string;
+  originName: string;
+  landsAt: string;
+  /** Cancelled or diverted, so `landsAt` no longer applies. */
+  isDisrupted: boolean;
+  landsAfterExit: boolean;
+  suggestedExitAt: string;
+};
+export type Booking = {
+  id: string;
+  userId: string | null;
+  itineraryId: string | null;
+  flightId: string | null;
+  productId: string;
+  productName: string;
+  productKind: ParkingKind;
+  transferMinutes: number;
+  entryAt: string;
+  exitAt: string;
+  plate: string | null;
+  groomingIds: string[];
+  totalCents: number;
+  /** Included in `totalCents`. */
+  gstCents: number;
+  billableDayCount: number;
+  lineItems: ParkingLineItem[];
+  /** Cancelling at or after this instant is refused. */
+  cancellableUntil: string;
+  currency: 'NZD';
+  paymentRef: string | null;
+  code: string;
+  state: BookingState;
+  pendingPayment: PendingPayment | null;
+  returnFlight: ReturnFlight | null;
+};
+export type BookingList = {
+  bookings: Booking[];
+};
+export type CreateBookingRequest = {
+  productId: string;
+  entryAt: string;
+  exitAt: string;
+  groomingIds?: string[];
+  /** Blank or null means none. */
+  plate?: string | null;
+  /** It need not be on the server yet. */
+  itineraryId?: string | null;
+  /** The flight that the stay is for. */
+  flightId?: string | null;
+  returnFlightId?: string | null;
+  /** The quoted total. It is compared, never charged. */
+  expectedTotalCents: number;
+};
+export type UpdateBookingRequest = {
+  /** Blank or null means none. */
+  plate?: string | null;
+  returnFlightId?: string | null;
+};
+export type PaymentIntent = {
+  id: string;
+};
+export type ExtensionQuote = {
+  /** Due now. Zero if the days already paid cover the stay. */
+  amountCents: number;
+  addedDayCount: number;
+  /** The booking's total after the extension. */
+  totalCents: number;
+};
+export type ExtensionQuoteRequest = {
+  exitAt: string;
+};
+export type ExtendBookingRequest = {
+  exitAt: string;
+  expectedAmountCents: number;
+};
 export type NextTier = {
   tier: Tier;
   tierPointsNeeded: number;
@@ -820,6 +1089,22 @@ export const {
   useDeleteItineraryMutation,
   useListOutletsQuery,
   useLazyListOutletsQuery,
+  useGetParkingCatalogueQuery,
+  useLazyGetParkingCatalogueQuery,
+  useQuoteParkingQuery,
+  useLazyQuoteParkingQuery,
+  useSuggestParkingExitQuery,
+  useLazySuggestParkingExitQuery,
+  useListBookingsQuery,
+  useLazyListBookingsQuery,
+  useCreateBookingMutation,
+  useUpdateBookingMutation,
+  useCreatePaymentIntentMutation,
+  useAbandonPaymentMutation,
+  useConfirmBookingMutation,
+  useCancelBookingMutation,
+  useQuoteExtensionMutation,
+  useExtendBookingMutation,
   useGetRewardsQuery,
   useLazyGetRewardsQuery,
   useListTiersQuery,
