@@ -8,8 +8,7 @@ import { benefitPasses, tierBenefits, vouchers } from './rewards.table.js';
 import { toVoucher } from './vouchers.service.js';
 
 export type RewardCode = { userId: string } & (
-  | ({ kind: 'voucher' } & Voucher)
-  | ({ kind: 'benefit' } & BenefitPass)
+  ({ kind: 'voucher' } & Voucher) | ({ kind: 'benefit' } & BenefitPass)
 );
 
 /** Finds a voucher or benefit pass. `typedCode` ignores case, spaces and hyphens. */

@@ -21,7 +21,8 @@ export const DOMESTIC_OUTLETS: Omit<NewOutlet, 'terminal'>[] = [
     name: 'Southerly Kitchen',
     specialty: 'All-day dining',
     category: 'food',
-    description: 'Eggs any way at breakfast, then burgers, fish and chips and salads until the last jet leaves.',
+    description:
+      'Eggs any way at breakfast, then burgers, fish and chips and salads until the last jet leaves.',
     locationDescription: 'Level 1, by the windows near gate 22',
     airside: true,
     nearestGate: 22,
@@ -96,7 +97,8 @@ export const DOMESTIC_OUTLETS: Omit<NewOutlet, 'terminal'>[] = [
     name: 'Propeller Espresso',
     specialty: 'Coffee',
     category: 'food',
-    description: 'A coffee cart within earshot of the regional boarding calls, with toasties and slices.',
+    description:
+      'A coffee cart within earshot of the regional boarding calls, with toasties and slices.',
     locationDescription: 'Ground floor, in the regional lounge by gate 40',
     airside: false,
     nearestGate: 40,

@@ -6,7 +6,8 @@ export const INTERNATIONAL_AIRSIDE_OUTLETS: Omit<NewOutlet, 'terminal' | 'airsid
     name: 'Harbour Roast',
     specialty: 'Coffee',
     category: 'food',
-    description: 'Flat whites, long blacks and batch brew from beans roasted in Onehunga, with cheese scones warm from the oven.',
+    description:
+      'Flat whites, long blacks and batch brew from beans roasted in Onehunga, with cheese scones warm from the oven.',
     locationDescription: 'Level 1, on the left as you walk towards gate 10',
     nearestGate: 10,
     lat: -37.006602,
@@ -20,7 +21,8 @@ export const INTERNATIONAL_AIRSIDE_OUTLETS: Omit<NewOutlet, 'terminal' | 'airsid
     name: 'Tide & Table',
     specialty: 'Seafood',
     category: 'food',
-    description: 'Oysters, green-lipped mussels and the day’s catch, served at tables that look over the apron. Lunch and dinner arrive within 15 minutes.',
+    description:
+      'Oysters, green-lipped mussels and the day’s catch, served at tables that look over the apron. Lunch and dinner arrive within 15 minutes.',
     locationDescription: 'Level 1, by the windows in the departures hall',
     nearestGate: 2,
     lat: -37.00516,
@@ -34,7 +36,8 @@ export const INTERNATIONAL_AIRSIDE_OUTLETS: Omit<NewOutlet, 'terminal' | 'airsid
     name: 'Southern Cellar',
     specialty: 'Wine and spirits',
     category: 'duty_free',
-    description: 'Central Otago pinot noir, Marlborough sauvignon blanc, gin and whisky, sealed in a bag for your flight.',
+    description:
+      'Central Otago pinot noir, Marlborough sauvignon blanc, gin and whisky, sealed in a bag for your flight.',
     locationDescription: 'Level 1, straight ahead as you leave security',
     nearestGate: 1,
     lat: -37.004782,
@@ -48,7 +51,8 @@ export const INTERNATIONAL_AIRSIDE_OUTLETS: Omit<NewOutlet, 'terminal' | 'airsid
     name: 'Early Bird Bakery',
     specialty: 'Bakery',
     category: 'food',
-    description: 'Mince and cheese pies, croissants, breakfast rolls and coffee for the first flights of the day.',
+    description:
+      'Mince and cheese pies, croissants, breakfast rolls and coffee for the first flights of the day.',
     locationDescription: 'Level 1, opposite gate 4',
     nearestGate: 4,
     lat: -37.005701,
@@ -62,7 +66,8 @@ export const INTERNATIONAL_AIRSIDE_OUTLETS: Omit<NewOutlet, 'terminal' | 'airsid
     name: 'Lantern Noodles',
     specialty: 'Asian',
     category: 'food',
-    description: 'Hand-pulled noodles, laksa and steamed dumplings, with vegan and halal bowls until the last departures.',
+    description:
+      'Hand-pulled noodles, laksa and steamed dumplings, with vegan and halal bowls until the last departures.',
     locationDescription: 'Level 1, in the departures food hall',
     nearestGate: 2,
     lat: -37.00516,
@@ -76,7 +81,8 @@ export const INTERNATIONAL_AIRSIDE_OUTLETS: Omit<NewOutlet, 'terminal' | 'airsid
     name: 'Fern & Flax',
     specialty: 'NZ gifts',
     category: 'tax_free',
-    description: 'Woven kete, prints, carvings and souvenirs from makers around Aotearoa, gift-wrapped while you wait.',
+    description:
+      'Woven kete, prints, carvings and souvenirs from makers around Aotearoa, gift-wrapped while you wait.',
     locationDescription: 'Level 1, to the right after security',
     nearestGate: 1,
     lat: -37.004782,
@@ -90,7 +96,8 @@ export const INTERNATIONAL_AIRSIDE_OUTLETS: Omit<NewOutlet, 'terminal' | 'airsid
     name: 'Aurora Beauty Hall',
     specialty: 'Perfume and skincare',
     category: 'duty_free',
-    description: 'Fragrance, cosmetics and skincare, with travel sizes and a free ten-minute skin consultation.',
+    description:
+      'Fragrance, cosmetics and skincare, with travel sizes and a free ten-minute skin consultation.',
     locationDescription: 'Level 1, to the left after security',
     nearestGate: 1,
     lat: -37.004782,
@@ -146,7 +153,8 @@ export const INTERNATIONAL_AIRSIDE_OUTLETS: Omit<NewOutlet, 'terminal' | 'airsid
     name: 'Riverstone Jewellers',
     specialty: 'Jewellery',
     category: 'tax_free',
-    description: 'Pounamu pendants, pāua pearls and watches, each with a card that tells where it came from.',
+    description:
+      'Pounamu pendants, pāua pearls and watches, each with a card that tells where it came from.',
     locationDescription: 'Level 1, at the start of the walkway to gates 15–18',
     nearestGate: 2,
     lat: -37.00516,
@@ -160,7 +168,8 @@ export const INTERNATIONAL_AIRSIDE_OUTLETS: Omit<NewOutlet, 'terminal' | 'airsid
     name: 'Hive & Meadow',
     specialty: 'Mānuka honey',
     category: 'tax_free',
-    description: 'Mānuka honey, balms and lozenges. Staff can tell you what your destination lets you bring in.',
+    description:
+      'Mānuka honey, balms and lozenges. Staff can tell you what your destination lets you bring in.',
     locationDescription: 'Level 1, under the skylight in the departures hall',
     nearestGate: 2,
     lat: -37.00516,
@@ -188,7 +197,8 @@ export const INTERNATIONAL_AIRSIDE_OUTLETS: Omit<NewOutlet, 'terminal' | 'airsid
     name: 'Wayfarer Pharmacy',
     specialty: 'Pharmacy',
     category: 'retail',
-    description: 'Medicines, flight socks, baby supplies and toiletries, with a pharmacist on duty.',
+    description:
+      'Medicines, flight socks, baby supplies and toiletries, with a pharmacist on duty.',
     locationDescription: 'Level 1, opposite gate 6',
     nearestGate: 6,
     lat: -37.006151,
@@ -202,7 +212,8 @@ export const INTERNATIONAL_AIRSIDE_OUTLETS: Omit<NewOutlet, 'terminal' | 'airsid
     name: 'Hop & Hangar',
     specialty: 'Bar',
     category: 'food',
-    description: 'Twelve Auckland craft beers on tap, wine by the glass and bar snacks, with a departure board above the bar.',
+    description:
+      'Twelve Auckland craft beers on tap, wine by the glass and bar snacks, with a departure board above the bar.',
     locationDescription: 'Level 1, beside gate 12',
     nearestGate: 12,
     lat: -37.006854,
@@ -216,7 +227,8 @@ export const INTERNATIONAL_AIRSIDE_OUTLETS: Omit<NewOutlet, 'terminal' | 'airsid
     name: 'Green Bowl',
     specialty: 'Salads',
     category: 'food',
-    description: 'Salads, poke and wraps made to order and boxed to take on board. Most are vegetarian or gluten-free.',
+    description:
+      'Salads, poke and wraps made to order and boxed to take on board. Most are vegetarian or gluten-free.',
     locationDescription: 'Level 1, at the end of the pier by gate 14',
     nearestGate: 14,
     lat: -37.007232,
@@ -230,7 +242,8 @@ export const INTERNATIONAL_AIRSIDE_OUTLETS: Omit<NewOutlet, 'terminal' | 'airsid
     name: 'Night Owl Espresso',
     specialty: 'Coffee',
     category: 'food',
-    description: 'Espresso, hot chocolate and toasted sandwiches for the evening long-haul flights.',
+    description:
+      'Espresso, hot chocolate and toasted sandwiches for the evening long-haul flights.',
     locationDescription: 'Level 1, on the walkway before gate 16',
     nearestGate: 16,
     lat: -37.00516,

@@ -6,7 +6,8 @@ export const INTERNATIONAL_LANDSIDE_OUTLETS: Omit<NewOutlet, 'terminal' | 'airsi
     name: 'Haere Mai Café',
     specialty: 'Coffee',
     category: 'food',
-    description: 'Coffee, tea and cabinet food, with a clear view of everyone who walks out of arrivals.',
+    description:
+      'Coffee, tea and cabinet food, with a clear view of everyone who walks out of arrivals.',
     locationDescription: 'Ground floor, facing the arrivals doors',
     nearestGate: null,
     lat: -37.004241,
@@ -62,7 +63,8 @@ export const INTERNATIONAL_LANDSIDE_OUTLETS: Omit<NewOutlet, 'terminal' | 'airsi
     name: 'Ember Pizza',
     specialty: 'Pizza',
     category: 'food',
-    description: 'Wood-fired pizza by the slice or whole, at long tables that suit a family farewell.',
+    description:
+      'Wood-fired pizza by the slice or whole, at long tables that suit a family farewell.',
     locationDescription: 'Level 1, on the terrace above check-in',
     nearestGate: null,
     lat: -37.004241,
@@ -76,7 +78,8 @@ export const INTERNATIONAL_LANDSIDE_OUTLETS: Omit<NewOutlet, 'terminal' | 'airsi
     name: 'Case & Compass',
     specialty: 'Luggage',
     category: 'retail',
-    description: 'Suitcases, locks, neck pillows and bag wrapping, plus scales and a bench for repacking.',
+    description:
+      'Suitcases, locks, neck pillows and bag wrapping, plus scales and a bench for repacking.',
     locationDescription: 'Ground floor, behind check-in zone C',
     nearestGate: null,
     lat: -37.003854,
@@ -104,7 +107,8 @@ export const INTERNATIONAL_LANDSIDE_OUTLETS: Omit<NewOutlet, 'terminal' | 'airsi
     name: 'Hokey Pokey Parlour',
     specialty: 'Ice cream',
     category: 'food',
-    description: 'Real-fruit ice cream, sorbet and waffle cones. Closed while we refit the counter.',
+    description:
+      'Real-fruit ice cream, sorbet and waffle cones. Closed while we refit the counter.',
     locationDescription: 'Level 1, at the top of the escalators',
     nearestGate: null,
     lat: -37.003854,

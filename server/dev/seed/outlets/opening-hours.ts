@@ -4,7 +4,7 @@ export const WEEKDAYS = [1, 2, 3, 4, 5];
 export const WEEKEND = [6, 7];
 
 export function createHours(weekdays: number[], opens: string, closes: string): OpeningInterval[] {
-  return weekdays.map((weekday) => ({ weekday, opens, closes }));
+  return weekdays.map(weekday => ({ weekday, opens, closes }));
 }
 
 export function createDailyHours(opens: string, closes: string): OpeningInterval[] {
