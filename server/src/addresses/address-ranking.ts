@@ -40,6 +40,8 @@ const COSTS = {
   neighbouringSuburb: 0.5,
   outsideAuckland: 1,
   suburbFallback: 2,
+  reorderedNameWord: 2,
+  differentUnit: 0.1,
   differentNumberPart: 0.25,
 };
 
@@ -85,8 +87,10 @@ function matchTerms(terms: SearchTerm[], area: AreaCandidate): TermMatch {
     const nameCost = Math.min(...wordCosts.slice(0, nameWords.length));
     const wordCost = Number.isFinite(nameCost) ? nameCost : Math.min(...wordCosts);
     if (Number.isFinite(wordCost)) {
-      cost += wordCost;
-      usedIndexes.add(wordCosts.indexOf(wordCost));
+      const index = wordCosts.indexOf(wordCost);
+      const isReordered = index + 1 < nameWords.length && usedIndexes.has(index + 1);
+      cost += wordCost + (isReordered ? COSTS.reorderedNameWord : 0);
+      usedIndexes.add(index);
     } else if (!OPTIONAL_WORD.test(term.word)) {
       unmatchedWords.push(term.word);
       cost += term.word.length <= 2 ? COSTS.unmatchedShortWord : COSTS.unmatchedWord;
@@ -104,9 +108,11 @@ function rankSuburb(
   area: AreaCandidate,
   hasHouseNumber: boolean,
 ): RankedSuburb | null {
-  for (const termIndex of terms.keys()) {
-    const match = matchTerms(terms.slice(termIndex), area);
+  for (const [termIndex, term] of terms.entries()) {
     const isWholeQuery = termIndex === 0;
+    // After a street's name, `st` and `west` belong to it: they do not start Stonefields or Westmere.
+    const isPrefix = term.isPrefix && (isWholeQuery || term.synonyms.length === 1);
+    const match = matchTerms([{ ...term, isPrefix }, ...terms.slice(termIndex + 1)], area);
     if (
       match.unmatchedWords.length === 0 &&
       (isWholeQuery || match.omittedNameWords.length === 0)
@@ -147,6 +153,8 @@ export function rankStreets(
 }
 
 export function calculateBuildingCost(building: HouseNumber, typed: HouseNumber): number {
-  const parts = ['unit', 'number', 'suffix', 'numberHigh'] as const;
-  return parts.filter(part => building[part] !== typed[part]).length * COSTS.differentNumberPart;
+  const parts = ['number', 'suffix', 'numberHigh'] as const;
+  const differenceCount = parts.filter(part => building[part] !== typed[part]).length;
+  const unitCost = building.unit === typed.unit ? 0 : COSTS.differentUnit;
+  return differenceCount * COSTS.differentNumberPart + unitCost;
 }

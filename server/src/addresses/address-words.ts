@@ -1,5 +1,8 @@
 const MIN_CORRECTABLE_WORD_LENGTH = 3;
 
+/** Word starts that are written both with and without a space: O Connell, Mc Leod, Green Lane. */
+const DETACHED_WORD_START = /\b(o|mc|green(?= lane)|block(?= house)) (?=[a-z])/g;
+
 /** Each group lists spellings of one word. `st` is in two groups, because it has two meanings. */
 const SYNONYM_GROUPS = [
   ['avenue', 'ave', 'av'],
@@ -61,7 +64,7 @@ export function foldText(text: string): string {
  * `a-z` and `0-9`, so it needs no quoting in a `tsvector` or `tsquery`.
  */
 export function splitWords(text: string): string[] {
-  const joinedText = foldText(text).replace(/\b(o|mc) (?=[a-z])/g, '$1');
+  const joinedText = foldText(text).replace(DETACHED_WORD_START, '$1');
   return joinedText.match(/[a-z0-9]+/g) ?? [];
 }
 

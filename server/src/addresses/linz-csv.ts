@@ -14,7 +14,7 @@ const REQUIRED_COLUMNS = [
 ] as const;
 const MAX_RECORD_BYTES = 10_000;
 const MAX_TEXT_LENGTH = 200;
-const DECIMAL_PATTERN = /^[+-]?\d+(\.\d+)?$/;
+const DECIMAL_PATTERN = /^[+-]?\d+(\.\d+)?(e[+-]?\d+)?$/i;
 
 type LinzRow = Record<(typeof REQUIRED_COLUMNS)[number], string>;
 
