@@ -1,16 +1,119 @@
 import type { BaseQueryApi } from '@reduxjs/toolkit/query';
 
 import type { AppServices } from '../services';
+import { sessionRevoked, signedOut } from '../store/session/sessionActions';
+import { selectIsSignedIn, selectSessionGeneration } from '../store/session/sessionSelectors';
+import type { RootState } from '../store/types';
+import { isUnreachableError, type ApiError } from './apiError';
+import type { Session } from './generated';
 import { sendRequest, type ApiRequest, type ApiResult } from './sendRequest';
 
+// These routes get no token, so a CDN can cache them and a sign-out does not discard them.
+const PUBLIC_PATH_PATTERN =
+  /^\/(addresses|airport|auth|flights|outlets|parking|screening|travel-times)(\/|$)/;
+
+const SESSION_ENDED_ERROR: ApiError = {
+  kind: 'response',
+  status: 401,
+  code: 'session_ended',
+  fieldErrors: [],
+  retryAfterSeconds: null,
+};
+
+/** The session that was current when a request started. */
+interface RequestSession {
+  services: AppServices;
+  generation: number;
+  isCurrent(): boolean;
+  dispatch: BaseQueryApi['dispatch'];
+}
+
+type RefreshResult = { accessToken: string; error?: undefined } | { error: ApiError };
+
+const pendingRefreshes = new WeakMap<
+  AppServices,
+  { generation: number; result: Promise<RefreshResult> }
+>();
+
+export function isPublicPath(path: string): boolean {
+  return PUBLIC_PATH_PATTERN.test(path);
+}
+
+/**
+ * Sends `request` with the member's access token, and refreshes the token once after a 401.
+ * A response that arrives after its session has ended is replaced by an error.
+ */
 export async function sendWithAuthentication(
   request: ApiRequest,
   services: AppServices,
   queryApi: BaseQueryApi,
 ): Promise<ApiResult> {
+  const getState = queryApi.getState as () => RootState;
+  if (isPublicPath(request.url) || !selectIsSignedIn(getState())) {
+    return sendRequest(services.httpClient, request, queryApi.signal);
+  }
+
+  const generation = selectSessionGeneration(getState());
+  const isCurrent = () => selectSessionGeneration(getState()) === generation;
+
+  async function sendWithToken(accessToken: string | undefined): Promise<ApiResult> {
+    if (!isCurrent()) return { error: SESSION_ENDED_ERROR };
+    const headers = { ...request.headers, Authorization: accessToken && `Bearer ${accessToken}` };
+    const result = await sendRequest(services.httpClient, { ...request, headers }, queryApi.signal);
+    return isCurrent() ? result : { error: SESSION_ENDED_ERROR };
+  }
+
   const tokens = await services.tokenStorage.load();
-  const headers = tokens
-    ? { ...request.headers, Authorization: `Bearer ${tokens.accessToken}` }
-    : request.headers;
-  return sendRequest(services.httpClient, { ...request, headers }, queryApi.signal);
+  const result = await sendWithToken(tokens?.accessToken);
+  if (result.error?.status !== 401 || !isCurrent()) return result;
+
+  const session = { services, generation, isCurrent, dispatch: queryApi.dispatch };
+  const refresh = await joinRefresh(session, tokens?.accessToken);
+  return refresh.error ? { error: refresh.error } : sendWithToken(refresh.accessToken);
+}
+
+/** Shares one refresh between all requests of a session that fail concurrently. */
+function joinRefresh(session: RequestSession, rejectedToken?: string): Promise<RefreshResult> {
+  const { services, generation } = session;
+  const pending = pendingRefreshes.get(services);
+  if (pending?.generation === generation) return pending.result;
+
+  const result = refreshTokens(session, rejectedToken).finally(() => {
+    if (pendingRefreshes.get(services)?.result === result) pendingRefreshes.delete(services);
+  });
+  pendingRefreshes.set(services, { generation, result });
+  return result;
+}
+
+async function refreshTokens(
+  session: RequestSession,
+  rejectedToken?: string,
+): Promise<RefreshResult> {
+  const { tokenStorage } = session.services;
+  const tokens = await tokenStorage.load();
+  // An earlier refresh finished while the rejected request was in flight.
+  if (tokens && tokens.accessToken !== rejectedToken) return { accessToken: tokens.accessToken };
+
+  // Tokens are missing after a backup is restored to another phone, which omits the keychain.
+  const result = tokens && (await requestNewTokens(session.services, tokens.refreshToken));
+  if (!session.isCurrent()) return { error: SESSION_ENDED_ERROR };
+
+  if (!result || result.error?.status === 401) {
+    session.dispatch(signedOut());
+    session.dispatch(sessionRevoked());
+    await tokenStorage.clear();
+    return { error: SESSION_ENDED_ERROR };
+  }
+  if (result.error) return { error: result.error };
+
+  const { accessToken, refreshToken } = result.data as Session;
+  await tokenStorage.save({ accessToken, refreshToken });
+  return { accessToken };
+}
+
+/** Retries a lost response at once, because the server accepts a repeat for only 30 seconds. */
+async function requestNewTokens(services: AppServices, refreshToken: string): Promise<ApiResult> {
+  const request = { url: '/auth/refresh', method: 'POST', body: { refreshToken } };
+  const result = await sendRequest(services.httpClient, request);
+  return isUnreachableError(result.error) ? sendRequest(services.httpClient, request) : result;
 }

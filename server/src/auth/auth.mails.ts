@@ -46,6 +46,7 @@ export function buildPasswordChangedMail(email: string): Mail {
     subject: 'Your Godwit password was changed',
     heading: 'Password changed',
     paragraphs: ['Your password was changed, and your other devices were signed out.'],
-    footnote: 'If this wasn\'t you, choose "Forgot password?" in the app now to secure your account.',
+    footnote:
+      'If this wasn\'t you, choose "Forgot password?" in the app now to secure your account.',
   };
 }

@@ -93,7 +93,7 @@ export async function redeemEmailCode<Result>(
   });
   if (result !== undefined) return result;
 
-  const message = "That code is wrong or has expired. Check it, or ask for a new one.";
+  const message = 'That code is wrong or has expired. Check it, or ask for a new one.';
   throw new ProblemError(400, 'invalid_code', 'code is wrong, expired or already used', {
     errors: [{ field: 'code', message }],
   });

@@ -43,7 +43,11 @@ export async function refreshSession(
     rotateRefreshToken(context, transaction, refreshToken),
   );
   if (session) return session;
-  throw new ProblemError(401, 'invalid_refresh_token', 'refreshToken is unknown, expired or reused');
+  throw new ProblemError(
+    401,
+    'invalid_refresh_token',
+    'refreshToken is unknown, expired or reused',
+  );
 }
 
 async function rotateRefreshToken(

@@ -48,7 +48,8 @@ export function compareWithBaseline(
   if (Math.abs(differenceInMinutes(current.time, baseline.time)) >= MIN_TIME_CHANGE_MINUTES) {
     changes.push('time');
   }
-  if (baseline.terminal !== null && baseline.terminal !== current.terminal) changes.push('terminal');
+  if (baseline.terminal !== null && baseline.terminal !== current.terminal)
+    changes.push('terminal');
   if (baseline.gate !== null && baseline.gate !== current.gate) changes.push('gate');
 
   // Keeping the old time lets small moves accumulate until they reach the threshold.
@@ -57,5 +58,7 @@ export function compareWithBaseline(
 }
 
 function hasFlightMoved({ actual, direction, status }: Flight): boolean {
-  return actual !== null || status === 'landed' || (direction === 'departure' && status === 'active');
+  return (
+    actual !== null || status === 'landed' || (direction === 'departure' && status === 'active')
+  );
 }

@@ -1,0 +1,53 @@
+import { Button, Sheet } from '../../components';
+import type { SignInReason } from '../../hooks/useRequireMember';
+import { MemberBenefitList } from './MemberBenefitList';
+
+const SHEET_TEXT = {
+  parking: {
+    title: 'Sign in to book',
+    message: 'Your booking and receipt stay in your account. We’ll keep what you’ve entered.',
+  },
+  rewards: {
+    title: 'Sign in for rewards',
+    message: 'Earn points at the airport and turn them into vouchers.',
+  },
+  offers: {
+    title: 'Sign in for offers',
+    message: 'Members get offers from the airport’s shops and eateries.',
+  },
+  sync: {
+    title: 'Sign in to keep your trips',
+    message: 'Your flights and journeys follow you to any phone.',
+  },
+  revoked: {
+    title: 'You’ve been signed out',
+    message:
+      'Your session ended, so reminders on this phone have stopped. Sign in to get your trips and bookings back.',
+  },
+};
+
+interface SignInSheetProps {
+  /** Null closes the sheet. */
+  reason: SignInReason | 'revoked' | null;
+  onContinue: (screen: 'SignIn' | 'SignUp') => void;
+  onClose: () => void;
+}
+
+export function SignInSheet({ reason, onContinue, onClose }: SignInSheetProps) {
+  const isInvitation = reason !== 'revoked';
+  return (
+    <Sheet
+      isOpen={reason !== null}
+      onClose={onClose}
+      overline={isInvitation ? 'free to join' : undefined}
+      {...SHEET_TEXT[reason ?? 'sync']}>
+      {isInvitation && <MemberBenefitList />}
+      <Button label="Sign in" onPress={() => onContinue('SignIn')} />
+      {isInvitation ? (
+        <Button variant="secondary" label="Create account" onPress={() => onContinue('SignUp')} />
+      ) : (
+        <Button variant="secondary" label="Not now" onPress={onClose} />
+      )}
+    </Sheet>
+  );
+}
