@@ -190,11 +190,12 @@ const injectedRtkApi = api.injectEndpoints({
         method: 'POST',
       }),
     }),
-    quoteExtension: build.mutation<QuoteExtensionApiResponse, QuoteExtensionApiArg>({
+    quoteExtension: build.query<QuoteExtensionApiResponse, QuoteExtensionApiArg>({
       query: queryArg => ({
-        url: `/bookings/${encodeURIComponent(String(queryArg.id))}/extension-quotes`,
-        method: 'POST',
-        body: queryArg.extensionQuoteRequest,
+        url: `/bookings/${encodeURIComponent(String(queryArg.id))}/extension-quote`,
+        params: {
+          exitAt: queryArg.exitAt,
+        },
       }),
     }),
     extendBooking: build.mutation<ExtendBookingApiResponse, ExtendBookingApiArg>({
@@ -407,7 +408,7 @@ export type CancelBookingApiArg = {
 export type QuoteExtensionApiResponse = /** status 200 Success */ ExtensionQuote;
 export type QuoteExtensionApiArg = {
   id: string;
-  extensionQuoteRequest: ExtensionQuoteRequest;
+  exitAt: string;
 };
 export type ExtendBookingApiResponse = /** status 200 Success */ Booking;
 export type ExtendBookingApiArg = {
@@ -920,9 +921,6 @@ export type ExtensionQuote = {
   /** The booking's total after the extension. */
   totalCents: number;
 };
-export type ExtensionQuoteRequest = {
-  exitAt: string;
-};
 export type ExtendBookingRequest = {
   exitAt: string;
   expectedAmountCents: number;
@@ -1103,7 +1101,8 @@ export const {
   useAbandonPaymentMutation,
   useConfirmBookingMutation,
   useCancelBookingMutation,
-  useQuoteExtensionMutation,
+  useQuoteExtensionQuery,
+  useLazyQuoteExtensionQuery,
   useExtendBookingMutation,
   useGetRewardsQuery,
   useLazyGetRewardsQuery,

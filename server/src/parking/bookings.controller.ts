@@ -7,7 +7,7 @@ import {
   bookingSchema,
   createBookingSchema,
   extendBookingSchema,
-  extensionQuoteRequestSchema,
+  extensionQuoteQuerySchema,
   extensionQuoteSchema,
   paymentIntentSchema,
   updateBookingSchema,
@@ -119,16 +119,16 @@ export const bookingRoutes = [
   }),
   defineMemberRoute({
     operationId: 'quoteExtension',
-    method: 'post',
-    path: '/bookings/{id}/extension-quotes',
+    method: 'get',
+    path: '/bookings/{id}/extension-quote',
     summary: 'Validate and price a later exit',
     tag: 'Bookings',
     params: bookingParamsSchema,
-    body: extensionQuoteRequestSchema,
+    query: extensionQuoteQuerySchema,
     response: extensionQuoteSchema,
     errors: { 404: NOT_FOUND, 409: NOT_ACTIVE },
-    handle: ({ context, member, params, body }) =>
-      quoteExtension(context, { userId: member.id, bookingId: params.id }, new Date(body.exitAt)),
+    handle: ({ context, member, params, query }) =>
+      quoteExtension(context, { userId: member.id, bookingId: params.id }, new Date(query.exitAt)),
   }),
   defineMemberRoute({
     operationId: 'extendBooking',

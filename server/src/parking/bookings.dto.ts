@@ -37,9 +37,7 @@ export const updateBookingSchema = z
   .object({ plate: optionalPlateSchema, returnFlightId: recordIdSchema.nullish() })
   .meta({ id: 'UpdateBookingRequest' });
 
-export const extensionQuoteRequestSchema = z
-  .object({ exitAt: instantSchema })
-  .meta({ id: 'ExtensionQuoteRequest' });
+export const extensionQuoteQuerySchema = z.object({ exitAt: instantSchema });
 
 export const extensionQuoteSchema = z
   .object({
