@@ -67,6 +67,7 @@ export class EventBroadcaster {
     response.setHeader('X-Accel-Buffering', 'no');
     // Closes the socket when the stream ends, so that shutdown does not wait for it.
     response.setHeader('Connection', 'close');
+    response.flushHeaders();
     response.write(HEARTBEAT_CHUNK);
     this.streams.add(response);
     response.once('close', () => this.streams.delete(response));
@@ -102,7 +103,11 @@ export class EventBroadcaster {
   }
 
   private endStreams(): void {
-    for (const stream of this.streams) stream.end();
+    for (const stream of this.streams) {
+      // `end` would wait for a client that has stopped reading.
+      if (stream.writableLength > 0) stream.destroy();
+      else stream.end();
+    }
     this.streams.clear();
   }
 }

@@ -22,7 +22,7 @@ export interface BoardSnapshot {
 
 interface CacheEntry {
   snapshot?: BoardSnapshot;
-  /** The cache's `generation` when the last rebuild started. */
+  /** The cache's `generation` when the last finished rebuild started. */
   generation: number;
   expiresAtMs: number;
   rebuild?: Promise<BoardSnapshot>;
@@ -74,11 +74,30 @@ export class FlightBoardCache {
     const entry = this.entries.get(key) ?? { generation: -1, expiresAtMs: 0 };
     this.entries.set(key, entry);
 
+    const currentSnapshot = this.findCurrentSnapshot(entry, this.generation);
+    if (currentSnapshot) return currentSnapshot;
+
+    const refresh = this.refreshEntry(entry, direction, date);
+    if (!entry.snapshot) return refresh;
+    return Promise.race([refresh, delay(REBUILD_WAIT_MS, entry.snapshot, { ref: false })]);
+  }
+
+  private findCurrentSnapshot(entry: CacheEntry, generation: number): BoardSnapshot | undefined {
+    const isExpired = this.dependencies.clock.now().getTime() >= entry.expiresAtMs;
+    return entry.generation >= generation && !isExpired ? entry.snapshot : undefined;
+  }
+
+  /** Runs at most one rebuild of `entry` at a time, which concurrent requests share. */
+  private async refreshEntry(
+    entry: CacheEntry,
+    direction: FlightDirection,
+    date: string,
+  ): Promise<BoardSnapshot> {
     const requiredGeneration = this.generation;
     // A rebuild that is already running may have read its rows before the latest change.
     if (entry.rebuild) await entry.rebuild;
-    const isCurrent = entry.generation >= requiredGeneration && now.getTime() < entry.expiresAtMs;
-    if (entry.snapshot && isCurrent && !entry.rebuild) return entry.snapshot;
+    const currentSnapshot = this.findCurrentSnapshot(entry, requiredGeneration);
+    if (currentSnapshot) return currentSnapshot;
 
     entry.rebuild ??= this.rebuildEntry(entry, direction, date).finally(() => {
       entry.rebuild = undefined;
@@ -92,19 +111,17 @@ export class FlightBoardCache {
     date: string,
   ): Promise<BoardSnapshot> {
     const { clock, logger } = this.dependencies;
-    const fallbackSnapshot = entry.snapshot;
-    entry.generation = this.generation;
+    const { generation } = this;
     try {
-      const build = this.buildSnapshot(direction, date);
-      entry.snapshot = await (fallbackSnapshot ? Promise.race([build, rejectAfterWait()]) : build);
+      entry.snapshot = await this.buildSnapshot(direction, date);
       entry.expiresAtMs = clock.now().getTime() + SNAPSHOT_LIFETIME_MS;
-      return entry.snapshot;
     } catch (error) {
-      if (!fallbackSnapshot) throw error;
+      if (!entry.snapshot) throw error;
       logger.warn({ err: error, direction, date }, 'Serving an outdated flight board');
       entry.expiresAtMs = clock.now().getTime() + REBUILD_RETRY_DELAY_MS;
-      return fallbackSnapshot;
     }
+    entry.generation = generation;
+    return entry.snapshot;
   }
 
   private async buildSnapshot(direction: FlightDirection, date: string): Promise<BoardSnapshot> {
@@ -133,9 +150,4 @@ export class FlightBoardCache {
     this.invalidate();
     return this.dateWindow;
   }
-}
-
-async function rejectAfterWait(): Promise<never> {
-  await delay(REBUILD_WAIT_MS, undefined, { ref: false });
-  throw new Error(`The board query exceeded REBUILD_WAIT_MS (${REBUILD_WAIT_MS})`);
 }

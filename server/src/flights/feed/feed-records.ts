@@ -9,7 +9,7 @@ const TIME_LENGTH = 'HH:mm'.length;
 
 /** A missing or malformed optional value reads as null, and the record stays usable. */
 function orNull<Schema extends z.ZodType>(schema: Schema) {
-  return schema.nullable().catch(null);
+  return schema.nullable().default(null).catch(null);
 }
 
 const codeSchema = z.string().trim().toUpperCase();

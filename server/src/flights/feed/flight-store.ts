@@ -1,6 +1,7 @@
 import { getTableColumns, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { Transaction } from '../../database/database.js';
+import { enqueueFlightChangeEmails } from '../../follows/follow-alerts.service.js';
 import { buildFlightId } from '../flight-id.js';
 import { notifyFlightsChanged } from '../flight-notifications.js';
 import { flightChangeEvents, flights, type FlightRow } from '../flights.table.js';
@@ -86,9 +87,8 @@ async function upsertRows(transaction: Transaction, rows: FlightRow[]): Promise<
 
 async function recordChanges(transaction: Transaction, changes: FlightChange[]): Promise<void> {
   for (let offset = 0; offset < changes.length; offset += MAX_EVENTS_PER_INSERT) {
-    await transaction
-      .insert(flightChangeEvents)
-      .values(changes.slice(offset, offset + MAX_EVENTS_PER_INSERT))
-      .returning();
+    const batch = changes.slice(offset, offset + MAX_EVENTS_PER_INSERT);
+    await transaction.insert(flightChangeEvents).values(batch);
   }
+  await enqueueFlightChangeEmails(transaction, changes);
 }
