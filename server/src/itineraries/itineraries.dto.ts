@@ -1,10 +1,10 @@
 import { z } from 'zod';
+import { instantSchema, latitudeSchema, longitudeSchema } from '../http/schemas.js';
 
 const MAX_STEP_COUNT = 30;
 const MAX_STEP_MINUTES = 720;
 const MAX_BUFFER_MINUTES = 60;
 
-const instantSchema = z.iso.datetime({ offset: true });
 const minutesSchema = z.int().min(0).max(MAX_STEP_MINUTES);
 
 /** PostgreSQL rejects NUL and unpaired surrogates in text and jsonb values. */
@@ -45,8 +45,8 @@ export const itinerarySchema = z
   .object({
     id: z.uuid(),
     flightId: createTextSchema(64).min(1).describe('An arrival makes the itinerary a pick-up.'),
-    startLat: z.number().min(-90).max(90).nullable(),
-    startLng: z.number().min(-180).max(180).nullable(),
+    startLat: latitudeSchema.nullable(),
+    startLng: longitudeSchema.nullable(),
     startLabel: createTextSchema(200),
     startPrecision: z
       .enum(['position', 'address', 'street', 'suburb', 'none'])

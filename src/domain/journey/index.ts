@@ -1,0 +1,13 @@
+export * from './calculateJourney';
+export * from './createItinerary';
+export * from './flightTimes';
+export * from './freeTime';
+export * from './itineraryEdits';
+export * from './itineraryState';
+export * from './liveTimings';
+export * from './progressEdits';
+export * from './refreshCadence';
+export * from './steps';
+export * from './terminalTimings';
+export type * from './types';
+export * from './trips';

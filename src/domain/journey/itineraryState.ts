@@ -1,0 +1,29 @@
+import { addHours } from 'date-fns/addHours';
+import type { Flight } from '../../api/generated';
+import { getMovementTime, hasFlightDeparted, hasFlightExpired } from './flightTimes';
+import type { ItineraryState } from './types';
+
+/** A pick-up stays active after landing, because its leave-by time can be later than the landing. */
+const PICKUP_ACTIVE_HOURS_AFTER_LANDING = 2;
+
+/**
+ * Derives the state from the flight, so that a reinstated flight reactivates its itinerary.
+ * For a pick-up, `departed` means that it is over.
+ */
+export function calculateItineraryState(
+  flight: Flight,
+  savedState: ItineraryState,
+  now: Date,
+): ItineraryState {
+  if (hasFlightExpired(flight, now)) return 'expired';
+  if (flight.status === 'cancelled') return 'cancelled';
+  if (hasFlightDeparted(flight)) return 'departed';
+
+  if (flight.direction === 'arrival') {
+    if (flight.status === 'diverted') return 'cancelled';
+    const endTime = addHours(getMovementTime(flight), PICKUP_ACTIVE_HOURS_AFTER_LANDING);
+    if (flight.status === 'landed' && now >= endTime) return 'departed';
+  }
+
+  return savedState === 'draft' ? 'draft' : 'active';
+}
