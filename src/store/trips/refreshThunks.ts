@@ -1,0 +1,50 @@
+import { hasFollowEnded, isPastRetention, isTravelPending } from '../../domain/journey';
+import { refreshAirport } from '../airport/airportThunks';
+import { selectFlightById } from '../flights/flightsSelectors';
+import { refreshFlight } from '../flights/flightsThunks';
+import { refreshTravelTime } from '../travelTimes/travelTimesThunks';
+import type { AppThunk } from '../types';
+import { selectJourneys } from './journeySelectors';
+import { selectFollows, selectItineraries } from './tripsSelectors';
+import { tripsPruned } from './tripsSlice';
+
+function pruneTrips(): AppThunk {
+  return (dispatch, getState, { clock }) => {
+    const state = getState();
+    const now = clock.now();
+    const follows = Object.keys(selectFollows(state)).filter(flightId =>
+      hasFollowEnded(flightId, selectFlightById(state, flightId), now),
+    );
+    const itineraries = Object.keys(selectItineraries(state)).filter(flightId =>
+      isPastRetention(flightId, selectFlightById(state, flightId), now),
+    );
+    if (follows.length + itineraries.length > 0) dispatch(tripsPruned({ follows, itineraries }));
+  };
+}
+
+/** Prunes afterwards, so that a long delay that the cache has not seen cannot end a follow. */
+export function refreshFollowedFlights(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const flightIds = Object.keys(selectFollows(getState()));
+    await Promise.all(flightIds.map(flightId => dispatch(refreshFlight(flightId))));
+    dispatch(pruneTrips());
+  };
+}
+
+export function refreshTravelTimes(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { clock }) => {
+    const journeys = selectJourneys(getState(), clock.now()).filter(isTravelPending);
+    await Promise.all(journeys.map(journey => dispatch(refreshTravelTime(journey.itinerary))));
+  };
+}
+
+/**
+ * Reloads followed flights, terminals and screening, and then travel minutes, whose hour depends on
+ * them. Never rejects: whatever fails keeps its cached value.
+ */
+export function refreshTrips(): AppThunk<Promise<void>> {
+  return async dispatch => {
+    await Promise.all([dispatch(refreshFollowedFlights()), dispatch(refreshAirport())]);
+    await dispatch(refreshTravelTimes());
+  };
+}
