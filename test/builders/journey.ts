@@ -89,7 +89,7 @@ export function buildItinerary({
     },
     atTime('08:00'),
   );
-  itinerary.steps = itinerary.steps.map((step) =>
+  itinerary.steps = itinerary.steps.map(step =>
     step.type === 'travel' ? { ...step, minutes: 40 } : step,
   );
   for (const [stepId, minutes] of Object.entries(stepMinutes)) {

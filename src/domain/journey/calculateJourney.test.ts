@@ -40,7 +40,7 @@ describe('a departure without a bag', () => {
   });
 
   it('starts each step when the previous one ends', () => {
-    const startTimes = buildJourney().timeline.map((step) => [step.id, formatTime(step.startTime)]);
+    const startTimes = buildJourney().timeline.map(step => [step.id, formatTime(step.startTime)]);
 
     expect(startTimes).toEqual([
       ['travel', '11:20'],
@@ -54,12 +54,17 @@ describe('a departure without a bag', () => {
   it.each([
     ['starts', '2027-09-26T06:10:00+13:00', '2027-09-26T01:30:00+12:00'],
     ['ends', '2027-04-04T05:10:00+12:00', '2027-04-04T02:30:00+13:00'],
-  ])('subtracts 220 elapsed minutes on the night that daylight saving %s', (_, scheduled, expected) => {
-    const flight = buildFlight({ scheduled });
-    const longItinerary = buildItinerary({ stepMinutes: { travel: 100 } });
+  ])(
+    'subtracts 220 elapsed minutes on the night that daylight saving %s',
+    (_, scheduled, expected) => {
+      const flight = buildFlight({ scheduled });
+      const longItinerary = buildItinerary({ stepMinutes: { travel: 100 } });
 
-    expect(buildJourney({ flight, itinerary: longItinerary }).leaveBy).toEqual(new Date(expected));
-  });
+      expect(buildJourney({ flight, itinerary: longItinerary }).leaveBy).toEqual(
+        new Date(expected),
+      );
+    },
+  );
 });
 
 describe('a departure with a bag', () => {

@@ -15,7 +15,10 @@ type Plan = Pick<
 >;
 
 /** Leave-by is the earlier of the times that meet the gate time and, with a bag, the bag-drop cut-off. */
-function planDeparture({ itinerary, flight, terminal }: JourneyInputs, steps: ResolvedStep[]): Plan {
+function planDeparture(
+  { itinerary, flight, terminal }: JourneyInputs,
+  steps: ResolvedStep[],
+): Plan {
   const bufferMinutes = itinerary.bufferMin;
   const targetTime = truncateToMinute(calculateGateTime(flight));
   const gatePlan: Plan = {
@@ -30,7 +33,7 @@ function planDeparture({ itinerary, flight, terminal }: JourneyInputs, steps: Re
   if (!itinerary.hasCheckedBag) return gatePlan;
 
   const bagDropCutoff = calculateBagDropCutoff(terminal, flight);
-  const stepsToBagDrop = steps.slice(0, steps.findIndex((step) => step.type === 'checkin') + 1);
+  const stepsToBagDrop = steps.slice(0, steps.findIndex(step => step.type === 'checkin') + 1);
   const bagDropLeaveBy = subMinutes(bagDropCutoff, sumMinutes(stepsToBagDrop) + bufferMinutes);
 
   return bagDropLeaveBy < gatePlan.leaveBy
@@ -64,8 +67,8 @@ function planPickup(
 export function calculateJourney(inputs: JourneyInputs, now: Date): Journey {
   const { itinerary, flight, travelEstimate, booking } = inputs;
   const resolvedSteps = resolveSteps(inputs, now);
-  const steps = resolvedSteps.filter((step) => step.type !== 'arrival');
-  const passengerSteps = resolvedSteps.filter((step) => step.type === 'arrival');
+  const steps = resolvedSteps.filter(step => step.type !== 'arrival');
+  const passengerSteps = resolvedSteps.filter(step => step.type === 'arrival');
 
   const plan =
     flight.direction === 'arrival'

@@ -73,7 +73,7 @@ describe('adding an outlet', () => {
 
     const { journey } = calculateOutletEffect(buildJourneyInputs(), visit, NOW);
 
-    expect(journey.timeline.slice(2, 4).map((step) => step.id)).toEqual([
+    expect(journey.timeline.slice(2, 4).map(step => step.id)).toEqual([
       'outlet-harbour-roast',
       'screening',
     ]);
@@ -84,13 +84,16 @@ describe('adding an outlet', () => {
 
     const twice = addOutletStep(once, buildOutletVisit({ minutes: 25 }));
 
-    expect(twice.steps.filter((step) => step.refId).map((step) => step.minutes)).toEqual([25]);
+    expect(twice.steps.filter(step => step.refId).map(step => step.minutes)).toEqual([25]);
   });
 
   it('and removing it restores the itinerary', () => {
     const itinerary = buildItinerary();
 
-    const restored = removeStep(addOutletStep(itinerary, buildOutletVisit()), 'outlet-harbour-roast');
+    const restored = removeStep(
+      addOutletStep(itinerary, buildOutletVisit()),
+      'outlet-harbour-roast',
+    );
 
     expect(restored).toEqual(itinerary);
   });

@@ -25,16 +25,15 @@ const ENTRY_STEP_TYPES = ['travel', 'parking', 'checkin', 'screening'];
  */
 export function calculateFreeTime(journey: Journey, now: Date): FreeTime {
   const { timeline, progress } = journey;
-  const lastEntryStep = timeline.filter((step) => ENTRY_STEP_TYPES.includes(step.type)).at(-1);
+  const lastEntryStep = timeline.filter(step => ENTRY_STEP_TYPES.includes(step.type)).at(-1);
   const passTime = max([lastEntryStep?.endTime ?? journey.leaveBy, truncateToMinute(now)]);
 
   const committedSteps = timeline
     .slice(lastEntryStep ? timeline.indexOf(lastEntryStep) + 1 : 0)
-    .filter((step) => step.id !== UNASSIGNED_STEP_ID && !step.completedAt);
+    .filter(step => step.id !== UNASSIGNED_STEP_ID && !step.completedAt);
   const bufferMinutes = journey.kind === 'departure' ? journey.bufferMinutes : 0;
   const availableMinutes = differenceInMinutes(journey.targetTime, passTime);
-  const hasPassedOutlets =
-    journey.kind === 'departure' && progress?.status === 'finished';
+  const hasPassedOutlets = journey.kind === 'departure' && progress?.status === 'finished';
 
   return {
     freeMinutes: hasPassedOutlets
@@ -42,7 +41,7 @@ export function calculateFreeTime(journey: Journey, now: Date): FreeTime {
       : Math.max(0, availableMinutes - sumMinutes(committedSteps) - bufferMinutes),
     passTime,
     canLeaveEarlier: progress === null && now < journey.leaveBy,
-    addedOutletIds: timeline.filter(isOutletStep).flatMap((step) => step.refId ?? []),
+    addedOutletIds: timeline.filter(isOutletStep).flatMap(step => step.refId ?? []),
   };
 }
 

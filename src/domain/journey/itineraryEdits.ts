@@ -25,9 +25,7 @@ function updateStep(
   stepId: string,
   changes: Partial<ItineraryStep>,
 ): Itinerary {
-  const steps = itinerary.steps.map((step) =>
-    step.id === stepId ? { ...step, ...changes } : step,
-  );
+  const steps = itinerary.steps.map(step => (step.id === stepId ? { ...step, ...changes } : step));
   return { ...itinerary, steps };
 }
 
@@ -87,8 +85,8 @@ function insertStep(
   if (!canAddStep(itinerary)) return itinerary;
 
   const steps = sortSteps(itinerary.steps);
-  const placementIndex = steps.findIndex((step) => FOLLOWING_STEP_IDS[placement].includes(step.id));
-  const completedCount = steps.filter((step) => step.completedAt).length;
+  const placementIndex = steps.findIndex(step => FOLLOWING_STEP_IDS[placement].includes(step.id));
+  const completedCount = steps.filter(step => step.completedAt).length;
   const step: ItineraryStep = { ...newStep, order: 0, source: 'user', completedAt: null };
 
   // Completed steps are always a prefix of the list, so a new step never goes before one.
@@ -99,7 +97,7 @@ function insertStep(
 /** Adds a visit, or changes its minutes if the outlet is already a step. */
 export function addOutletStep(itinerary: Itinerary, visit: OutletVisit): Itinerary {
   const id = `outlet-${visit.outletId}`;
-  if (itinerary.steps.some((step) => step.id === id)) {
+  if (itinerary.steps.some(step => step.id === id)) {
     return setStepMinutes(itinerary, id, visit.minutes);
   }
   return insertStep(
@@ -113,7 +111,7 @@ export function addCustomStep(
   itinerary: Itinerary,
   { label, minutes, placement }: { label: string; minutes: number; placement: StepPlacement },
 ): Itinerary {
-  const usedIds = new Set(itinerary.steps.map((step) => step.id));
+  const usedIds = new Set(itinerary.steps.map(step => step.id));
   let sequenceNumber = 1;
   while (usedIds.has(`custom-${sequenceNumber}`)) sequenceNumber += 1;
 
@@ -121,12 +119,15 @@ export function addCustomStep(
   return insertStep(itinerary, { id, type: 'custom', label, refId: null, minutes }, placement);
 }
 
-/** Removes a step that the user added. An outlet's minutes become unassigned again. */
+/**
+ * Removes a step that the user added. An outlet's minutes become unassigned again. Parking and
+ * screening are only reset, so that they return with a booking or a gate change.
+ */
 export function removeStep(itinerary: Itinerary, stepId: string): Itinerary {
   if (stepId === UNASSIGNED_STEP_ID) return setStepMinutes(itinerary, stepId, 0);
-  if (stepId === 'parking') return resetStepMinutes(itinerary, stepId);
+  if (stepId === 'parking' || stepId === 'screening') return resetStepMinutes(itinerary, stepId);
 
-  const steps = sortSteps(itinerary.steps).filter((step) => step.id !== stepId);
+  const steps = sortSteps(itinerary.steps).filter(step => step.id !== stepId);
   return replaceSteps(itinerary, steps);
 }
 
@@ -138,7 +139,7 @@ export function createItinerarySnapshot(journey: Journey, now: Date): Itinerary 
   const { itinerary, timeline, arrivalStep } = journey;
   const resolvedSteps = arrivalStep ? [...timeline, arrivalStep] : timeline;
 
-  const steps = itinerary.steps.map((step) => {
+  const steps = itinerary.steps.map(step => {
     const resolvedStep = resolvedSteps.find(({ id }) => id === step.id);
     const minutes = Math.min(resolvedStep?.minutes ?? 0, MAX_STEP_MINUTES);
     if (step.id === UNASSIGNED_STEP_ID) return { ...step, minutes };

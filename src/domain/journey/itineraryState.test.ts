@@ -37,7 +37,7 @@ describe('a departure', () => {
     const flight = buildFlight({ ...times, status: 'active' });
     const expiryTime = new Date(`2027-01-13T${clockTime}:00+13:00`);
 
-    const states = [new Date(expiryTime.getTime() - 1), expiryTime].map((now) =>
+    const states = [new Date(expiryTime.getTime() - 1), expiryTime].map(now =>
       calculateItineraryState(flight, 'active', now),
     );
 

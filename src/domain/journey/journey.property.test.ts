@@ -29,18 +29,22 @@ const outletIdArbitrary = fc.constantFrom('a', 'b', 'c');
 const editArbitrary = fc.oneof(
   fc
     .record({ outletId: outletIdArbitrary, minutes: minutesArbitrary, isAirside: fc.boolean() })
-    .map((visit) => (itinerary) => addOutletStep(itinerary, buildOutletVisit(visit))),
+    .map(visit => itinerary => addOutletStep(itinerary, buildOutletVisit(visit))),
   fc
     .record({
       label: fc.constant('Stop'),
       minutes: minutesArbitrary,
       placement: fc.constantFrom('onTheWay', 'beforeSecurity', 'afterSecurity'),
     })
-    .map((step) => (itinerary) => addCustomStep(itinerary, step)),
+    .map(step => itinerary => addCustomStep(itinerary, step)),
   fc
     .tuple(fc.constantFrom('checkin', 'screening', 'walk', 'shopping-dining'), minutesArbitrary)
-    .map(([stepId, minutes]) => (itinerary) => setStepMinutes(itinerary, stepId, minutes)),
-  outletIdArbitrary.map((outletId) => (itinerary) => removeStep(itinerary, `outlet-${outletId}`)),
+    .map(
+      ([stepId, minutes]) =>
+        itinerary =>
+          setStepMinutes(itinerary, stepId, minutes),
+    ),
+  outletIdArbitrary.map(outletId => itinerary => removeStep(itinerary, `outlet-${outletId}`)),
 );
 
 const inputsArbitrary = fc
@@ -67,9 +71,9 @@ const inputsArbitrary = fc
 
 it('leaves at the latest time that meets every deadline with the whole buffer', () => {
   fc.assert(
-    fc.property(inputsArbitrary, (inputs) => {
+    fc.property(inputsArbitrary, inputs => {
       const { timeline, finishTime, targetTime, bagDropCutoff } = calculateJourney(inputs, NOW);
-      const checkInEndTime = timeline.find((step) => step.type === 'checkin').endTime;
+      const checkInEndTime = timeline.find(step => step.type === 'checkin').endTime;
 
       const smallestMargin = Math.min(
         differenceInMinutes(targetTime, finishTime),
@@ -84,7 +88,7 @@ it('leaves at the latest time that meets every deadline with the whole buffer', 
 
 it('never moves leave-by for an airside visit that fits the free time', () => {
   fc.assert(
-    fc.property(inputsArbitrary, (inputs) => {
+    fc.property(inputsArbitrary, inputs => {
       const { freeMinutes } = calculateFreeTime(calculateJourney(inputs, NOW), NOW);
       const visit = buildOutletVisit({ minutes: freeMinutes });
 
@@ -96,7 +100,7 @@ it('never moves leave-by for an airside visit that fits the free time', () => {
 
 it('gives the same leave-by on a device that has only the synced itinerary', () => {
   fc.assert(
-    fc.property(inputsArbitrary, (inputs) => {
+    fc.property(inputsArbitrary, inputs => {
       const journey = calculateJourney(inputs, NOW);
       const itinerary = createItinerarySnapshot(journey, NOW);
 

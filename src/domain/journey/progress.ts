@@ -1,7 +1,15 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { subHours } from 'date-fns/subHours';
 import { findStepByType, isShoppingDiningStep, sumMinutes } from './steps';
 import { buildProjectedTimeline } from './timeline';
-import type { Deadline, JourneyProgress, TimelineStep } from './types';
+import type { Deadline, Journey, JourneyProgress, TimelineStep } from './types';
+
+const PROGRESS_PROMPT_HOURS = 6;
+
+/** Returns whether leave-by is close enough to prompt the user to mark that they have left. */
+export function isLeaveByNear(journey: Journey, now: Date): boolean {
+  return now >= subHours(journey.leaveBy, PROGRESS_PROMPT_HOURS);
+}
 
 interface Deadlines {
   targetDeadline: Deadline;
@@ -36,7 +44,7 @@ export function calculateProgress(
   leftAt: string,
   now: Date,
 ): JourneyProgress {
-  const currentStep = timeline.find((step) => !step.completedAt) ?? null;
+  const currentStep = timeline.find(step => !step.completedAt) ?? null;
   const margin = calculateMargin(timeline, deadlines);
   const progress = {
     currentStep,
@@ -48,7 +56,7 @@ export function calculateProgress(
   if (!currentStep) return { ...progress, status: 'finished' };
   if (margin.minutes >= 0) return { ...progress, status: 'onTrack' };
 
-  const essentialSteps = timeline.map((step) =>
+  const essentialSteps = timeline.map(step =>
     isShortenable(step) ? { ...step, minutes: 0 } : step,
   );
   const essentialMargin = calculateMargin(

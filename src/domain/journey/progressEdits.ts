@@ -9,16 +9,16 @@ export function markLeft(itinerary: Itinerary, now: Date): Itinerary {
 }
 
 export function unmarkLeft(itinerary: Itinerary): Itinerary {
-  const steps = itinerary.steps.map((step) => ({ ...step, completedAt: null }));
+  const steps = itinerary.steps.map(step => ({ ...step, completedAt: null }));
   return { ...itinerary, leftAt: null, steps };
 }
 
 /** Marks the step, every earlier step and leaving home, since each is implied by the next. */
 export function markStepDone(itinerary: Itinerary, stepId: string, now: Date): Itinerary {
-  const markedStep = itinerary.steps.find((step) => step.id === stepId);
+  const markedStep = itinerary.steps.find(step => step.id === stepId);
   if (!markedStep) return itinerary;
 
-  const steps = itinerary.steps.map((step) =>
+  const steps = itinerary.steps.map(step =>
     step.order <= markedStep.order
       ? { ...step, completedAt: step.completedAt ?? now.toISOString() }
       : step,
@@ -28,10 +28,10 @@ export function markStepDone(itinerary: Itinerary, stepId: string, now: Date): I
 
 /** Unmarks the step and every later step. */
 export function unmarkStep(itinerary: Itinerary, stepId: string): Itinerary {
-  const unmarkedStep = itinerary.steps.find((step) => step.id === stepId);
+  const unmarkedStep = itinerary.steps.find(step => step.id === stepId);
   if (!unmarkedStep) return itinerary;
 
-  const steps = itinerary.steps.map((step) =>
+  const steps = itinerary.steps.map(step =>
     step.order >= unmarkedStep.order ? { ...step, completedAt: null } : step,
   );
   return { ...itinerary, steps };
@@ -41,7 +41,9 @@ export function unmarkStep(itinerary: Itinerary, stepId: string): Itinerary {
 export function shortenShoppingDining(journey: Journey): Itinerary {
   let itinerary = journey.itinerary;
   let remainingMinutes = journey.progress?.shortening?.byMinutes ?? 0;
-  let unassignedMinutes = sumMinutes(journey.timeline.filter(({ id }) => id === UNASSIGNED_STEP_ID));
+  let unassignedMinutes = sumMinutes(
+    journey.timeline.filter(({ id }) => id === UNASSIGNED_STEP_ID),
+  );
 
   for (const step of journey.timeline.filter(isShortenable).reverse()) {
     const minutes = Math.max(0, step.minutes - remainingMinutes);

@@ -14,6 +14,6 @@ export function isInRefreshWindow(journey: Journey, now: Date): boolean {
 
 /** Travel minutes stop changing once the user has arrived, or the flight no longer needs them. */
 export function isTravelPending(journey: Journey): boolean {
-  const hasArrived = journey.timeline.some((step) => step.type === 'travel' && step.completedAt);
+  const hasArrived = journey.timeline.some(step => step.type === 'travel' && step.completedAt);
   return (journey.state === 'active' || journey.state === 'draft') && !hasArrived;
 }

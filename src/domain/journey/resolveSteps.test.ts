@@ -11,7 +11,7 @@ import { resolveSteps } from './resolveSteps';
 import { findFlightTerminal } from './terminalTimings';
 
 function resolveStep(stepId, inputs = {}, now = atTime('09:00')) {
-  return resolveSteps(buildJourneyInputs(inputs), now).find((step) => step.id === stepId);
+  return resolveSteps(buildJourneyInputs(inputs), now).find(step => step.id === stepId);
 }
 
 describe('screening', () => {
@@ -67,7 +67,10 @@ describe('the walk', () => {
     ['99', 15, 'longestWalk'],
     [null, 15, 'longestWalk'],
   ])('to gate %s takes %i minutes', (gate, minutes, basis) => {
-    expect(resolveStep('walk', { flight: buildFlight({ gate }) })).toMatchObject({ minutes, basis });
+    expect(resolveStep('walk', { flight: buildFlight({ gate }) })).toMatchObject({
+      minutes,
+      basis,
+    });
   });
 });
 

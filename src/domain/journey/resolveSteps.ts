@@ -73,5 +73,5 @@ function resolveStep(step: ItineraryStep, inputs: JourneyInputs, now: Date): Res
 
 /** Returns the steps that apply to the journey now, in order, with their current minutes. */
 export function resolveSteps(inputs: JourneyInputs, now: Date): ResolvedStep[] {
-  return sortSteps(inputs.itinerary.steps).flatMap((step) => resolveStep(step, inputs, now));
+  return sortSteps(inputs.itinerary.steps).flatMap(step => resolveStep(step, inputs, now));
 }

@@ -4,6 +4,7 @@ import type { ItineraryStep } from '../../api/generated';
 export const UNASSIGNED_STEP_ID = 'shopping-dining';
 export const MAX_STEP_COUNT = 30;
 export const MAX_STEP_MINUTES = 720;
+export const MAX_BUFFER_MINUTES = 60;
 
 type StepIdentity = Pick<ItineraryStep, 'id' | 'type'>;
 
@@ -27,5 +28,5 @@ export function findStepByType<Step extends StepIdentity>(
   steps: readonly Step[],
   type: ItineraryStep['type'],
 ): Step | undefined {
-  return steps.find((step) => step.type === type);
+  return steps.find(step => step.type === type);
 }

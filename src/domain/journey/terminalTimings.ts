@@ -9,8 +9,8 @@ export function findFlightTerminal(
 ): Terminal | undefined {
   const defaultCode = flight.isInternational ? 'I' : 'D';
   return (
-    terminals.find((terminal) => terminal.code === flight.terminal) ??
-    terminals.find((terminal) => terminal.code === defaultCode)
+    terminals.find(terminal => terminal.code === flight.terminal) ??
+    terminals.find(terminal => terminal.code === defaultCode)
   );
 }
 
@@ -18,7 +18,7 @@ function findGateRange(terminal: Terminal, flight: Flight) {
   // parseInt reads a lettered gate such as "4B" as gate 4.
   const gateNumber = Number.parseInt(flight.gate ?? '', 10);
   return terminal.gateRanges.find(
-    (range) => gateNumber >= range.firstGate && gateNumber <= range.lastGate,
+    range => gateNumber >= range.firstGate && gateNumber <= range.lastGate,
   );
 }
 
@@ -31,7 +31,7 @@ export function getWalkTiming(terminal: Terminal, flight: Flight): StepTiming {
   const gateRange = findGateRange(terminal, flight);
   if (gateRange) return { minutes: gateRange.walkMinutes, basis: 'typical' };
 
-  const walkMinutes = terminal.gateRanges.map((range) => range.walkMinutes);
+  const walkMinutes = terminal.gateRanges.map(range => range.walkMinutes);
   return { minutes: Math.max(0, ...walkMinutes), basis: 'longestWalk' };
 }
 

@@ -12,7 +12,7 @@ export function truncateToMinute(instant: Instant): Date {
 /** Places the steps end to end from `leaveBy`. */
 export function buildPlannedTimeline(steps: ResolvedStep[], leaveBy: Date): TimelineStep[] {
   let endTime = leaveBy;
-  return steps.map((step) => {
+  return steps.map(step => {
     const startTime = endTime;
     endTime = addMinutes(startTime, step.minutes);
     return { ...step, startTime, endTime };
@@ -26,7 +26,7 @@ export function buildProjectedTimeline(
   now: Date,
 ): TimelineStep[] {
   let endTime = truncateToMinute(leftAt);
-  return steps.map((step) => {
+  return steps.map(step => {
     const startTime = endTime;
     endTime = step.completedAt
       ? truncateToMinute(step.completedAt)

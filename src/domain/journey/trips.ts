@@ -50,4 +50,3 @@ export function isPastRetention(flightId: string, flight: Flight | undefined, no
 export function hasFollowEnded(flightId: string, flight: Flight | undefined, now: Date): boolean {
   return flight ? hasFlightExpired(flight, now) : isPastRetention(flightId, flight, now);
 }
-

@@ -1,4 +1,10 @@
-import type { Flight, Itinerary, ItineraryStep, ScreeningTime, Terminal } from '../../api/generated';
+import type {
+  Flight,
+  Itinerary,
+  ItineraryStep,
+  ScreeningTime,
+  Terminal,
+} from '../../api/generated';
 
 export type ItineraryState = Itinerary['state'];
 export type TravelMode = Itinerary['mode'];

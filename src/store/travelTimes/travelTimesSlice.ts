@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { TravelTime } from '../../api/generated';
 import type { TravelEstimate } from '../../domain/journey';
 import { persistSlice } from '../persistSlice';
-import { signedOut } from '../session/sessionSlice';
+import { signedOut } from '../session/sessionActions';
 
 const MAX_ENTRY_COUNT = 40;
 

@@ -30,7 +30,7 @@ export const selectInputsForItinerary = createSelector(
     (_state: RootState, itinerary: Itinerary) => itinerary,
     (state: RootState, itinerary: Itinerary) => selectFlightById(state, itinerary.flightId),
     (state: RootState, itinerary: Itinerary) =>
-      selectConfirmedBookingForItinerary(state, itinerary.id),
+      selectConfirmedBookingForItinerary(state, itinerary.id, itinerary.flightId),
     selectTerminals,
     selectScreeningByTerminal,
     selectTravelTimeEntries,

@@ -10,6 +10,7 @@ import {
   connectionLost,
   connectionRestored,
 } from '../device/deviceSlice';
+import { eventStreamConnected } from '../events/eventActions';
 import { selectFlightById } from '../flights/flightsSelectors';
 import { refreshFlight } from '../flights/flightsThunks';
 import type { AppStartListening } from '../types';
@@ -45,6 +46,12 @@ export function registerTripsListeners(startListening: AppStartListening): void 
         void dispatch(isLiveDataDue ? refreshTrips() : refreshFollowedFlights());
       }
     },
+  });
+
+  // The stream replays nothing, so changes made while it was closed must be fetched.
+  startListening({
+    actionCreator: eventStreamConnected,
+    effect: (_action, { dispatch }) => dispatch(refreshTrips()),
   });
 
   // A follow from another device, or from a booking, can name a flight that is not cached.

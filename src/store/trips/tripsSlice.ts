@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { Itinerary } from '../../api/generated';
+import type { Follow, Itinerary } from '../../api/generated';
 import {
   DEFAULT_SETTINGS,
   EMPTY_START_POINT,
@@ -9,15 +9,9 @@ import {
   type StartPoint,
 } from '../../domain/journey';
 import { persistSlice } from '../persistSlice';
-import { signedOut } from '../session/sessionSlice';
+import { signedOut } from '../session/sessionActions';
 
 const MAX_RECENT_START_COUNT = 5;
-
-export interface Follow {
-  flightId: string;
-  notify: boolean;
-  createdAt: string;
-}
 
 export type RememberedSettings = StartPoint & Pick<JourneySettings, 'mode' | 'bufferMin'>;
 

@@ -42,7 +42,8 @@ export function getOrCreateItinerary(flightId: string): AppThunk<Itinerary | und
     const flight = selectFlightById(state, flightId);
     return (
       selectItinerary(state, flightId) ??
-      (flight && createItinerary(createUuid(), flight, selectRememberedSettings(state), clock.now()))
+      (flight &&
+        createItinerary(createUuid(), flight, selectRememberedSettings(state), clock.now()))
     );
   };
 }
