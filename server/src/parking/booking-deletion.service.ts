@@ -34,7 +34,7 @@ export async function getAccountDeletionImpact(
 
 /**
  * Refunds the member's future bookings and removes personal data from all of them. Call it in the
- * transaction that deletes the member, before the delete. The refund job sends the refunds.
+ * transaction that deletes the member, after `lockUser`. The refund job sends the refunds.
  */
 export async function releaseBookingsForAccountDeletion(
   transaction: Transaction,

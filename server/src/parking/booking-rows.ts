@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { getOnlyRow, type Executor, type Transaction } from '../database/database.js';
 import { createNotFoundError } from '../http/problem.js';
 import { bookings, type BookingRow } from './parking.table.js';
@@ -10,12 +10,16 @@ export interface MemberBookingKey {
 
 /**
  * Every change to a booking or its payments takes this lock first. That serialises captures,
- * cancellations, expiry and completion, and gives all transactions one lock order.
+ * cancellations, expiry and completion. The lock order is member, booking, payment.
  */
 export async function lockBooking(
   transaction: Transaction,
   bookingId: string,
 ): Promise<BookingRow | undefined> {
+  // A later foreign key check takes this lock anyway, and could then deadlock with account deletion.
+  await transaction.execute(sql`
+    select from users where id = (select user_id from bookings where id = ${bookingId})
+    for key share`);
   const [booking] = await selectBooking(transaction, bookingId).for('update');
   return booking;
 }

@@ -1,7 +1,7 @@
 import { and, asc, eq, isNull, lte } from 'drizzle-orm';
 import type { ServerContext } from '../context.js';
 import { awardPoints } from '../rewards/points.service.js';
-import { saveBooking } from './booking-rows.js';
+import { lockBooking, saveBooking } from './booking-rows.js';
 import { bookings } from './parking.table.js';
 import { processEach } from './process-each.js';
 
@@ -24,6 +24,7 @@ export async function completeBookings(context: ServerContext): Promise<void> {
 
   await processEach(context, dueBookings, ({ id }) =>
     context.database.transaction(async transaction => {
+      await lockBooking(transaction, id);
       const [booking] = await transaction
         .update(bookings)
         .set({ state: 'completed' })

@@ -3,6 +3,7 @@ import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import { isApiError } from '../../api/apiError';
 import { api, type Booking, type ParkingCatalogue } from '../../api/generated';
 import { persistSlice } from '../persistSlice';
+import { signedOut } from '../session/sessionActions';
 
 export interface ParkingState {
   catalogue: ParkingCatalogue | null;
@@ -48,6 +49,7 @@ const parkingSlice = createSlice({
   },
   extraReducers: builder => {
     builder
+      .addCase(signedOut, ({ catalogue }) => ({ ...initialState, catalogue }))
       .addMatcher(endpoints.getParkingCatalogue.matchFulfilled, (state, { payload }) => {
         state.catalogue = payload;
       })
