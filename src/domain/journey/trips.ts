@@ -1,4 +1,3 @@
-import { addDays } from 'date-fns/addDays';
 import { addHours } from 'date-fns/addHours';
 import type { Flight } from '../../api/generated';
 import { getStartOfDate } from '../../lib';
@@ -12,7 +11,7 @@ export interface Trip {
 }
 
 /** An expired itinerary stays readable, as from an old notification, for this long. */
-const ITINERARY_RETENTION_DAYS = 7;
+const ITINERARY_RETENTION_HOURS = 7 * 24;
 /** Cached data that still shows no movement this long after the expected time is out of date. */
 const OVERDUE_HOURS = 3;
 
@@ -44,7 +43,7 @@ export function findNextTrip(trips: readonly Trip[], now: Date): Trip | undefine
 export function isPastRetention(flightId: string, flight: Flight | undefined, now: Date): boolean {
   const dateKey = /\d{4}-\d{2}-\d{2}/.exec(flightId)?.[0];
   const flightTime = flight ? getMovementTime(flight) : dateKey && getStartOfDate(dateKey);
-  return !flightTime || now >= addDays(flightTime, ITINERARY_RETENTION_DAYS);
+  return !flightTime || now >= addHours(flightTime, ITINERARY_RETENTION_HOURS);
 }
 
 export function hasFollowEnded(flightId: string, flight: Flight | undefined, now: Date): boolean {

@@ -1,5 +1,4 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { NIL as NIL_UUID } from 'uuid';
 
 import type { Itinerary } from '../../api/generated';
 import {
@@ -59,7 +58,7 @@ export function selectJourneyInputs(state: RootState, flightId: string): Journey
 /** An unsaved draft with the remembered settings. Its id is a placeholder. */
 const selectTypicalItinerary = createSelector(
   [selectFlightById, selectRememberedSettings],
-  (flight, settings) => flight && createItinerary(NIL_UUID, flight, settings, new Date(0)),
+  (flight, settings) => flight && createItinerary('unsaved', flight, settings, new Date(0)),
 );
 
 /** Returns the saved journey's inputs or, without one, inputs with the terminal's typical steps. */
