@@ -1,4 +1,5 @@
 import type { Flight, FlightBoard, FlightDetail } from '../../src/api/generated';
+import { mergeFlightDetail } from '../../src/store/flights/flightCache';
 
 const FEED_UPDATED_AT = '2027-01-12T09:41:00+13:00';
 
@@ -50,4 +51,16 @@ export function buildFlightBoard(overrides: Partial<FlightBoard> = {}): FlightBo
     lastScheduleDate: '2027-01-26',
     ...overrides,
   };
+}
+
+/** The flights slice with `flights` cached singly, for `preloadedState`. */
+export function buildFlightsState(flights: Partial<FlightDetail>[]) {
+  const state = {
+    flightsById: {},
+    boardsByKey: {},
+    detailsById: {},
+    streamConnectionCount: 0,
+  };
+  for (const flight of flights) mergeFlightDetail(state, buildFlightDetail(flight));
+  return state;
 }

@@ -1,5 +1,81 @@
-import { Text } from '../../components';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { FlightDirection } from '../../api/generated';
+import { Screen, SearchField, SegmentedControl, type Segment } from '../../components';
+import { listAlternativeBoards, type BoardQuery } from '../../domain/flights';
+import { useNow } from '../../hooks/useNow';
+import { getDateKey, MILLISECONDS_PER_HOUR } from '../../lib';
+import { selectBoard } from '../../store/flights/flightsSelectors';
+import { prefetchBoards, refreshBoard } from '../../store/flights/flightsThunks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { spacing } from '../../theme';
+import { BoardHeader } from './board/BoardHeader';
+import { DIRECTIONS } from './board/boardText';
+import { FlightBoard } from './board/FlightBoard';
+import { StaleFlightsBanner } from './StaleFlightsBanner';
+import { useLiveRefresh } from './useLiveRefresh';
+
+const DIRECTION_SEGMENTS: Segment<FlightDirection>[] = [
+  { value: 'departure', ...DIRECTIONS.departure },
+  { value: 'arrival', ...DIRECTIONS.arrival },
+];
 
 export function FlightsScreen() {
-  return <Text>Flights</Text>;
+  const dispatch = useAppDispatch();
+  const today = getDateKey(useNow(MILLISECONDS_PER_HOUR));
+  const [selection, setSelection] = useState<BoardQuery>({ direction: 'departure', date: today });
+  const [typedText, setTypedText] = useState('');
+  // The field echoes each key before the list renders its result.
+  const searchText = useDeferredValue(typedText.trim());
+  const clearSearch = useCallback(() => setTypedText(''), []);
+
+  // After midnight, a board that was showing today moves on to the new day.
+  const date = selection.date < today ? today : selection.date;
+  const { direction } = selection;
+  const boardQuery = useMemo(() => ({ direction, date }), [direction, date]);
+  const feedUpdatedAt = useAppSelector(
+    state => selectBoard(state, boardQuery)?.feedUpdatedAt ?? null,
+  );
+
+  const refresh = useLiveRefresh(
+    useCallback(async () => {
+      const result = await dispatch(refreshBoard(boardQuery));
+      // The other boards serve search suggestions, and offline use.
+      if (!result.error) void dispatch(prefetchBoards(listAlternativeBoards(boardQuery, today)));
+      return result;
+    }, [dispatch, boardQuery, today]),
+  );
+
+  return (
+    <Screen isScrollable={false} header={<BoardHeader feedUpdatedAt={feedUpdatedAt} />}>
+      <View style={styles.controls}>
+        <SegmentedControl
+          label="Departures or arrivals"
+          options={DIRECTION_SEGMENTS}
+          value={direction}
+          onChange={nextDirection => setSelection({ direction: nextDirection, date })}
+        />
+        <SearchField
+          label="Search flights"
+          placeholder="Flight number, airline or city"
+          value={typedText}
+          onChangeText={setTypedText}
+        />
+        <StaleFlightsBanner feedUpdatedAt={feedUpdatedAt} onRetry={refresh} />
+      </View>
+      <FlightBoard
+        boardQuery={boardQuery}
+        today={today}
+        searchText={searchText}
+        onSelectBoard={setSelection}
+        onClearSearch={clearSearch}
+        onRefresh={refresh}
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  controls: { gap: spacing.md, paddingBottom: spacing.sm, paddingHorizontal: spacing.gutter },
+});

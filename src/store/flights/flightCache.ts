@@ -1,19 +1,9 @@
-import type {
-  Flight,
-  FlightBoard,
-  FlightChangeEvent,
-  FlightDetail,
-  FlightDirection,
-} from '../../api/generated';
+import type { Flight, FlightBoard, FlightChangeEvent, FlightDetail } from '../../api/generated';
+import type { BoardQuery } from '../../domain/flights';
 import { addDaysToDateKey, getDateKey, toEpochMs, type DateKey } from '../../lib';
 
 /** The number of boards kept for dates after tomorrow. Today's and tomorrow's are always kept. */
 const LATER_BOARD_LIMIT = 2;
-
-export interface BoardQuery {
-  direction: FlightDirection;
-  date: DateKey;
-}
 
 export interface CachedBoard extends Omit<FlightBoard, 'flights'> {
   flightIds: string[];

@@ -1,15 +1,10 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
 import type { Flight, FlightChangeEvent } from '../../api/generated';
-import { toEpochMs } from '../../lib';
+import type { BoardQuery } from '../../domain/flights';
+import { toEpochMs, type DateKey } from '../../lib';
 import type { RootState } from '../types';
-import {
-  getBoardKey,
-  getFlightBoardKey,
-  isLater,
-  type BoardQuery,
-  type CachedBoard,
-} from './flightCache';
+import { getBoardKey, getFlightBoardKey, isLater, type CachedBoard } from './flightCache';
 
 const EMPTY_HISTORY: FlightChangeEvent[] = [];
 
@@ -37,6 +32,11 @@ export function selectFlightHistory(state: RootState, flightId: string): FlightC
 
 export function selectBoard(state: RootState, query: BoardQuery): CachedBoard | undefined {
   return state.flights.boardsByKey[getBoardKey(query)];
+}
+
+/** Returns the last date with a schedule, according to the most recently fetched board. */
+export function selectLastScheduleDate(state: RootState): DateKey | null {
+  return Object.values(state.flights.boardsByKey).pop()?.lastScheduleDate ?? null;
 }
 
 /** Returns the board's flights by scheduled time; none if the board is not cached. */

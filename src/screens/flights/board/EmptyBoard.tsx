@@ -1,0 +1,62 @@
+import { getErrorMessage } from '../../../api/apiError';
+import { EmptyState, ErrorState, SkeletonRows } from '../../../components';
+import type { BoardQuery } from '../../../domain/flights';
+import { addDaysToDateKey, type DateKey } from '../../../lib';
+import type { CachedBoard } from '../../../store/flights/flightCache';
+import { describeBoardDate } from './boardText';
+import { NoSearchResults } from './NoSearchResults';
+
+interface EmptyBoardProps {
+  board: CachedBoard | undefined;
+  /** The failure of the latest request for the board, if it failed. */
+  error: unknown;
+  boardQuery: BoardQuery;
+  today: DateKey;
+  searchText: string;
+  onSelectBoard: (query: BoardQuery) => void;
+  onClearSearch: () => void;
+  onRetry: () => void;
+}
+
+/** Explains why the board lists no flight. */
+export function EmptyBoard({ board, error, onRetry, ...props }: EmptyBoardProps) {
+  const { boardQuery, today, searchText, onSelectBoard } = props;
+  const { direction, date } = boardQuery;
+
+  if (!board) {
+    return error ? (
+      <ErrorState
+        title="We couldn’t load flights"
+        message={getErrorMessage(error)}
+        onRetry={onRetry}
+      />
+    ) : (
+      <SkeletonRows label="Loading flights" leading="time" rowCount={7} />
+    );
+  }
+  if (!board.isScheduleAvailable && board.flightIds.length === 0) {
+    return (
+      <EmptyState
+        icon="calendar-clock-outline"
+        title="Schedule not available yet"
+        message={`We don’t have the ${direction}s ${describeBoardDate(date, today)} yet. They’ll show here once the airlines publish them.`}
+        action={{ variant: 'tonal', icon: 'refresh', label: 'Check again', onPress: onRetry }}
+      />
+    );
+  }
+  if (searchText !== '') return <NoSearchResults {...props} />;
+
+  const otherDate = date === today ? addDaysToDateKey(today, 1) : today;
+  return (
+    <EmptyState
+      icon="weather-night"
+      title={date === today ? `No more ${direction}s today` : `No ${direction}s`}
+      message={`There are no ${direction}s to come ${describeBoardDate(date, today)}.`}
+      action={{
+        variant: 'tonal',
+        label: `See ${describeBoardDate(otherDate, today)}’s ${direction}s`,
+        onPress: () => onSelectBoard({ direction, date: otherDate }),
+      }}
+    />
+  );
+}
