@@ -1,4 +1,4 @@
-import type { FlightDetail, ListScreeningTimesApiResponse } from '../../api/generated';
+import type { FlightDetail, ScreeningTime } from '../../api/generated';
 import type { StreamEventName } from '../../services';
 import { selectIsForeground, selectIsOnline } from '../device/deviceSelectors';
 import type { AppStartListening, AppThunk, RootState } from '../types';
@@ -15,7 +15,7 @@ function selectShouldStream(state: RootState): boolean {
 function createEventAction(name: StreamEventName, data: string) {
   return name === 'flight'
     ? flightEventReceived(JSON.parse(data) as FlightDetail)
-    : screeningEventReceived(JSON.parse(data) as ListScreeningTimesApiResponse);
+    : screeningEventReceived({ screeningTimes: [JSON.parse(data) as ScreeningTime] });
 }
 
 /** Dispatches events until the stream ends or `signal` aborts. Resolves to its time open in ms. */
