@@ -50,7 +50,14 @@ export function startRuntime(
     }
   }
 
+  // The OS may end a backgrounded app before redux-persist's timer writes the last change.
+  const unsubscribeFromAppState = services.appState.subscribe(isForeground => {
+    if (!isForeground) void flushStorage();
+  });
+  void services.backgroundRefresh.register(refreshInBackground);
+
   function stop() {
+    unsubscribeFromAppState();
     unsubscribeFromDevice?.();
     stopListeners();
     store.dispatch(baseApi.util.resetApiState());
