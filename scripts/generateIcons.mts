@@ -20,7 +20,10 @@ const DISC: Shape = { color: hero, path: 'M18,54 a36,36 0 1,0 72,0 a36,36 0 1,0 
 
 /** A bar-tailed godwit in flight: far wing, legs, body with bill and eye, near wing. */
 const GODWIT: Shape[] = [
-  { color: heroAccent, path: 'M56,57 C60,50 60.5,44 58.5,39.5 C56.5,35 52.5,30.5 47.5,27.5 C49.5,35 49,46 48,58 Z' },
+  {
+    color: heroAccent,
+    path: 'M56,57 C60,50 60.5,44 58.5,39.5 C56.5,35 52.5,30.5 47.5,27.5 C49.5,35 49,46 48,58 Z',
+  },
   { color: heroAccent, path: 'M41,69.4 L27.5,74.2 a0.55,0.55 0 0,0 0.3,1 L43,70.8 Z' },
   {
     color: onHero,
@@ -29,7 +32,10 @@ const GODWIT: Shape[] = [
       'C74,51.8 80,50.3 85.6,47.6 C80.6,51.4 74.6,53.8 68.6,55.2 C67.8,56.8 66.4,57.8 65.4,60 ' +
       'C61,69 49,73 38.5,70.4 Z M63.9,53.5 a0.8,0.8 0 1,0 1.6,0 a0.8,0.8 0 1,0 -1.6,0 Z',
   },
-  { color: onHero, path: 'M55.5,59 C56,52 54.5,46.5 50.5,42.8 C46,38.6 38.5,35 30.5,33.5 C35.5,38.5 40,44.5 42,50 C43.4,54.5 43,59 41,64 Z' },
+  {
+    color: onHero,
+    path: 'M55.5,59 C56,52 54.5,46.5 50.5,42.8 C46,38.6 38.5,35 30.5,33.5 C35.5,38.5 40,44.5 42,50 C43.4,54.5 43,59 41,64 Z',
+  },
 ];
 
 function createVectorDrawable(shapes: Shape[], sizeDp: number, viewportSize: number): string {
@@ -66,10 +72,22 @@ async function renderPng(shapes: Shape[], sizePx: number, background: string | n
 
 const silhouette = GODWIT.map(shape => ({ ...shape, color: onHero }));
 const files = {
-  [`${ANDROID_DRAWABLES}/ic_launcher_foreground.xml`]: createVectorDrawable(GODWIT, 108, CANVAS_SIZE),
-  [`${ANDROID_DRAWABLES}/ic_launcher_round.xml`]: createVectorDrawable([DISC, ...GODWIT], 120, VISIBLE_SIZE),
+  [`${ANDROID_DRAWABLES}/ic_launcher_foreground.xml`]: createVectorDrawable(
+    GODWIT,
+    108,
+    CANVAS_SIZE,
+  ),
+  [`${ANDROID_DRAWABLES}/ic_launcher_round.xml`]: createVectorDrawable(
+    [DISC, ...GODWIT],
+    120,
+    VISIBLE_SIZE,
+  ),
   [`${ANDROID_DRAWABLES}/ic_notification.xml`]: createVectorDrawable(silhouette, 24, 64),
   [`${IOS_ASSETS}/AppIcon.appiconset/AppIcon.png`]: await renderPng(GODWIT, 1024, hero),
-  [`${IOS_ASSETS}/LaunchIcon.imageset/LaunchIcon@3x.png`]: await renderPng([DISC, ...GODWIT], 360, null),
+  [`${IOS_ASSETS}/LaunchIcon.imageset/LaunchIcon@3x.png`]: await renderPng(
+    [DISC, ...GODWIT],
+    360,
+    null,
+  ),
 };
 await Promise.all(Object.entries(files).map(([path, content]) => writeFile(path, content)));

@@ -8,7 +8,8 @@ interface SourceCodeModule extends TurboModule {
 
 /** The dev server runs on the host that served the bundle. */
 export function getDevApiUrl(): string {
-  const { scriptURL } = TurboModuleRegistry.getEnforcing<SourceCodeModule>('SourceCode').getConstants();
+  const { scriptURL } =
+    TurboModuleRegistry.getEnforcing<SourceCodeModule>('SourceCode').getConstants();
   const host = /^https?:\/\/([^:/]+)/.exec(scriptURL)?.[1];
   if (!host) throw new Error(`scriptURL (${scriptURL}) is not a Metro URL; run "npm run dev"`);
   return `http://${host}:${DEFAULT_DEV_API_PORT}`;

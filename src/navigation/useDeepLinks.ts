@@ -4,11 +4,16 @@ import { parseDeepLink } from '../domain/deepLinks';
 import { useServices } from '../hooks/useServices';
 import { navigationRef } from './navigationRef';
 
-const ROUTE_NAMES = { flight: 'FlightDetail', journey: 'Journey' } as const;
-
 function openDeepLink(url: string | null): void {
   const link = url === null ? null : parseDeepLink(url);
-  if (link) navigationRef.navigate(ROUTE_NAMES[link.target], { flightId: link.flightId });
+  switch (link?.target) {
+    case 'flight':
+      return navigationRef.navigate('FlightDetail', { flightId: link.id });
+    case 'journey':
+      return navigationRef.navigate('Journey', { flightId: link.id });
+    case 'booking':
+      return navigationRef.navigate('BookingDetail', { bookingId: link.id });
+  }
 }
 
 /** Opens the link or notification that launched the app, and each one tapped afterwards. */

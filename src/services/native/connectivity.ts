@@ -3,8 +3,8 @@ import NetInfo from '@react-native-community/netinfo';
 import type { ConnectivityService } from '../device';
 
 export function createConnectivity(apiUrl: string): ConnectivityService {
-  // The default reachability URL is a Google host. `configure` also removes existing listeners.
-  NetInfo.configure({ reachabilityUrl: `${apiUrl}/ping`, useNativeReachability: false });
+  // iOS checks reachability by fetching this URL, which defaults to a Google host.
+  NetInfo.configure({ reachabilityUrl: `${apiUrl}/ping` });
 
   return {
     // Both fields are null until known, which must not show the offline banner.
