@@ -9,6 +9,7 @@ const UNTRANSPILED_PACKAGES = [
   'immer',
   'react-redux',
   'standard-navigation',
+  'uuid',
 ];
 
 module.exports = {

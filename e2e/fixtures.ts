@@ -1,5 +1,6 @@
 import { test as baseTest, expect } from '@playwright/test';
 
+import type { NotificationPermissions } from '../src/services';
 import { AppDriver } from './support/AppDriver';
 import { captureScreen } from './support/captureScreen';
 import { TestServer } from './support/TestServer';
@@ -7,6 +8,8 @@ import { TestServer } from './support/TestServer';
 interface Fixtures {
   /** The server's clock at start-up. Override it with `test.use`. */
   startTime: string;
+  /** The permission at first launch. `undetermined` makes the app ask for it. */
+  notificationPermission: NotificationPermissions['status'];
   server: TestServer;
   /** The phone that `page` shows. Call `app.open()` to launch the app. */
   app: AppDriver;
@@ -17,6 +20,7 @@ interface Fixtures {
 
 export const test = baseTest.extend<Fixtures>({
   startTime: ['2027-01-12T09:41:00+13:00', { option: true }],
+  notificationPermission: ['granted', { option: true }],
 
   server: async ({ startTime }, use, testInfo) => {
     const server = new TestServer();
@@ -32,15 +36,17 @@ export const test = baseTest.extend<Fixtures>({
     }
   },
 
-  app: async ({ server, page }, use) => {
+  app: async ({ server, page, notificationPermission }, use) => {
     const app = new AppDriver(page, server);
+    await app.presetNotificationPermission(notificationPermission);
     await use(app);
     expect(app.uncaughtErrors).toEqual([]);
   },
 
-  secondApp: async ({ server, browser }, use) => {
+  secondApp: async ({ server, browser, notificationPermission }, use) => {
     const context = await browser.newContext();
     const app = new AppDriver(await context.newPage(), server);
+    await app.presetNotificationPermission(notificationPermission);
     await use(app);
     await context.close();
     expect(app.uncaughtErrors).toEqual([]);

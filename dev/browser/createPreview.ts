@@ -36,6 +36,7 @@ export async function createPreview(
   const device = createDeviceFakes(clock);
   const { connectivity, linking, location, notifications, tokenStorage } = device;
   linking.initialUrl = initialUrl;
+  notifications.permissions.set({ status: 'undetermined', canScheduleExactAlarms: true });
 
   persistObservable('clockOffsetMs', clock.offsetMs);
   persistObservable('isOnline', connectivity.isOnline);

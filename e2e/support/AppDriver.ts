@@ -2,7 +2,12 @@ import type { Page } from '@playwright/test';
 
 import type {} from '../../dev/browser/createPreview';
 import type { RootStackParamList, TabParamList } from '../../src/navigation/types';
-import type { NotificationContent, PushPayload, ScheduledNotification } from '../../src/services';
+import type {
+  NotificationContent,
+  NotificationPermissions,
+  PushPayload,
+  ScheduledNotification,
+} from '../../src/services';
 import type { TestServer } from './TestServer';
 
 /** Operates one simulated phone. `window.godwitPreview` exposes every fake to `page.evaluate`. */
@@ -14,6 +19,17 @@ export class AppDriver {
     private readonly server: TestServer,
   ) {
     page.on('pageerror', error => this.uncaughtErrors.push(error));
+  }
+
+  /** Applies at first launch only, so a later change survives a restart. */
+  async presetNotificationPermission(status: NotificationPermissions['status']): Promise<void> {
+    await this.page.addInitScript(
+      permissions => {
+        if (location.protocol !== 'http:') return;
+        localStorage['preview:notificationPermissions'] ??= JSON.stringify(permissions);
+      },
+      { status, canScheduleExactAlarms: true },
+    );
   }
 
   /** Launches the app, from the `godwit://` URL in `link` if there is one. */

@@ -4,10 +4,8 @@ import { createHttpClient } from '../../api/httpClient';
 import type { AppServices } from '../appServices';
 import { appState } from './appState';
 import { backgroundRefresh } from './backgroundRefresh';
-import { hasMapsApiKey } from './buildConfig';
 import { createConnectivity } from './connectivity';
 import { createEventStream } from './eventStream';
-import { GooglePinMap } from './GooglePinMap';
 import { linking } from './linking';
 import { location } from './location';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
@@ -31,8 +29,7 @@ export function createNativeServices(apiUrl: string): AppServices {
     storage: createAsyncStorage('godwit'),
     tokenStorage,
     DateTimePicker: NativeDateTimePicker,
-    // Google Maps crashes the app when a map mounts without a key.
-    PinMap: hasMapsApiKey() ? GooglePinMap : null,
+    PinMap: null,
     createPaymentService: null,
     push: null,
   };
