@@ -1,6 +1,6 @@
 import { addHours, min } from 'date-fns';
 import type { ServerContext } from '../context.js';
-import type { Transaction } from '../database/database.js';
+import type { Executor, Transaction } from '../database/database.js';
 import { findFlights } from '../flights/flights.service.js';
 import { ProblemError } from '../http/problem.js';
 import type { Itinerary } from '../itineraries/itineraries.dto.js';
@@ -8,7 +8,9 @@ import {
   findItineraryRow,
   listItineraries,
   writeItineraryRow,
+  type ItineraryRow,
 } from '../itineraries/itineraries.service.js';
+import { listBookedItineraryIds } from '../parking/bookings.service.js';
 import { lockUser } from '../users/users.service.js';
 import { getMovementTime } from './flight-changes.js';
 import type { Follow, FollowUpdate, Trips } from './follows.dto.js';
@@ -131,7 +133,7 @@ async function applyItinerary(
 
   // An edit to a journey that was deleted by an unfollow must not restore the follow.
   if (follow?.deletedAt && stored?.itineraryId === itineraryId) return;
-  if (stored && stored.editedAt > editedAt) return;
+  if (stored && !(await supersedesStored(transaction, stored, itineraryId, editedAt))) return;
 
   await writeItineraryRow(transaction, {
     userId,
@@ -143,6 +145,21 @@ async function applyItinerary(
   if (follow?.deletedAt !== null) {
     await upsertFollow(transaction, key, { notify: true, createdAt: editedAt });
   }
+}
+
+/** Of two itineraries for one flight, the one with a booking wins, and otherwise the later edit. */
+async function supersedesStored(
+  executor: Executor,
+  stored: ItineraryRow,
+  itineraryId: string,
+  editedAt: Date,
+): Promise<boolean> {
+  if (stored.document && stored.document.id !== itineraryId) {
+    const bookedIds = await listBookedItineraryIds(executor, stored.userId);
+    const hasBooking = bookedIds.includes(itineraryId);
+    if (hasBooking !== bookedIds.includes(stored.document.id)) return hasBooking;
+  }
+  return editedAt >= stored.editedAt;
 }
 
 /** Returns true if the itinerary remains because it was edited after `deletedAt`. */
@@ -173,8 +190,7 @@ function editTrip(
 ): Promise<void> {
   return context.database.transaction(async transaction => {
     const [flight] = await findFlights(transaction, [flightId]);
-    if (!flight)
-      throw new ProblemError(404, 'flight_not_found', `Flight ${flightId} was not found`);
+    if (!flight) throw new ProblemError(404, 'flight_not_found', `Flight ${flightId} was not found`);
     await lockUser(transaction, userId);
     await applyEdit(transaction, { userId, flight });
   });
