@@ -8,7 +8,8 @@ export async function createTripsClient({ api, context }) {
   return {
     member,
     saveFollow: (flightId, body = {}) => send('put', `/follows/${flightId}`, body),
-    deleteFollow: (flightId, deletedAt) => send('delete', `/follows/${flightId}`).query({ deletedAt }),
+    deleteFollow: (flightId, deletedAt) =>
+      send('delete', `/follows/${flightId}`).query({ deletedAt }),
     saveItinerary: itinerary => send('put', `/itineraries/${itinerary.flightId}`, itinerary),
     deleteItinerary: (flightId, deletedAt) =>
       send('delete', `/itineraries/${flightId}`).query({ deletedAt }),

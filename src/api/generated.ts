@@ -1,6 +1,21 @@
 import { baseApi as api } from './baseApi';
 const injectedRtkApi = api.injectEndpoints({
   endpoints: build => ({
+    previewAccountDeletion: build.query<
+      PreviewAccountDeletionApiResponse,
+      PreviewAccountDeletionApiArg
+    >({
+      query: () => ({ url: `/me/deletion-preview` }),
+    }),
+    deleteAccount: build.mutation<DeleteAccountApiResponse, DeleteAccountApiArg>({
+      query: queryArg => ({ url: `/me`, method: 'DELETE', body: queryArg.accountDeletion }),
+    }),
+    getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
+      query: () => ({ url: `/me` }),
+    }),
+    updateProfile: build.mutation<UpdateProfileApiResponse, UpdateProfileApiArg>({
+      query: queryArg => ({ url: `/me`, method: 'PATCH', body: queryArg.profileUpdate }),
+    }),
     searchAddresses: build.query<SearchAddressesApiResponse, SearchAddressesApiArg>({
       query: queryArg => ({
         url: `/addresses/search`,
@@ -258,16 +273,22 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.travelTimeRequest,
       }),
     }),
-    getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
-      query: () => ({ url: `/me` }),
-    }),
-    updateProfile: build.mutation<UpdateProfileApiResponse, UpdateProfileApiArg>({
-      query: queryArg => ({ url: `/me`, method: 'PATCH', body: queryArg.profileUpdate }),
-    }),
   }),
   overrideExisting: false,
 });
 export { injectedRtkApi as api };
+export type PreviewAccountDeletionApiResponse = /** status 200 Success */ AccountDeletionPreview;
+export type PreviewAccountDeletionApiArg = void;
+export type DeleteAccountApiResponse = unknown;
+export type DeleteAccountApiArg = {
+  accountDeletion: AccountDeletion;
+};
+export type GetProfileApiResponse = /** status 200 Success */ User;
+export type GetProfileApiArg = void;
+export type UpdateProfileApiResponse = /** status 200 Success */ User;
+export type UpdateProfileApiArg = {
+  profileUpdate: ProfileUpdate;
+};
 export type SearchAddressesApiResponse = /** status 200 Success */ AddressMatchList;
 export type SearchAddressesApiArg = {
   addressSearchRequest: AddressSearchRequest;
@@ -447,22 +468,68 @@ export type EstimateTravelTimeApiResponse = /** status 200 Success */ TravelTime
 export type EstimateTravelTimeApiArg = {
   travelTimeRequest: TravelTimeRequest;
 };
-export type GetProfileApiResponse = /** status 200 Success */ User;
-export type GetProfileApiArg = void;
-export type UpdateProfileApiResponse = /** status 200 Success */ User;
-export type UpdateProfileApiArg = {
-  profileUpdate: ProfileUpdate;
-};
-export type AddressMatch = {
-  /** For example `12 Queen Street, Auckland Central, Auckland`. */
+export type ParkingKind = 'short' | 'long' | 'valet';
+export type ParkingLineItem = {
   label: string;
-  lat: number;
-  lng: number;
-  matchPrecision: 'address' | 'street' | 'suburb';
+  amountCents: number;
 };
-export type AddressMatchList = {
-  /** At most five, best first. */
-  addresses: AddressMatch[];
+export type BookingState = 'pending' | 'confirmed' | 'cancelled' | 'refunded' | 'completed';
+export type PendingPayment = {
+  amountCents: number;
+  expiresAt: string;
+  /** The gateway has the payment, and no result yet. */
+  isProcessing: boolean;
+  /** Set if the payment is for an extension. */
+  extendedExitAt: string | null;
+};
+export type ReturnFlight = {
+  id: string;
+  flightIata: string;
+  originName: string;
+  landsAt: string;
+  /** Cancelled or diverted, so `landsAt` no longer applies. */
+  isDisrupted: boolean;
+  landsAfterExit: boolean;
+  suggestedExitAt: string;
+};
+export type Booking = {
+  id: string;
+  userId: string | null;
+  itineraryId: string | null;
+  flightId: string | null;
+  productId: string;
+  productName: string;
+  productKind: ParkingKind;
+  transferMinutes: number;
+  entryAt: string;
+  exitAt: string;
+  plate: string | null;
+  groomingIds: string[];
+  totalCents: number;
+  /** Included in `totalCents`. */
+  gstCents: number;
+  billableDayCount: number;
+  lineItems: ParkingLineItem[];
+  /** Cancelling at or after this instant is refused. */
+  cancellableUntil: string;
+  currency: 'NZD';
+  paymentRef: string | null;
+  code: string;
+  state: BookingState;
+  pendingPayment: PendingPayment | null;
+  returnFlight: ReturnFlight | null;
+};
+export type AccountDeletionPreview = {
+  /** Cancelled and refunded in full. */
+  refundedBookings: Booking[];
+  refundTotalCents: number;
+  /** Kept until exit. The code is emailed. */
+  parkedBookings: Booking[];
+  pointsBalance: number;
+  activeVoucherCount: number;
+  activeVoucherValueCents: number;
+  followCount: number;
+  itineraryCount: number;
 };
 export type FieldError = {
   field: string;
@@ -475,6 +542,42 @@ export type Problem = {
   code: string;
   detail: string;
   errors?: FieldError[];
+};
+export type AccountDeletion = {
+  password: string;
+};
+export type Tier = 'Base' | 'Silver' | 'Gold' | 'Platinum';
+export type User = {
+  id: string;
+  email: string;
+  name: string;
+  phone: string | null;
+  savedPlates: string[];
+  /** Whether changes to followed flights are emailed. */
+  emailAlertsOn: boolean;
+  memberNumber: string;
+  tier: Tier;
+  pointsBalance: number;
+  tierPoints: number;
+  createdAt: string;
+};
+export type ProfileUpdate = {
+  name?: string;
+  /** Null or an empty string removes the number. */
+  phone?: string | null;
+  savedPlates?: string[];
+  emailAlertsOn?: boolean;
+};
+export type AddressMatch = {
+  /** For example `12 Queen Street, Auckland Central, Auckland`. */
+  label: string;
+  lat: number;
+  lng: number;
+  matchPrecision: 'address' | 'street' | 'suburb';
+};
+export type AddressMatchList = {
+  /** At most five, best first. */
+  addresses: AddressMatch[];
 };
 export type AddressSearchRequest = {
   query: string;
@@ -508,21 +611,6 @@ export type SignUpRequest = {
   email: string;
   password: string;
   name: string;
-};
-export type Tier = 'Base' | 'Silver' | 'Gold' | 'Platinum';
-export type User = {
-  id: string;
-  email: string;
-  name: string;
-  phone: string | null;
-  savedPlates: string[];
-  /** Whether changes to followed flights are emailed. */
-  emailAlertsOn: boolean;
-  memberNumber: string;
-  tier: Tier;
-  pointsBalance: number;
-  tierPoints: number;
-  createdAt: string;
 };
 export type Session = {
   accessToken: string;
@@ -791,7 +879,6 @@ export type Outlet = {
 export type OutletList = {
   outlets: Outlet[];
 };
-export type ParkingKind = 'short' | 'long' | 'valet';
 export type ParkingProduct = {
   id: string;
   name: string;
@@ -820,10 +907,6 @@ export type ParkingCatalogue = {
   isPaymentAvailable: boolean;
   limits: ParkingLimits;
 };
-export type ParkingLineItem = {
-  label: string;
-  amountCents: number;
-};
 export type ParkingQuote = {
   totalCents: number;
   /** Included in `totalCents`. */
@@ -841,52 +924,6 @@ export type ParkingQuoteRequest = {
 };
 export type ParkingExitSuggestion = {
   exitAt: string;
-};
-export type BookingState = 'pending' | 'confirmed' | 'cancelled' | 'refunded' | 'completed';
-export type PendingPayment = {
-  amountCents: number;
-  expiresAt: string;
-  /** The gateway has the payment, and no result yet. */
-  isProcessing: boolean;
-  /** Set if the payment is for an extension. */
-  extendedExitAt: string | null;
-};
-export type ReturnFlight = {
-  id: string;
-  flightIata: string;
-  originName: string;
-  landsAt: string;
-  /** Cancelled or diverted, so `landsAt` no longer applies. */
-  isDisrupted: boolean;
-  landsAfterExit: boolean;
-  suggestedExitAt: string;
-};
-export type Booking = {
-  id: string;
-  userId: string | null;
-  itineraryId: string | null;
-  flightId: string | null;
-  productId: string;
-  productName: string;
-  productKind: ParkingKind;
-  transferMinutes: number;
-  entryAt: string;
-  exitAt: string;
-  plate: string | null;
-  groomingIds: string[];
-  totalCents: number;
-  /** Included in `totalCents`. */
-  gstCents: number;
-  billableDayCount: number;
-  lineItems: ParkingLineItem[];
-  /** Cancelling at or after this instant is refused. */
-  cancellableUntil: string;
-  currency: 'NZD';
-  paymentRef: string | null;
-  code: string;
-  state: BookingState;
-  pendingPayment: PendingPayment | null;
-  returnFlight: ReturnFlight | null;
 };
 export type BookingList = {
   bookings: Booking[];
@@ -1046,14 +1083,13 @@ export type TravelTimeRequest = {
   /** A time that can no longer be met means leaving now. */
   arriveAt: string;
 };
-export type ProfileUpdate = {
-  name?: string;
-  /** Null or an empty string removes the number. */
-  phone?: string | null;
-  savedPlates?: string[];
-  emailAlertsOn?: boolean;
-};
 export const {
+  usePreviewAccountDeletionQuery,
+  useLazyPreviewAccountDeletionQuery,
+  useDeleteAccountMutation,
+  useGetProfileQuery,
+  useLazyGetProfileQuery,
+  useUpdateProfileMutation,
   useSearchAddressesQuery,
   useLazySearchAddressesQuery,
   useGetAirportQuery,
@@ -1118,7 +1154,4 @@ export const {
   useLazyListScreeningTimesQuery,
   useEstimateTravelTimeQuery,
   useLazyEstimateTravelTimeQuery,
-  useGetProfileQuery,
-  useLazyGetProfileQuery,
-  useUpdateProfileMutation,
 } = injectedRtkApi;

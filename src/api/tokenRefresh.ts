@@ -7,6 +7,7 @@ import type { RootState } from '../store/types';
 import { isUnreachableError, type ApiError } from './apiError';
 import type { Session } from './generated';
 import { sendRequest, type ApiRequest, type ApiResult } from './sendRequest';
+import { createSingleFlight } from './singleFlight';
 
 // These routes get no token, so a CDN can cache them and a sign-out does not discard them.
 const PUBLIC_PATH_PATTERN =
@@ -23,25 +24,21 @@ const SESSION_ENDED_ERROR: ApiError = {
 /** The session that was current when a request started. */
 interface RequestSession {
   services: AppServices;
-  generation: number;
-  isCurrent(): boolean;
+  isCurrent: () => boolean;
   dispatch: BaseQueryApi['dispatch'];
 }
 
 type RefreshResult = { accessToken: string; error?: undefined } | { error: ApiError };
 
-const pendingRefreshes = new WeakMap<
-  AppServices,
-  { generation: number; result: Promise<RefreshResult> }
->();
+const joinRefresh = createSingleFlight<RefreshResult>();
 
 export function isPublicPath(path: string): boolean {
   return PUBLIC_PATH_PATTERN.test(path);
 }
 
 /**
- * Sends `request` with the member's access token, and refreshes the token once after a 401.
- * A response that arrives after its session has ended is replaced by an error.
+ * Sends `request` with the member's access token, and refreshes it once after a 401. Concurrent
+ * requests share that refresh. A response that arrives after its session ended becomes an error.
  */
 export async function sendWithAuthentication(
   request: ApiRequest,
@@ -67,22 +64,11 @@ export async function sendWithAuthentication(
   const result = await sendWithToken(tokens?.accessToken);
   if (result.error?.status !== 401 || !isCurrent()) return result;
 
-  const session = { services, generation, isCurrent, dispatch: queryApi.dispatch };
-  const refresh = await joinRefresh(session, tokens?.accessToken);
+  const session = { services, isCurrent, dispatch: queryApi.dispatch };
+  const refresh = await joinRefresh(services, generation, () =>
+    refreshTokens(session, tokens?.accessToken),
+  );
   return refresh.error ? { error: refresh.error } : sendWithToken(refresh.accessToken);
-}
-
-/** Shares one refresh between all requests of a session that fail concurrently. */
-function joinRefresh(session: RequestSession, rejectedToken?: string): Promise<RefreshResult> {
-  const { services, generation } = session;
-  const pending = pendingRefreshes.get(services);
-  if (pending?.generation === generation) return pending.result;
-
-  const result = refreshTokens(session, rejectedToken).finally(() => {
-    if (pendingRefreshes.get(services)?.result === result) pendingRefreshes.delete(services);
-  });
-  pendingRefreshes.set(services, { generation, result });
-  return result;
 }
 
 async function refreshTokens(

@@ -23,7 +23,10 @@ export async function previewAccountDeletion(
 
   return {
     ...bookings,
-    refundTotalCents: bookings.refundedBookings.reduce((sum, { totalCents }) => sum + totalCents, 0),
+    refundTotalCents: bookings.refundedBookings.reduce(
+      (sum, { totalCents }) => sum + totalCents,
+      0,
+    ),
     pointsBalance,
     activeVoucherCount: activeVouchers.length,
     activeVoucherValueCents: activeVouchers.reduce((sum, { valueCents }) => sum + valueCents, 0),

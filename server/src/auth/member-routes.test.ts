@@ -30,7 +30,7 @@ async function listAcceptingRoutes(api, accessToken) {
 describe('the member routes in openapi.json', () => {
   it('include every route for personal data', () => {
     const personalPathPattern =
-      /^\/(me|follows|itineraries|bookings|rewards|offers|vouchers|benefits)\b/;
+      /^\/(me|follows|itineraries|bookings|rewards(?!\/tiers)|offers|vouchers|benefits)\b/;
     const personalOperations = operations.filter(({ path }) => personalPathPattern.test(path));
 
     expect(personalOperations.length).toBeGreaterThan(20);

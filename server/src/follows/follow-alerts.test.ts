@@ -28,7 +28,9 @@ describe('flight change emails', () => {
 
     await changeFlight({ status: 'cancelled' });
 
-    expect(sentMails).toMatchObject([{ to: member.email, subject: 'NZ101 to Sydney is cancelled' }]);
+    expect(sentMails).toMatchObject([
+      { to: member.email, subject: 'NZ101 to Sydney is cancelled' },
+    ]);
   });
 
   it('combine a new time and gate', async () => {

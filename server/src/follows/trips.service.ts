@@ -190,7 +190,8 @@ function editTrip(
 ): Promise<void> {
   return context.database.transaction(async transaction => {
     const [flight] = await findFlights(transaction, [flightId]);
-    if (!flight) throw new ProblemError(404, 'flight_not_found', `Flight ${flightId} was not found`);
+    if (!flight)
+      throw new ProblemError(404, 'flight_not_found', `Flight ${flightId} was not found`);
     await lockUser(transaction, userId);
     await applyEdit(transaction, { userId, flight });
   });

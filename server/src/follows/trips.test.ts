@@ -148,7 +148,10 @@ describe("another member's trips", () => {
   it('cannot be read', async () => {
     const { otherClient } = await setUpTwoMembers();
 
-    expect([await otherClient.listFollows(), await otherClient.listItineraries()]).toEqual([[], []]);
+    expect([await otherClient.listFollows(), await otherClient.listItineraries()]).toEqual([
+      [],
+      [],
+    ]);
   });
 
   it('cannot be overwritten with the same itinerary id', async () => {

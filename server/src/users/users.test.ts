@@ -52,7 +52,10 @@ describe('PATCH /me', () => {
     const { api, context } = await createTestContext();
     const member = await createMember(context, { phone: '021 123 4567' });
 
-    await api.patch('/me').set(member.headers).send({ savedPlates: ['kwi 482'] });
+    await api
+      .patch('/me')
+      .set(member.headers)
+      .send({ savedPlates: ['kwi 482'] });
 
     expect((await api.get('/me').set(member.headers)).body).toMatchObject({
       name: 'Sam Taylor',

@@ -6,7 +6,7 @@ import {
   type SignUpVerification,
 } from '../../api/generated';
 import type { AppThunk } from '../types';
-import { startSession, UNTRACKED } from './sessionThunks';
+import { signOut, startSession, UNTRACKED } from './sessionThunks';
 
 // Each thunk here rejects with an `ApiError`.
 
@@ -40,5 +40,13 @@ export function resetPassword(passwordReset: PasswordReset): AppThunk<Promise<vo
 export function changePassword(passwordChange: PasswordChange): AppThunk<Promise<void>> {
   return async dispatch => {
     await dispatch(api.endpoints.changePassword.initiate({ passwordChange }, UNTRACKED)).unwrap();
+  };
+}
+
+export function deleteAccount(password: string): AppThunk<Promise<void>> {
+  return async dispatch => {
+    const argument = { accountDeletion: { password } };
+    await dispatch(api.endpoints.deleteAccount.initiate(argument, UNTRACKED)).unwrap();
+    await dispatch(signOut());
   };
 }

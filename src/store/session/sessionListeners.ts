@@ -1,10 +1,11 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+
 import { baseApi } from '../../api/baseApi';
 import { appForegrounded, appStarted, connectionRestored } from '../device/deviceSlice';
 import { selectIsForeground } from '../device/deviceSelectors';
 import type { AppStartListening } from '../types';
-import { signedOut } from './sessionActions';
+import { sessionRevoked, signedOut } from './sessionActions';
 import { refreshProfile } from './sessionThunks';
-import { isAnyOf } from '@reduxjs/toolkit';
 
 export function registerSessionListeners(startListening: AppStartListening): void {
   startListening({
@@ -18,6 +19,21 @@ export function registerSessionListeners(startListening: AppStartListening): voi
     matcher: isAnyOf(appStarted, appForegrounded, connectionRestored),
     async effect(_action, { dispatch, getState }) {
       if (selectIsForeground(getState())) await dispatch(refreshProfile());
+    },
+  });
+
+  // Sign-out removes the member's reminders, which must not go unnoticed while the app is closed.
+  startListening({
+    actionCreator: sessionRevoked,
+    async effect(_action, { getState, extra: { notifications } }) {
+      if (selectIsForeground(getState())) return;
+      await notifications.display({
+        id: 'session-revoked',
+        channel: 'reminders',
+        title: 'You’ve been signed out of Godwit',
+        body: 'Sign in again to get your reminders and flight alerts back.',
+        url: null,
+      });
     },
   });
 }

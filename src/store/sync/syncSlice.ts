@@ -1,7 +1,50 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { Follow, Itinerary } from '../../api/generated';
 import { persistSlice } from '../persistSlice';
+import { signedIn, signedOut } from '../session/sessionActions';
 
-const syncSlice = createSlice({ name: 'sync', initialState: {}, reducers: {} });
+/** Each kind is the name of the API operation that uploads it. */
+export type TripEdit = { flightId: string } & (
+  | { kind: 'saveFollow'; follow: Follow }
+  | { kind: 'saveItinerary'; itinerary: Itinerary }
+  | { kind: 'deleteFollow' | 'deleteItinerary'; deletedAt: string }
+);
 
+export interface SyncState {
+  /** False until the server acknowledges the trips that were on the device at sign-in. */
+  hasMerged: boolean;
+  /** A member's edits that the server has not acknowledged, oldest first. */
+  queue: { id: number; edit: TripEdit }[];
+  nextEditId: number;
+}
+
+const initialState: SyncState = { hasMerged: false, queue: [], nextEditId: 1 };
+
+const syncSlice = createSlice({
+  name: 'sync',
+  initialState,
+  reducers: {
+    /** Replaces the flight's previous edit if it is of the same kind. */
+    editQueued(state, { payload: edit }: PayloadAction<TripEdit>) {
+      const previous = state.queue.filter(entry => entry.edit.flightId === edit.flightId).pop();
+      if (previous?.edit.kind === edit.kind) {
+        state.queue = state.queue.filter(entry => entry.id !== previous.id);
+      }
+      state.queue.push({ id: state.nextEditId, edit });
+      state.nextEditId += 1;
+    },
+    editAcknowledged(state, { payload: id }: PayloadAction<number>) {
+      state.queue = state.queue.filter(entry => entry.id !== id);
+    },
+    mergeAcknowledged(state) {
+      state.hasMerged = true;
+    },
+  },
+  extraReducers: builder => {
+    builder.addCase(signedIn, () => initialState).addCase(signedOut, () => initialState);
+  },
+});
+
+export const { editQueued, editAcknowledged, mergeAcknowledged } = syncSlice.actions;
 export const createSyncReducer = persistSlice(syncSlice, { version: 1 });

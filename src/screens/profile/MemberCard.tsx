@@ -1,0 +1,59 @@
+import { View } from 'react-native';
+
+import type { User } from '../../api/generated';
+import { Divider, HeroCard, Stat, StatRow, Text } from '../../components';
+import { formatNumber } from '../../lib';
+import { createThemedStyles, radii, spacing } from '../../theme';
+
+const AVATAR_SIZE = 56;
+
+function getInitials(name: string): string {
+  const [firstInitial = '', ...otherInitials] = name.split(' ').map(word => Array.from(word)[0]);
+  return `${firstInitial}${otherInitials.pop() ?? ''}`.toUpperCase();
+}
+
+function Avatar({ name }: { name: string }) {
+  return (
+    <View aria-hidden style={useStyles().avatar}>
+      <Text variant="heading" color="onPrimary" maxFontSizeMultiplier={1}>
+        {getInitials(name)}
+      </Text>
+    </View>
+  );
+}
+
+export function MemberCard({ user }: { user: User }) {
+  const styles = useStyles();
+  const { memberNumber } = user;
+  return (
+    <HeroCard style={styles.card}>
+      <View style={styles.identity}>
+        <Avatar name={user.name} />
+        <View style={styles.names}>
+          <Text variant="heading">{user.name}</Text>
+          <Text variant="caption">{user.email}</Text>
+        </View>
+      </View>
+      <Divider isDashed />
+      <StatRow>
+        <Stat label="member" value={`${memberNumber.slice(0, 4)} ${memberNumber.slice(4)}`} />
+        <Stat label="tier" value={user.tier} />
+        <Stat label="points" value={formatNumber(user.pointsBalance)} />
+      </StatRow>
+    </HeroCard>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: { gap: spacing.lg },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  names: { flex: 1 },
+  avatar: {
+    width: AVATAR_SIZE,
+    height: AVATAR_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.primary,
+  },
+}));
