@@ -1,3 +1,5 @@
+import { JourneyScreen } from '../../screens/journey/JourneyScreen';
+import { JourneySetupScreen } from '../../screens/journey/setup/JourneySetupScreen';
 import { Stack } from '../Stack';
 
 export type JourneyParamList = {
@@ -5,4 +7,9 @@ export type JourneyParamList = {
   Journey: { flightId: string };
 };
 
-export const journeyScreens = <Stack.Group>{null}</Stack.Group>;
+export const journeyScreens = (
+  <Stack.Group>
+    <Stack.Screen name="JourneySetup" component={JourneySetupScreen} />
+    <Stack.Screen name="Journey" component={JourneyScreen} />
+  </Stack.Group>
+);

@@ -1,0 +1,157 @@
+import { expect, test } from '../fixtures';
+import {
+  chooseStartAddress,
+  FJ413_ID,
+  getStepRow,
+  NZ101_ID,
+  planJourney,
+} from '../support/journeys';
+
+test.beforeEach(async ({ server }) => {
+  await server.api.put('/dev/traffic', { fixedMinutes: 34 });
+  await server.api.put('/dev/screening/I', { waitMin: 14 });
+});
+
+test('planning', async ({ app, page, captureScreen }) => {
+  const press = (name: string | RegExp) => page.getByRole('button', { name }).last().click();
+  await app.open();
+  await expect(page.getByText('14 min')).toBeVisible();
+  await captureScreen('home-empty');
+
+  await app.navigate('JourneySetup', { flightId: NZ101_ID });
+  await app.denyLocation();
+  await press('Use current location');
+  await press('Save journey');
+  await captureScreen('setup-location-denied');
+
+  await page.getByRole('textbox', { name: 'Start address' }).fill('12 Queen');
+  await expect(page.getByRole('group', { name: 'Matching addresses' })).toBeVisible();
+  await captureScreen('setup-suggestions');
+
+  await chooseStartAddress(page);
+  await expect(page.getByText('Live traffic')).toBeVisible();
+  await captureScreen('setup');
+
+  await press('Save journey');
+  await captureScreen('setup-bag-question');
+
+  await press('Yes, I’m checking a bag');
+  await expect(getStepRow(page, 'Bag drop')).toBeVisible();
+  await captureScreen('journey');
+
+  await getStepRow(page, 'Bag drop').click();
+  await captureScreen('journey-edit-step');
+  await press('Save minutes');
+
+  await press('Add other step');
+  await captureScreen('journey-add-step');
+  await page.getByRole('textbox', { name: 'What is it?' }).fill('Collect Aroha');
+  await press('Add step');
+
+  await press('Add parking');
+  await captureScreen('journey-add-parking');
+  await press('Add parking time');
+
+  await press('Journey options');
+  await captureScreen('journey-menu');
+  await press('Delete journey');
+  await captureScreen('journey-delete');
+  await press('Keep journey');
+
+  await press('Back');
+  await captureScreen('home-journey');
+});
+
+test('the day of travel', async ({ app, page, server, captureScreen }) => {
+  const press = (name: string | RegExp) => page.getByRole('button', { name }).last().click();
+  const changeFlight = (changes: object) => server.api.patch(`/dev/flights/${NZ101_ID}`, changes);
+  const setTime = async (time: string) => {
+    await app.setTime(`2027-01-${time}:00+13:00`);
+    await server.api.put('/dev/feed', { mode: 'normal' });
+    await app.runBackgroundRefresh();
+  };
+  await app.open();
+  await planJourney(app, { hasCheckedBag: true });
+
+  await server.api.put('/dev/traffic', { fixedMinutes: 85 });
+  await changeFlight({ delayMinutes: 60 });
+  await setTime('12T10:15');
+  await expect(page.getByText('Traffic is heavy')).toBeVisible();
+  await captureScreen('journey-delayed-heavy-traffic');
+
+  await changeFlight({ status: 'cancelled' });
+  await expect(page.getByText('Your reminders have stopped').last()).toBeVisible();
+  await captureScreen('journey-cancelled');
+  await press('Back');
+  await captureScreen('home-cancelled');
+
+  await server.api.put('/dev/traffic', { fixedMinutes: 34 });
+  await changeFlight({ status: 'scheduled', delayMinutes: 0 });
+  await app.navigate('Journey', { flightId: NZ101_ID });
+  await setTime('12T11:25');
+  await press('I’ve left');
+  await captureScreen('journey-on-track');
+
+  await setTime('12T12:55');
+  await getStepRow(page, 'Security').click();
+  await press(/^I’m through security/);
+  await captureScreen('journey-short-of-time');
+
+  await setTime('12T13:15');
+  await expect(page.getByText('You’re 5 min behind')).toBeVisible();
+  await captureScreen('journey-behind');
+  await press('Back');
+  await captureScreen('home-progress');
+
+  await app.navigate('Journey', { flightId: NZ101_ID });
+  await setTime('12T14:30');
+  await expect(page.getByText('This flight has left Auckland')).toBeVisible();
+  await captureScreen('journey-departed');
+
+  await setTime('13T15:00');
+  await expect(page.getByText('This trip has ended')).toBeVisible();
+  await captureScreen('journey-expired');
+});
+
+test('pick-ups, drafts and offline', async ({ app, page, server, captureScreen }) => {
+  const press = (name: string | RegExp) => page.getByRole('button', { name }).last().click();
+  await server.api.patch(`/dev/flights/${FJ413_ID}`, { delayMinutes: 90 });
+  await app.open();
+  await app.navigate('JourneySetup', { flightId: FJ413_ID });
+  await chooseStartAddress(page, 'Titirangi');
+  await expect(page.getByText('Live traffic')).toBeVisible();
+  await captureScreen('pickup-setup');
+  await press('Save pick-up');
+  await expect(page.getByText('Their arrival')).toBeVisible();
+  await captureScreen('pickup');
+  await press('Back');
+  await captureScreen('home-pickup');
+
+  await app.navigate('JourneySetup', { flightId: NZ101_ID });
+  await press('Book parking');
+  await app.restart();
+  await expect(page.getByText('Finish planning')).toBeVisible();
+  await captureScreen('home-draft');
+  await app.navigate('Journey', { flightId: NZ101_ID });
+  await captureScreen('journey-draft');
+
+  await app.goOffline();
+  await press('Finish planning');
+  await press(/^Starting from/);
+  await page.getByRole('textbox', { name: 'Start address' }).fill('7 Beach Road');
+  await expect(page.getByText('We can’t search addresses')).toBeVisible();
+  await captureScreen('setup-offline');
+  await press('Save journey');
+  await expect(page.getByRole('textbox', { name: 'Minutes' })).toBeVisible();
+  await captureScreen('setup-manual-minutes');
+
+  await page.getByRole('textbox', { name: 'Minutes' }).fill('45');
+  await press('Save minutes');
+  await press('No, carry-on only');
+  await expect(getStepRow(page, 'Drive')).toBeVisible();
+  await captureScreen('journey-offline');
+
+  await app.navigate('JourneySetup', { flightId: 'NZ6-2027-01-20-departure' });
+  await expect(page.getByText('We couldn’t load this flight')).toBeVisible();
+  await captureScreen('setup-error');
+});

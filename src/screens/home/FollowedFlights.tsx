@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, ListCard, SectionHeader } from '../../components';
+import type { Trip } from '../../domain/journey';
+import { formatTimeWithDay } from '../../lib';
+import { spacing } from '../../theme';
+import { FlightRow } from '../flights/FlightRow';
+import { useToday } from '../journey/journeyHooks';
+
+export function FollowedFlights({ title, trips }: { title: string; trips: Trip[] }) {
+  const navigation = useNavigation();
+  const today = useToday();
+  if (trips.length === 0) return null;
+
+  return (
+    <>
+      <SectionHeader title={title} />
+      <ListCard>
+        {trips.map(({ flight, journey }) => (
+          <View key={flight.id}>
+            <FlightRow
+              hasDirection
+              flight={flight}
+              referenceTime={today}
+              onPress={flightId => navigation.navigate('FlightDetail', { flightId })}
+            />
+            {journey?.state === 'active' && (
+              <Button
+                variant="tonal"
+                size="small"
+                icon="map-marker-path"
+                label={
+                  journey.progress
+                    ? 'View journey'
+                    : `Leave by ${formatTimeWithDay(journey.leaveBy, today)}`
+                }
+                onPress={() => navigation.navigate('Journey', { flightId: flight.id })}
+                style={styles.journeyLink}
+              />
+            )}
+          </View>
+        ))}
+      </ListCard>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  journeyLink: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
+});

@@ -1,0 +1,118 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Divider, HeroCard, Icon, Stat, StatRow, Text } from '../../components';
+import { describeRoute, getShortTerminalName } from '../../domain/flights';
+import { findStepByType, getMovementTime, type Trip } from '../../domain/journey';
+import { formatDuration, formatTimeWithDay } from '../../lib';
+import { createThemedStyles, radii, sizes, spacing } from '../../theme';
+import { FlightStatusTag } from '../flights/FlightStatusTag';
+import { useToday } from '../journey/journeyHooks';
+import { TripHeadline } from '../journey/TripHeadline';
+import { JourneyBar } from './JourneyBar';
+import { useOpenTrip } from './useOpenTrip';
+
+const UNKNOWN_VALUE = 'TBC';
+
+function TripStats({ flight, journey }: Trip) {
+  const today = useToday();
+  const isActive = journey?.state === 'active';
+  const movementTime = formatTimeWithDay(getMovementTime(flight), today);
+  const terminalStat = <Stat label="terminal" value={getShortTerminalName(flight)} />;
+
+  if (flight.direction === 'arrival') {
+    return (
+      <StatRow>
+        {isActive && <Stat label="lands" value={movementTime} />}
+        {terminalStat}
+        {isActive ? (
+          <Stat label="meet at" value={formatTimeWithDay(journey.targetTime, today)} />
+        ) : (
+          <Stat label="airline" value={flight.airlineName} />
+        )}
+      </StatRow>
+    );
+  }
+
+  const screeningStep = isActive ? findStepByType(journey.timeline, 'screening') : undefined;
+  return (
+    <StatRow>
+      {isActive && <Stat label="departs" value={movementTime} />}
+      {terminalStat}
+      <Stat label="gate" value={flight.gate ?? UNKNOWN_VALUE} />
+      {screeningStep && (
+        <Stat
+          label="security"
+          value={`${screeningStep.source === 'estimate' ? '~' : ''}${formatDuration(screeningStep.minutes)}`}
+        />
+      )}
+      {!isActive && <Stat label="airline" value={flight.airlineName} />}
+    </StatRow>
+  );
+}
+
+/** Looks like a button, but the whole card is the touch target. */
+function CardAction({ label }: { label: string }) {
+  const actionStyles = useActionStyles();
+  return (
+    <View style={actionStyles.action}>
+      <Icon name="map-marker-path" size={20} color="onPrimary" />
+      <Text variant="label" color="onPrimary" style={styles.shrinkable}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+export function NextTripCard({ flight, journey }: Trip) {
+  const openTrip = useOpenTrip();
+  const isDisrupted = flight.status === 'cancelled' || flight.status === 'diverted';
+  const planLabel = flight.direction === 'arrival' ? 'Plan pick-up' : 'Plan journey';
+
+  return (
+    <HeroCard onPress={() => openTrip({ flight, journey })}>
+      <View style={styles.header}>
+        <Text variant="label" style={styles.shrinkable}>
+          {describeRoute(flight)}
+        </Text>
+        <FlightStatusTag isDetailed flight={flight} />
+      </View>
+      <TripHeadline flight={flight} journey={journey} />
+      {journey?.state === 'active' ? <JourneyBar journey={journey} /> : <Divider isDashed />}
+      {isDisrupted ? (
+        <Text color="textSecondary">
+          {journey ? 'Your reminders have stopped. ' : ''}Contact {flight.airlineName} for details.
+        </Text>
+      ) : (
+        <TripStats flight={flight} journey={journey} />
+      )}
+      {!isDisrupted && journey?.state !== 'active' && (
+        <CardAction label={journey ? 'Finish planning' : planLabel} />
+      )}
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  shrinkable: { flexShrink: 1 },
+});
+
+const useActionStyles = createThemedStyles(({ colors }) => ({
+  action: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.control,
+    marginTop: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.pill,
+    backgroundColor: colors.primary,
+  },
+}));

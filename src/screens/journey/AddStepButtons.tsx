@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Button, Text } from '../../components';
+import { canAddStep, type Journey } from '../../domain/journey';
+import { spacing } from '../../theme';
+
+export type AddStepKind = 'parking' | 'outlet' | 'custom';
+
+interface AddStepButtonsProps {
+  journey: Journey;
+  onAdd: (kind: AddStepKind) => void;
+}
+
+export function AddStepButtons({ journey, onAdd }: AddStepButtonsProps) {
+  if (!canAddStep(journey.itinerary)) {
+    return (
+      <Text variant="caption" align="center">
+        This journey is full. Remove a step to add another.
+      </Text>
+    );
+  }
+
+  const hasParking = journey.timeline.some(step => step.type === 'parking');
+  const renderButton = (kind: AddStepKind, label: string, accessibleName: string) => (
+    <Button
+      variant="tonal"
+      size="medium"
+      icon="plus"
+      label={label}
+      aria-label={accessibleName}
+      onPress={() => onAdd(kind)}
+      style={styles.button}
+    />
+  );
+
+  return (
+    <View style={styles.row}>
+      {journey.itinerary.mode === 'drive' &&
+        !hasParking &&
+        renderButton('parking', 'Parking', 'Add parking')}
+      {renderButton('outlet', 'Shop or eat', 'Add a place to shop or eat')}
+      {renderButton('custom', 'Other', 'Add other step')}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,22 @@
+import { ErrorState, Shimmer, SkeletonRows } from '../../components';
+import { radii } from '../../theme';
+
+const HERO_HEIGHT = 150;
+
+interface JourneyUnavailableProps {
+  isRefreshing: boolean;
+  onRetry: () => Promise<void>;
+}
+
+/** Shown while the flight or the terminal timings are not on the device. */
+export function JourneyUnavailable({ isRefreshing, onRetry }: JourneyUnavailableProps) {
+  if (!isRefreshing) {
+    return <ErrorState title="We couldn’t load this flight" onRetry={() => void onRetry()} />;
+  }
+  return (
+    <>
+      <Shimmer height={HERO_HEIGHT} radius={radii.hero} />
+      <SkeletonRows label="Loading journey" leading="time" rowCount={5} />
+    </>
+  );
+}

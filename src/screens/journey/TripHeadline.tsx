@@ -1,0 +1,93 @@
+import type { ReactNode } from 'react';
+
+import { Text } from '../../components';
+import {
+  getMovementTime,
+  type Journey,
+  type JourneyProgress,
+  type Trip,
+} from '../../domain/journey';
+import { formatDate, formatDayPrefix, formatDuration, formatTime } from '../../lib';
+import { Countdown } from './Countdown';
+import { HeroFigure } from './HeroFigure';
+import { useToday } from './journeyHooks';
+import { formatGate, getLeaveByLabel, getStepAppearance } from './journeyText';
+
+interface ProgressFigureProps {
+  journey: Journey;
+  progress: JourneyProgress;
+  tag?: ReactNode;
+}
+
+function ProgressFigure({ journey, progress, tag }: ProgressFigureProps) {
+  if (!progress.currentStep) {
+    const value =
+      journey.kind === 'pickup' ? 'You’re at arrivals' : `You’re at ${formatGate(journey.flight)}`;
+    return <HeroFigure isWords label="all steps done" value={value} tag={tag} />;
+  }
+
+  const figures = {
+    behind: { minutes: progress.behindMinutes, note: 'behind', color: 'error' },
+    tight: { minutes: progress.shortening?.byMinutes ?? 0, note: 'short', color: 'warning' },
+    onTrack: { minutes: progress.spareMinutes, note: 'to spare', color: 'primary' },
+  } as const;
+  const { minutes, note, color } =
+    figures[progress.status === 'finished' ? 'onTrack' : progress.status];
+
+  return (
+    <HeroFigure
+      label={`now: ${getStepAppearance(progress.currentStep, journey).title}`}
+      value={formatDuration(minutes)}
+      color={color === 'primary' ? undefined : color}
+      tag={tag}
+      note={
+        <Text variant="label" color={color}>
+          {note}
+        </Text>
+      }
+    />
+  );
+}
+
+/** The figure that matters now: leave-by, progress, the flight's time, or why there is none. */
+export function TripHeadline({ flight, journey, tag }: Trip & { tag?: ReactNode }) {
+  const today = useToday();
+  const movementTime = getMovementTime(flight);
+  const isArrival = flight.direction === 'arrival';
+  const getTimeProps = (time: Date) => ({
+    value: formatTime(time),
+    prefix: formatDayPrefix(time, today),
+    tag,
+  });
+
+  if (journey?.state === 'expired') {
+    return <HeroFigure isWords label={formatDate(movementTime)} value="This trip has ended" />;
+  }
+  if (flight.status === 'cancelled' || (isArrival && flight.status === 'diverted')) {
+    const label = `was due ${formatDate(flight.scheduled)}, ${formatTime(flight.scheduled)}`;
+    const value = flight.status === 'cancelled' ? 'Flight cancelled' : 'Flight diverted';
+    return <HeroFigure isWords label={label} value={value} color="error" />;
+  }
+  if (journey?.state === 'departed') {
+    return <HeroFigure label={isArrival ? 'landed' : 'departed'} {...getTimeProps(movementTime)} />;
+  }
+  if (journey?.progress) {
+    return <ProgressFigure journey={journey} progress={journey.progress} tag={tag} />;
+  }
+  if (journey?.state === 'active' && journey.hasTravelTime) {
+    return (
+      <HeroFigure
+        label={getLeaveByLabel(journey.itinerary)}
+        note={<Countdown isLeaveBy target={journey.leaveBy} />}
+        {...getTimeProps(journey.leaveBy)}
+      />
+    );
+  }
+  return (
+    <HeroFigure
+      label={isArrival ? 'lands' : 'departs'}
+      note={<Countdown target={movementTime} />}
+      {...getTimeProps(movementTime)}
+    />
+  );
+}

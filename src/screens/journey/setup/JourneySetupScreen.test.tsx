@@ -1,0 +1,136 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { buildFlightDetail } from '../../../../test/builders/flight';
+import { buildItinerary } from '../../../../test/builders/journey';
+import { createJourneyServices, QUEEN_STREET } from '../../../../test/createJourneyServices';
+import { buildProblem, NETWORK_ERROR } from '../../../../test/FakeHttpServer';
+import { renderApp } from '../../../../test/renderApp';
+import { renderJourney } from '../../../../test/renderJourney';
+import { settingsRemembered } from '../../../store/trips/tripsSlice';
+
+const getButton = name => screen.getByRole('button', { name });
+
+function renderSetup(options = {}) {
+  return renderJourney({ itinerary: null, route: 'JourneySetup', ...options });
+}
+
+async function typeAddress(user, text = '12 queen st') {
+  await user.paste(screen.getByLabelText('Start address'), text);
+}
+
+it('previews leave-by from the current location', async () => {
+  const { user } = await renderSetup();
+
+  await user.press(getButton('Use current location'));
+
+  expect(await screen.findByText('11:20')).toBeOnTheScreen();
+});
+
+it('requires an address when location is denied', async () => {
+  const { user, services } = await renderSetup();
+  services.location.result.set({ status: 'denied' });
+
+  await user.press(getButton('Use current location'));
+  await user.press(getButton('Save journey'));
+
+  expect(screen.getByText('Enter your start address.')).toBeOnTheScreen();
+});
+
+it('asks an unanswered bag question, then completes the save', async () => {
+  const { user, getItinerary } = await renderSetup();
+  await typeAddress(user);
+  await user.press(await screen.findByRole('button', { name: /12 Queen Street/ }));
+
+  await user.press(getButton('Save journey'));
+  await user.press(getButton('Yes, I’m checking a bag'));
+
+  expect(getItinerary()).toMatchObject({ state: 'active', hasCheckedBag: true });
+});
+
+it('accepts typed text that matches one address', async () => {
+  const { user, getItinerary } = await renderSetup();
+  await user.press(screen.getByRole('radio', { name: 'No' }));
+
+  await typeAddress(user);
+  await user.press(getButton('Save journey'));
+
+  expect(getItinerary().startLabel).toBe('12 Queen Street, Auckland Central, Auckland');
+});
+
+it('does not guess between addresses in two suburbs', async () => {
+  const { user, services } = await renderSetup();
+  const onehunga = { ...QUEEN_STREET, label: '12 Queen Street, Onehunga, Auckland' };
+  services.http.on('POST /addresses/search', { addresses: [QUEEN_STREET, onehunga] });
+
+  await typeAddress(user);
+  await user.press(getButton('Save journey'));
+
+  expect(screen.getByText('Choose your address from the list.')).toBeOnTheScreen();
+});
+
+it('refuses a start more than 400 km away', async () => {
+  const { user, services, getItinerary } = await renderSetup();
+  services.http.on('POST /travel-times', buildProblem(422, 'start_too_far'));
+  await user.press(screen.getByRole('radio', { name: 'No' }));
+
+  await user.press(getButton('Use current location'));
+  await user.press(getButton('Save journey'));
+
+  expect(screen.getByText(/more than 400 km/)).toBeOnTheScreen();
+  expect(getItinerary()).toBeUndefined();
+});
+
+it('asks for travel minutes while offline, then completes the save', async () => {
+  const { user, services, getItinerary } = await renderSetup();
+  await act(async () => services.connectivity.isOnline.set(false));
+  await user.press(screen.getByRole('radio', { name: 'No' }));
+  await typeAddress(user, '7 Beach Road');
+
+  await user.press(getButton('Save journey'));
+  await user.paste(screen.getByLabelText('Minutes'), '50');
+  await user.press(getButton('Save minutes'));
+
+  expect(getItinerary().leaveBy).toBe('2027-01-11T22:10:00.000Z');
+});
+
+it('starts from the remembered address and mode', async () => {
+  const { store, navigation } = await renderSetup({ route: null });
+  await act(async () => store.dispatch(settingsRemembered(buildItinerary({ mode: 'transit' }))));
+
+  await act(async () => navigation.navigate('JourneySetup', { flightId: buildFlightDetail().id }));
+
+  expect(screen.getByText('12 Queen Street')).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'Public transport' })).toBeChecked();
+});
+
+it('asks before discarding changes', async () => {
+  const { user } = await renderSetup();
+  await typeAddress(user);
+
+  await user.press(getButton('Back'));
+
+  expect(screen.getByRole('heading', { name: 'Leave without saving?' })).toBeOnTheScreen();
+});
+
+it('refuses to plan for a flight that has departed', async () => {
+  await renderSetup({ flight: buildFlightDetail({ status: 'active' }) });
+
+  expect(screen.getByRole('heading', { name: 'This flight has already flown' })).toBeOnTheScreen();
+});
+
+it('recovers when a flight that failed to load is retried', async () => {
+  const flight = buildFlightDetail();
+  const services = createJourneyServices();
+  services.http.on(`GET /flights/${flight.id}`, NETWORK_ERROR);
+  const { user } = await renderApp({
+    services,
+    route: 'JourneySetup',
+    params: { flightId: flight.id },
+  });
+  const retryButton = await screen.findByRole('button', { name: 'Retry' });
+  services.http.on(`GET /flights/${flight.id}`, flight);
+
+  await user.press(retryButton);
+
+  expect(await screen.findByRole('button', { name: 'Save journey' })).toBeOnTheScreen();
+});

@@ -1,0 +1,114 @@
+import { useState } from 'react';
+
+import { Banner, FieldError, IconButton, Input, ListCard, ListRow } from '../../../components';
+import type { StartPoint } from '../../../domain/journey';
+import { useServices } from '../../../hooks/useServices';
+import { joinDetails } from '../../../lib';
+import { isApproximateStart, splitAddressLabel } from '../journeyText';
+import { AddressSuggestions } from './AddressSuggestions';
+import { useCurrentLocation } from './useCurrentLocation';
+
+const MAX_QUERY_LENGTH = 200;
+
+function getStartSubtitle(startPoint: StartPoint): string {
+  if (startPoint.startPrecision === 'position') return 'From your phone’s location';
+  if (startPoint.startPrecision === 'none') return 'As you typed it';
+  const { locality } = splitAddressLabel(startPoint.startLabel);
+  return joinDetails(locality, isApproximateStart(startPoint) && 'approximate');
+}
+
+interface StartPointFieldProps {
+  startPoint: StartPoint;
+  /** The typed text, or null while the chosen start point is shown. */
+  query: string | null;
+  error: string | null;
+  onChangeQuery: (query: string) => void;
+  onSelect: (startPoint: StartPoint) => void;
+}
+
+export function StartPointField({
+  startPoint,
+  query,
+  error,
+  onChangeQuery,
+  onSelect,
+}: StartPointFieldProps) {
+  const { linking } = useServices();
+  const [isChanging, setIsChanging] = useState(false);
+  const { status, requestLocation, resetLocation } = useCurrentLocation(
+    startPoint.startPrecision === 'position' && startPoint.startLat === null,
+    onSelect,
+  );
+
+  const locateButton = (
+    <IconButton
+      variant="muted"
+      icon="crosshairs-gps"
+      label="Use current location"
+      isLoading={status === 'locating'}
+      onPress={requestLocation}
+    />
+  );
+
+  return (
+    <>
+      {query === null ? (
+        <>
+          <ListCard>
+            <ListRow
+              icon="map-marker-outline"
+              aria-label={`Starting from ${startPoint.startLabel}. Change`}
+              title={splitAddressLabel(startPoint.startLabel).title}
+              subtitle={getStartSubtitle(startPoint)}
+              subtitleColor={isApproximateStart(startPoint) ? 'warning' : undefined}
+              action={locateButton}
+              onPress={() => {
+                setIsChanging(true);
+                onChangeQuery('');
+              }}
+            />
+          </ListCard>
+          {error ? <FieldError message={error} /> : null}
+        </>
+      ) : (
+        <Input
+          label="Start address"
+          placeholder="Street address or suburb"
+          hint="Or use your location. It’s only used to work out your travel time."
+          icon="map-marker-outline"
+          autoComplete="street-address"
+          autoCorrect={false}
+          autoFocus={isChanging}
+          enterKeyHint="search"
+          maxLength={MAX_QUERY_LENGTH}
+          value={query}
+          error={error}
+          trailing={locateButton}
+          onChangeText={onChangeQuery}
+        />
+      )}
+      {status === 'denied' && (
+        <Banner
+          icon="map-marker-off-outline"
+          message="Location is off for Godwit, so type your start address."
+          action={{ label: 'Settings', onPress: () => void linking.openAppSettings() }}
+        />
+      )}
+      {status === 'unavailable' && (
+        <Banner
+          icon="map-marker-off-outline"
+          message="We couldn’t find your location. Try again, or type your start address."
+        />
+      )}
+      {query !== null && (
+        <AddressSuggestions
+          query={query}
+          onSelect={selected => {
+            resetLocation();
+            onSelect(selected);
+          }}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,121 @@
+import { useState } from 'react';
+
+import type { Itinerary } from '../../../api/generated';
+import {
+  applySettings,
+  calculateJourney,
+  type Journey,
+  type StartPoint,
+} from '../../../domain/journey';
+import { useAppDispatch } from '../../../store/hooks';
+import { refreshTravelTime } from '../../../store/travelTimes/travelTimesThunks';
+import { selectInputsForItinerary } from '../../../store/trips/journeySelectors';
+import { activateItinerary, saveItinerary } from '../../../store/trips/tripsThunks';
+import type { AppThunk } from '../../../store/types';
+import { useJourney } from '../journeyHooks';
+import { resolveTypedAddress } from './addressSearch';
+import { useTravelLookup } from './useTravelLookup';
+
+export type SetupEdit = (itinerary: Itinerary) => Itinerary;
+
+/** What stopped a save, and so what the form must ask for next. */
+export type SetupProblem = 'startMissing' | 'startAmbiguous' | 'startTooFar' | 'travel' | 'bag';
+
+/** Waits for the server only when no travel minutes are known for the route. */
+function findTravelProblem(itinerary: Itinerary): AppThunk<Promise<SetupProblem | null>> {
+  return async (dispatch, getState, { clock }) => {
+    const inputs = selectInputsForItinerary(getState(), itinerary);
+    if (inputs && calculateJourney(inputs, clock.now()).hasTravelTime) return null;
+
+    const outcome = await dispatch(refreshTravelTime(itinerary));
+    if (outcome === 'received') return null;
+    return outcome === 'tooFar' ? 'startTooFar' : 'travel';
+  };
+}
+
+/**
+ * Holds the form as a list of edits over the stored itinerary, so that saving never overwrites a
+ * step that a sync or another screen changed in the meantime.
+ */
+export function useJourneySetup(baseJourney: Journey, onSaved: () => void) {
+  const dispatch = useAppDispatch();
+  const [edits, setEdits] = useState<SetupEdit[]>([]);
+  const [query, setQuery] = useState(baseJourney.itinerary.startLabel ? null : '');
+  const [problem, setProblem] = useState<SetupProblem | null>(null);
+  const [isSaving, setIsSaving] = useState(false);
+
+  const itinerary = edits.reduce((edited, edit) => edit(edited), baseJourney.itinerary);
+  const journey = useJourney(itinerary) ?? baseJourney;
+  const travelStatus = useTravelLookup(journey);
+  const isBagUnanswered = ({ hasCheckedBag }: Itinerary) =>
+    journey.kind === 'departure' && hasCheckedBag === null;
+
+  function addEdit(edit: SetupEdit) {
+    setEdits(current => [...current, edit]);
+  }
+
+  function selectStartPoint(startPoint: StartPoint) {
+    addEdit(edited => applySettings(edited, startPoint));
+    setQuery(null);
+    setProblem(null);
+  }
+
+  function changeQuery(text: string) {
+    setQuery(text);
+    setProblem(null);
+  }
+
+  async function trySave(edited: Itinerary): Promise<SetupProblem | null> {
+    let candidate = edited;
+    if (query?.trim()) {
+      const startPoint = await dispatch(resolveTypedAddress(query));
+      if (!startPoint) return 'startAmbiguous';
+      selectStartPoint(startPoint);
+      candidate = applySettings(candidate, startPoint);
+    } else if (query !== null) {
+      return 'startMissing';
+    }
+
+    const travelProblem = await dispatch(findTravelProblem(candidate));
+    if (travelProblem) return travelProblem;
+    if (isBagUnanswered(candidate)) return 'bag';
+
+    dispatch(activateItinerary(candidate));
+    return null;
+  }
+
+  /** @param answer The edit that answers the current problem. */
+  async function save(answer?: SetupEdit) {
+    if (answer) addEdit(answer);
+    setProblem(null);
+    setIsSaving(true);
+    const nextProblem = await trySave(answer ? answer(itinerary) : itinerary);
+    setIsSaving(false);
+    setProblem(nextProblem);
+    if (!nextProblem) onSaved();
+  }
+
+  /** Stores the form so that a booking can link to it: as active if it is complete, else as a draft. */
+  function saveForBooking() {
+    const isComplete = query === null && journey.hasTravelTime && !isBagUnanswered(itinerary);
+    if (!isComplete && itinerary.state !== 'draft') return;
+
+    dispatch(isComplete ? activateItinerary(itinerary) : saveItinerary(itinerary));
+    setEdits([]);
+  }
+
+  return {
+    journey,
+    query,
+    travelStatus,
+    problem: travelStatus === 'tooFar' && query === null ? 'startTooFar' : problem,
+    isSaving,
+    hasUnsavedEdits: edits.length > 0 || Boolean(query),
+    addEdit,
+    changeQuery,
+    selectStartPoint,
+    dismissProblem: () => setProblem(null),
+    save,
+    saveForBooking,
+  };
+}
