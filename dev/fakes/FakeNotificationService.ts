@@ -12,7 +12,7 @@ const PENDING_NOTIFICATION_LIMIT = 50;
 
 export class FakeNotificationService implements NotificationService {
   readonly permissions = new Observable<NotificationPermissions>({
-    status: 'undetermined',
+    status: 'granted',
     canScheduleExactAlarms: true,
   });
   /** The user's answer to the system prompt, which appears only while `undetermined`. */

@@ -1,3 +1,51 @@
+import { useEffect, useState } from 'react';
+
+import { refreshTrips } from '../../../src/store/trips/refreshThunks';
+import { useDevContext } from '../../devContext';
+import { PanelButton, PanelRow, PanelSection, PanelSwitch } from '../controls';
+
+interface TrafficSettings {
+  isFailing: boolean;
+  fixedMinutes: number | null;
+}
+
+const DEFAULT_SETTINGS: TrafficSettings = { isFailing: false, fixedMinutes: null };
+const FIXED_MINUTES_OPTIONS = [null, 25, 40, 90];
+
 export function TravelSection() {
-  return null;
+  const { devServer, runtime } = useDevContext();
+  const [settings, setSettings] = useState(DEFAULT_SETTINGS);
+
+  useEffect(() => {
+    devServer.get<TrafficSettings>('/dev/traffic').then(
+      response => setSettings(response.data),
+      () => setSettings(DEFAULT_SETTINGS),
+    );
+  }, [devServer]);
+
+  async function updateSettings(change: Partial<TrafficSettings>) {
+    const response = await devServer.put<TrafficSettings>('/dev/traffic', change);
+    setSettings(response.data);
+    await runtime.store.dispatch(refreshTrips());
+  }
+
+  return (
+    <PanelSection title="Traffic">
+      <PanelSwitch
+        label="Fail traffic"
+        value={settings.isFailing}
+        onValueChange={isFailing => void updateSettings({ isFailing })}
+      />
+      <PanelRow>
+        {FIXED_MINUTES_OPTIONS.map(fixedMinutes => (
+          <PanelButton
+            key={String(fixedMinutes)}
+            label={fixedMinutes === null ? 'Simulated' : `Travel ${fixedMinutes} min`}
+            isSelected={fixedMinutes === settings.fixedMinutes}
+            onPress={() => updateSettings({ fixedMinutes })}
+          />
+        ))}
+      </PanelRow>
+    </PanelSection>
+  );
 }

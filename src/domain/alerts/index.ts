@@ -1,0 +1,2 @@
+export * from './lateReturnAlert';
+export * from './planNotifications';

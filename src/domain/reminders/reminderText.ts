@@ -1,0 +1,75 @@
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+
+import { formatDuration, formatTimeWithDay, type Instant } from '../../lib';
+import { createDeepLinkUrl } from '../deepLinks';
+import { describeRoute } from '../flights';
+import { getMovementTime } from '../journey';
+import type { NotificationMessage, ReminderSource } from './types';
+
+export const EARLY_REMINDER_MINUTES = 15;
+
+export function getReminderIds(flightId: string) {
+  return { early: `reminder:${flightId}:early`, leave: `reminder:${flightId}:leave` };
+}
+
+export function isReminderId(id: string): boolean {
+  return id.startsWith('reminder:');
+}
+
+/** Times name their day unless it is the day of `shownAt`. The lock screen shows no address. */
+function describeBasis({ journey, dataTime }: ReminderSource, shownAt: Instant): string {
+  const { flight, kind } = journey;
+  const departureVerb = flight.estimated ? 'now departs' : 'departs';
+  const arrivalVerb = flight.actual ? 'landed' : 'lands';
+  const verb = kind === 'pickup' ? arrivalVerb : departureVerb;
+  const time = formatTimeWithDay(getMovementTime(flight), shownAt);
+  return `${describeRoute(flight)} ${verb} at ${time}. Based on information from ${formatTimeWithDay(dataTime, shownAt)}.`;
+}
+
+function describePurpose({ journey }: ReminderSource): string {
+  return `${journey.kind === 'pickup' ? 'to meet' : 'for'} ${journey.flight.flightIata}`;
+}
+
+function createJourneyUrl({ journey }: ReminderSource): string {
+  return createDeepLinkUrl('journey', journey.flight.id);
+}
+
+export function createEarlyMessage(source: ReminderSource, shownAt: Instant): NotificationMessage {
+  const leaveBy = formatTimeWithDay(source.journey.leaveBy, shownAt);
+  return {
+    id: getReminderIds(source.journey.flight.id).early,
+    title: `Leave in ${EARLY_REMINDER_MINUTES} minutes ${describePurpose(source)}`,
+    body: `Leave by ${leaveBy}. ${describeBasis(source, shownAt)}`,
+    url: createJourneyUrl(source),
+  };
+}
+
+export function createLeaveMessage(source: ReminderSource, shownAt: Instant): NotificationMessage {
+  const { leaveBy, flight } = source.journey;
+  const lateness =
+    differenceInMinutes(shownAt, leaveBy) > 0
+      ? `Your time to leave was ${formatTimeWithDay(leaveBy, shownAt)}. `
+      : '';
+  return {
+    id: getReminderIds(flight.id).leave,
+    title: `Leave now ${describePurpose(source)}`,
+    body: `${lateness}${describeBasis(source, shownAt)}`,
+    url: createJourneyUrl(source),
+  };
+}
+
+/** `moveMinutes` is positive when leave-by has moved later. */
+export function createMoveMessage(
+  source: ReminderSource,
+  moveMinutes: number,
+  now: Date,
+): NotificationMessage {
+  const { leaveBy, flight } = source.journey;
+  const move = `${formatDuration(Math.abs(moveMinutes))} ${moveMinutes > 0 ? 'later' : 'earlier'}`;
+  return {
+    id: `leave-by:${flight.id}`,
+    title: `Leave by ${formatTimeWithDay(leaveBy, now)}, ${move}`,
+    body: describeBasis(source, now),
+    url: createJourneyUrl(source),
+  };
+}

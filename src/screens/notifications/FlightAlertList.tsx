@@ -1,0 +1,39 @@
+import { ListCard, ListRow, ToggleRow } from '../../components';
+import { describeRoute } from '../../domain/flights';
+import { getMovementTime } from '../../domain/journey';
+import { useNow } from '../../hooks/useNow';
+import { formatDateTime } from '../../lib';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectTrips } from '../../store/trips/journeySelectors';
+import { selectFollows } from '../../store/trips/tripsSelectors';
+import { followNotifyChanged } from '../../store/trips/tripsSlice';
+
+export function FlightAlertList() {
+  const dispatch = useAppDispatch();
+  const now = useNow();
+  const trips = useAppSelector(state => selectTrips(state, now));
+  const follows = useAppSelector(selectFollows);
+
+  return (
+    <ListCard>
+      {trips.length === 0 && (
+        <ListRow
+          icon="airplane"
+          iconTone="neutral"
+          title="No flights followed"
+          subtitle="Follow a flight to hear about its time, gate and status."
+        />
+      )}
+      {trips.map(({ flight }) => (
+        <ToggleRow
+          key={flight.id}
+          icon={flight.direction === 'departure' ? 'airplane-takeoff' : 'airplane-landing'}
+          title={describeRoute(flight)}
+          subtitle={formatDateTime(getMovementTime(flight))}
+          value={follows[flight.id]?.notify ?? false}
+          onChange={notify => dispatch(followNotifyChanged({ flightId: flight.id, notify }))}
+        />
+      ))}
+    </ListCard>
+  );
+}
