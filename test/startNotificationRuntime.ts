@@ -10,7 +10,10 @@ import { startTestRuntime } from './startTestRuntime';
 
 /** Travel 40, screening 20, dining 30 and buffer 15: leave by 11:35 for a flight at 14:00. */
 export function buildReminderItinerary(flight = buildFlight()) {
-  return buildItinerary({ flight, stepMinutes: { travel: 40, checkin: 0, screening: 20, walk: 0 } });
+  return buildItinerary({
+    flight,
+    stepMinutes: { travel: 40, checkin: 0, screening: 20, walk: 0 },
+  });
 }
 
 /** Services whose server has the airport and `flight`. `setServerFlight` changes that flight. */

@@ -43,7 +43,9 @@ function PermissionControls({ notifications }: { notifications: FakeNotification
       <PanelSwitch
         label="Refuse the system prompt"
         value={promptAnswer === 'denied'}
-        onValueChange={isRefused => notifications.promptAnswer.set(isRefused ? 'denied' : 'granted')}
+        onValueChange={isRefused =>
+          notifications.promptAnswer.set(isRefused ? 'denied' : 'granted')
+        }
       />
       <PanelSwitch
         label="Exact alarms"

@@ -110,7 +110,11 @@ function describeChange(trip: Trip, change: FlightChange, now: Date): AlertText 
 }
 
 /** A newer alert of the same kind replaces the older one, so no outdated gate stays on screen. */
-export function createFlightAlert(trip: Trip, change: FlightChange, now: Date): NotificationMessage {
+export function createFlightAlert(
+  trip: Trip,
+  change: FlightChange,
+  now: Date,
+): NotificationMessage {
   const { title, sentences } = describeChange(trip, change, now);
   return {
     id: `alert:${trip.flight.id}:${change.kind}`,

@@ -49,7 +49,10 @@ function planReminder(trip: WatchedTrip, inputs: NotificationInputs, now: Date) 
   const source = { journey, dataTime };
   const previous = inputs.history.baselinesByFlightId[flight.id]?.leaveBy ?? undefined;
   const { baseline, message } = detectLeaveByMove(source, previous, now);
-  return { baseline, message: message ?? findOverdueReminder(source, inputs.pendingReminders, now) };
+  return {
+    baseline,
+    message: message ?? findOverdueReminder(source, inputs.pendingReminders, now),
+  };
 }
 
 function shouldAlert(trip: WatchedTrip, change: FlightChange, hasReminder: boolean): boolean {
@@ -60,7 +63,10 @@ function shouldAlert(trip: WatchedTrip, change: FlightChange, hasReminder: boole
 }
 
 /** Returns the notifications to show now, and the history that records them as shown. */
-export function planImmediateNotifications(inputs: NotificationInputs, now: Date): NotificationPlan {
+export function planImmediateNotifications(
+  inputs: NotificationInputs,
+  now: Date,
+): NotificationPlan {
   const { baselinesByFlightId, expiryByAlertId } = inputs.history;
   const unexpiredAlertEntries = Object.entries(expiryByAlertId).filter(
     ([, expiresAt]) => toEpochMs(expiresAt) > now.getTime(),
@@ -68,7 +74,10 @@ export function planImmediateNotifications(inputs: NotificationInputs, now: Date
   const plan: NotificationPlan = {
     reminders: [],
     alerts: [],
-    history: { baselinesByFlightId: {}, expiryByAlertId: Object.fromEntries(unexpiredAlertEntries) },
+    history: {
+      baselinesByFlightId: {},
+      expiryByAlertId: Object.fromEntries(unexpiredAlertEntries),
+    },
   };
 
   for (const trip of inputs.trips) {

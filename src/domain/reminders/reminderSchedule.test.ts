@@ -21,7 +21,10 @@ describe('listExpectedReminders', () => {
   });
 
   it('names the day of data that is older than the day of the reminder', () => {
-    const [reminder] = listExpectedReminders([buildSource('2027-01-14T14:00:00+13:00')], atTime('09:00'));
+    const [reminder] = listExpectedReminders(
+      [buildSource('2027-01-14T14:00:00+13:00')],
+      atTime('09:00'),
+    );
 
     expect(reminder.body).toBe(
       'Leave by 11:20. NZ101 to Sydney departs at 14:00. Based on information from Tue 09:00.',

@@ -21,7 +21,11 @@ interface PermissionRowProps {
 function PermissionRow({ isAllowed, ...props }: PermissionRowProps) {
   const tone = isAllowed ? 'primary' : 'warning';
   return (
-    <ListRow {...props} iconTone={tone} trailing={<Tag label={isAllowed ? 'On' : 'Off'} tone={tone} />} />
+    <ListRow
+      {...props}
+      iconTone={tone}
+      trailing={<Tag label={isAllowed ? 'On' : 'Off'} tone={tone} />}
+    />
   );
 }
 

@@ -16,14 +16,14 @@ export function FlightAlertSwitch({ flightId }: { flightId: string }) {
 
   return (
     <>
-        <ToggleRow
-          icon={isOn ? 'bell-ring-outline' : 'bell-off-outline'}
-          title="Alerts"
-          subtitle={isOn ? 'Time, gate and status changes' : 'Off for this flight'}
-          aria-label="Alerts for this flight"
-          value={isOn}
-          onChange={notify => dispatch(followNotifyChanged({ flightId, notify }))}
-        />
+      <ToggleRow
+        icon={isOn ? 'bell-ring-outline' : 'bell-off-outline'}
+        title="Alerts"
+        subtitle={isOn ? 'Time, gate and status changes' : 'Off for this flight'}
+        aria-label="Alerts for this flight"
+        value={isOn}
+        onChange={notify => dispatch(followNotifyChanged({ flightId, notify }))}
+      />
       {isOn && <DeliveryWarning purpose="alerts" style={styles.warning} />}
       <PermissionSheet purpose="alerts" isNeeded={isOn} />
     </>

@@ -2,13 +2,16 @@ import { Banner, Button, Overline, Screen, ScreenHeader } from '../../components
 import type { RootScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectPermissionState } from '../../store/notifications/notificationsSelectors';
+import { EmailAlertSetting } from '../profile/EmailAlertSetting';
 import { DeliveryWarning } from './DeliveryWarning';
 import { DevicePermissionList } from './DevicePermissionList';
 import { FlightAlertList } from './FlightAlertList';
 import { ScheduledReminderList } from './ScheduledReminderList';
 import { useNotificationActions } from './useNotificationActions';
 
-export function NotificationSettingsScreen({ navigation }: RootScreenProps<'NotificationSettings'>) {
+export function NotificationSettingsScreen({
+  navigation,
+}: RootScreenProps<'NotificationSettings'>) {
   const isGranted = useAppSelector(selectPermissionState) === 'granted';
   const { sendTestReminder } = useNotificationActions();
 
@@ -33,6 +36,7 @@ export function NotificationSettingsScreen({ navigation }: RootScreenProps<'Noti
 
       <Overline>flight alerts</Overline>
       <FlightAlertList />
+      <EmailAlertSetting />
 
       <Banner
         tone="neutral"

@@ -40,7 +40,7 @@ export function ScheduledReminderList() {
   return (
     <ListCard>
       {reminders.map(({ id, title, triggerAt, url }) => {
-        const flightId = parseDeepLink(url ?? '')?.flightId;
+        const flightId = parseDeepLink(url ?? '')?.id;
         return (
           <ListRow
             key={id}

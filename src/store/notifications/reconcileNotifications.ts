@@ -50,7 +50,10 @@ function runPass(): AppThunk<Promise<boolean>> {
     const onceOnlyAlerts = selectLateReturnBookings(state).flatMap(
       booking => createLateReturnAlert(booking, now) ?? [],
     );
-    const plan = planImmediateNotifications({ trips, onceOnlyAlerts, pendingReminders, history }, now);
+    const plan = planImmediateNotifications(
+      { trips, onceOnlyAlerts, pendingReminders, history },
+      now,
+    );
     if (!isDeepEqual(plan.history, history)) dispatch(notificationHistoryChanged(plan.history));
 
     const isGranted = permissions.status === 'granted';
@@ -100,7 +103,10 @@ function listDeviceReminders(
     Object.values(getReminderIds(flightId)),
   );
   return [
-    ...listExpectedReminders(sources, now).map(item => ({ ...item, channel: 'reminders' as const })),
+    ...listExpectedReminders(sources, now).map(item => ({
+      ...item,
+      channel: 'reminders' as const,
+    })),
     ...pendingReminders.filter(
       ({ id, triggerAt }) => keptIds.includes(id) && toEpochMs(triggerAt) > now.getTime(),
     ),

@@ -31,7 +31,10 @@ async function applyOperation(app, operation, model) {
   } else if ('elapsedMinutes' in operation) {
     app.setTime(addMinutes(app.services.clock.now(), operation.elapsedMinutes));
   } else if ('permission' in operation) {
-    app.services.notifications.permissions.set({ status: permission, canScheduleExactAlarms: true });
+    app.services.notifications.permissions.set({
+      status: permission,
+      canScheduleExactAlarms: true,
+    });
     await app.dispatch(reconcileNotifications());
   } else {
     await app.restart();

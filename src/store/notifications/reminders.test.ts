@@ -62,18 +62,26 @@ describe('scheduled reminders', () => {
     expect(app.getTriggerTimes()).toEqual([]);
   });
 
-  it.each(['active', 'cancelled', 'diverted'])('are removed when the flight is %s', async status => {
-    const app = await startNotificationRuntime();
+  it.each(['active', 'cancelled', 'diverted'])(
+    'are removed when the flight is %s',
+    async status => {
+      const app = await startNotificationRuntime();
 
-    await app.changeFlight({ status });
+      await app.changeFlight({ status });
 
-    expect(app.getTriggerTimes()).toEqual([]);
-  });
+      expect(app.getTriggerTimes()).toEqual([]);
+    },
+  );
 
   it.each([
     ['starts', '2027-09-26T06:10:00+13:00', '2027-09-26T01:15+12:00', '2027-09-26T01:30+12:00'],
     ['ends', '2027-04-04T06:10:00+12:00', '2027-04-04T02:15+12:00', '2027-04-04T02:30+12:00'],
-    ['ends, early', '2027-04-04T05:45:00+12:00', '2027-04-04T02:50+13:00', '2027-04-04T02:05+12:00'],
+    [
+      'ends, early',
+      '2027-04-04T05:45:00+12:00',
+      '2027-04-04T02:50+13:00',
+      '2027-04-04T02:05+12:00',
+    ],
   ])('are exact on the night that daylight saving %s', async (_, scheduled, early, leave) => {
     const flight = buildFlight({ scheduled });
     // Gate lead 40, travel 115, screening 20, dining 30 and buffer 15 make 220 minutes.
@@ -121,7 +129,10 @@ describe('scheduled reminders', () => {
     const app = await startNotificationRuntime();
     const schedule = jest.spyOn(app.services.notifications, 'schedule');
 
-    app.services.notifications.permissions.set({ status: 'granted', canScheduleExactAlarms: false });
+    app.services.notifications.permissions.set({
+      status: 'granted',
+      canScheduleExactAlarms: false,
+    });
     await app.dispatch(reconcileNotifications());
 
     expect(schedule).toHaveBeenCalledTimes(2);
