@@ -31,6 +31,11 @@ const isBookingResponse = isAnyOf(
   endpoints.extendBooking.matchFulfilled,
 );
 
+const isPaymentFailure = isAnyOf(
+  endpoints.confirmBooking.matchRejected,
+  endpoints.abandonPayment.matchRejected,
+);
+
 /** Mirrors the server: an unpaid booking is deleted, and an unpaid extension is dropped. */
 function removePendingPayment(state: ParkingState, bookingId: string): void {
   const booking = state.bookingsById[bookingId];
@@ -69,7 +74,7 @@ const parkingSlice = createSlice({
       .addMatcher(endpoints.abandonPayment.matchFulfilled, (state, { meta }) => {
         removePendingPayment(state, meta.arg.originalArgs.id);
       })
-      .addMatcher(endpoints.confirmBooking.matchRejected, (state, { meta, payload }) => {
+      .addMatcher(isPaymentFailure, (state, { meta, payload }) => {
         const code = isApiError(payload) ? payload.code : null;
         if (code === 'payment_declined' || code === 'not_found') {
           removePendingPayment(state, meta.arg.originalArgs.id);

@@ -1,0 +1,38 @@
+import {
+  addDaysToDateKey,
+  getDateKey,
+  getStartOfDate,
+  MILLISECONDS_PER_HOUR,
+  MILLISECONDS_PER_MINUTE,
+} from '../../lib';
+
+const PICKER_STEP_MS = 5 * MILLISECONDS_PER_MINUTE;
+const DEFAULT_ENTRY_DAY_OFFSET = 2;
+const DEFAULT_ENTRY_HOUR = 9;
+const DEFAULT_TRIP_HOURS = 72;
+const DEFAULT_PICKUP_HOURS = 2;
+
+/** Returns the first picker step that the server's lead time allows. */
+export function getEarliestEntry(now: Date, minLeadHours: number): Date {
+  const earliestMs = now.getTime() + minLeadHours * MILLISECONDS_PER_HOUR;
+  return new Date((Math.floor(earliestMs / PICKER_STEP_MS) + 1) * PICKER_STEP_MS);
+}
+
+/**
+ * Returns the entry time that the form starts with.
+ *
+ * @param arrivalTime When the journey reaches the car park, if the stay is for a journey.
+ */
+export function getDefaultEntry(arrivalTime: Date | null, earliestEntry: Date): Date {
+  if (arrivalTime === null) {
+    const dateKey = addDaysToDateKey(getDateKey(earliestEntry), DEFAULT_ENTRY_DAY_OFFSET);
+    return new Date(getStartOfDate(dateKey).getTime() + DEFAULT_ENTRY_HOUR * MILLISECONDS_PER_HOUR);
+  }
+  const arrivalMs = Math.floor(arrivalTime.getTime() / PICKER_STEP_MS) * PICKER_STEP_MS;
+  return new Date(Math.max(arrivalMs, earliestEntry.getTime()));
+}
+
+export function getDefaultExit(entryAt: Date, isPickup: boolean): Date {
+  const hours = isPickup ? DEFAULT_PICKUP_HOURS : DEFAULT_TRIP_HOURS;
+  return new Date(entryAt.getTime() + hours * MILLISECONDS_PER_HOUR);
+}

@@ -1,0 +1,2 @@
+export * from './bookingPhase';
+export * from './defaultStay';

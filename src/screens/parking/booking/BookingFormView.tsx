@@ -1,0 +1,77 @@
+import { useRef, type ReactNode } from 'react';
+import type { ScrollView } from 'react-native';
+
+import { Banner, Button, FooterSummary, Screen } from '../../../components';
+import { formatMoney } from '../../../lib';
+import { describeParkingError, hasFieldErrors } from '../bookingDisplay';
+import { CancellationBanner, PaymentUnavailableBanner } from '../ParkingBanners';
+import { PriceBreakdown } from '../PriceBreakdown';
+import { GroomingPicker } from './GroomingPicker';
+import { PlateField } from './PlateField';
+import { ProductPicker } from './ProductPicker';
+import { StayFields } from './StayFields';
+import { useBookingForm } from './useBookingForm';
+import type { BookingFormOptions } from './useBookingValues';
+
+interface BookingFormViewProps extends BookingFormOptions {
+  header: ReactNode;
+  canPay: boolean;
+}
+
+export function BookingFormView({ header, canPay, ...options }: BookingFormViewProps) {
+  const scrollRef = useRef<ScrollView>(null);
+  const form = useBookingForm(options, () => scrollRef.current?.scrollTo({ y: 0 }));
+  const { values, quote, quoteError } = form;
+  const { products, groomingPackages } = options.catalogue;
+
+  const footer = (
+    <FooterSummary label="total, NZD" value={quote ? formatMoney(quote.totalCents) : '—'}>
+      <Button
+        label={canPay ? 'Continue to payment' : 'Booking unavailable'}
+        isDisabled={!canPay || Boolean(quoteError)}
+        isLoading={canPay && form.isBusy}
+        onPress={form.submit}
+      />
+    </FooterSummary>
+  );
+
+  return (
+    <Screen header={header} footer={footer} scrollRef={scrollRef}>
+      {!canPay && <PaymentUnavailableBanner />}
+      {quoteError && !hasFieldErrors(quoteError) ? (
+        <Banner
+          icon="cloud-off-outline"
+          title="We couldn’t get a price"
+          message={describeParkingError(quoteError)}
+          action={{ label: 'Retry', onPress: form.retryQuote }}
+        />
+      ) : null}
+      <ProductPicker
+        products={products}
+        selectedProduct={form.product}
+        error={form.getError('productId')}
+        onSelect={productId => form.change({ productId })}
+      />
+      <StayFields form={form} />
+      {canPay && (
+        <PlateField
+          plate={values.plate}
+          savedPlates={form.savedPlates}
+          isRequired={form.product.kind === 'valet'}
+          shouldSave={values.shouldSavePlate}
+          error={form.getError('plate')}
+          onChange={plate => form.change({ plate })}
+          onShouldSaveChange={shouldSavePlate => form.change({ shouldSavePlate })}
+        />
+      )}
+      <GroomingPicker
+        packages={groomingPackages}
+        selectedIds={values.groomingIds}
+        error={form.getError('groomingIds')}
+        onChange={groomingIds => form.change({ groomingIds })}
+      />
+      {!quoteError && <PriceBreakdown lineItems={quote?.lineItems} />}
+      {quote && canPay && <CancellationBanner cancellableUntil={quote.cancellableUntil} />}
+    </Screen>
+  );
+}

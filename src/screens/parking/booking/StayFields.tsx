@@ -1,0 +1,105 @@
+import { useState } from 'react';
+
+import { Banner, ListRow } from '../../../components';
+import { getMovementTime } from '../../../domain/journey';
+import { findOverlappingBooking } from '../../../domain/parking';
+import { useServices } from '../../../hooks/useServices';
+import { formatCount, formatDateTime, formatTimeWithDay } from '../../../lib';
+import { ReturnFlightSheet } from '../ReturnFlightSheet';
+import { StayCard } from '../StayCard';
+import type { BookingForm } from './useBookingForm';
+
+function StayWarnings({ form }: { form: BookingForm }) {
+  const { values, arrivalTime, suggestedExit } = form;
+  const overlappingBooking = findOverlappingBooking(form.bookings, values);
+  return (
+    <>
+      {arrivalTime && arrivalTime < values.entryAt && (
+        <Banner
+          tone="info"
+          message={`Your journey reaches the car park at ${formatTimeWithDay(arrivalTime, values.entryAt)}, before this entry time.`}
+        />
+      )}
+      {suggestedExit && suggestedExit > values.exitAt && (
+        <Banner
+          message={`You may not reach your car until ${formatDateTime(suggestedExit)}.`}
+          action={{ label: 'Use that', onPress: () => form.change({ exitAt: undefined }) }}
+        />
+      )}
+      {overlappingBooking && (
+        <Banner
+          message={`You already have ${overlappingBooking.productName} booked from ${formatDateTime(overlappingBooking.entryAt)}.`}
+        />
+      )}
+    </>
+  );
+}
+
+export function StayFields({ form }: { form: BookingForm }) {
+  const { DateTimePicker } = useServices();
+  const [pickerField, setPickerField] = useState<'entryAt' | 'exitAt'>('entryAt');
+  const [overlay, setOverlay] = useState<'picker' | 'returnFlight' | null>(null);
+  const { values, quote } = form;
+  const { entryAt, exitAt, returnFlight } = values;
+  const returnFlightError = form.getError('returnFlightId');
+
+  const describeField = (field: 'entryAt' | 'exitAt', label: string) => ({
+    label,
+    time: values[field],
+    error: form.getError(field),
+    onPress() {
+      setPickerField(field);
+      setOverlay('picker');
+    },
+  });
+
+  function changeAndClose(changes: Parameters<BookingForm['change']>[0]) {
+    setOverlay(null);
+    form.change(changes);
+  }
+
+  return (
+    <>
+      <StayCard
+        start={describeField('entryAt', 'entry')}
+        end={describeField('exitAt', 'exit')}
+        durationLabel={quote && formatCount(quote.billableDayCount, 'day')}>
+        {!form.isPickup && (
+          <ListRow
+            icon="airplane-landing"
+            title={
+              returnFlight
+                ? `${returnFlight.flightIata} from ${returnFlight.otherAirportCity}`
+                : 'Add your return flight'
+            }
+            subtitle={
+              returnFlightError ??
+              (returnFlight
+                ? `Lands ${formatDateTime(getMovementTime(returnFlight))}`
+                : 'We’ll set your exit and watch for delays')
+            }
+            subtitleColor={returnFlightError ? 'error' : undefined}
+            onPress={() => setOverlay('returnFlight')}
+          />
+        )}
+      </StayCard>
+      <StayWarnings form={form} />
+      <DateTimePicker
+        isOpen={overlay === 'picker'}
+        title={pickerField === 'entryAt' ? 'Entry time' : 'Exit time'}
+        value={values[pickerField]}
+        minimumDate={pickerField === 'entryAt' ? form.earliestEntry : entryAt}
+        onConfirm={time => changeAndClose({ [pickerField]: time })}
+        onCancel={() => setOverlay(null)}
+      />
+      <ReturnFlightSheet
+        isOpen={overlay === 'returnFlight'}
+        entryAt={entryAt}
+        exitAt={exitAt > entryAt ? exitAt : entryAt}
+        onSelect={flight => changeAndClose({ returnFlight: flight, exitAt: undefined })}
+        onRemove={returnFlight ? () => changeAndClose({ returnFlight: null, exitAt }) : undefined}
+        onClose={() => setOverlay(null)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,94 @@
+import { useState } from 'react';
+
+import { hasErrorCode } from '../../../api/apiError';
+import { useCreateBookingMutation, useQuoteParkingQuery } from '../../../api/generated';
+import { useRequireMember } from '../../../hooks/useRequireMember';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { selectBookings } from '../../../store/parking/parkingSelectors';
+import { refreshParkingCatalogue, savePlate } from '../../../store/parking/parkingThunks';
+import { selectItinerary } from '../../../store/trips/tripsSelectors';
+import { findFieldError } from '../bookingDisplay';
+import { useCheckout } from '../useCheckout';
+import { useBookingValues, type BookingFormOptions, type BookingValues } from './useBookingValues';
+
+export type BookingForm = ReturnType<typeof useBookingForm>;
+
+/** The server validates and prices the values; this hook only carries them there. */
+export function useBookingForm(options: BookingFormOptions, onSubmitError: () => void) {
+  const { flightId } = options;
+  const dispatch = useAppDispatch();
+  const requireMember = useRequireMember();
+  const bookings = useAppSelector(selectBookings);
+  const itinerary = useAppSelector(state => (flightId ? selectItinerary(state, flightId) : null));
+  const { values, changeValues, isSuggesting, ...context } = useBookingValues(options);
+  const { startCheckout, isSubmitting } = useCheckout();
+  const [createBooking] = useCreateBookingMutation();
+  const [submitError, setSubmitError] = useState<unknown>(null);
+
+  const parkingQuoteRequest = {
+    productId: values.productId,
+    entryAt: values.entryAt.toISOString(),
+    exitAt: values.exitAt.toISOString(),
+    groomingIds: values.groomingIds,
+  };
+  const quoteQuery = useQuoteParkingQuery(
+    { parkingQuoteRequest },
+    { refetchOnMountOrArgChange: true, refetchOnReconnect: true },
+  );
+  const isQuoting = quoteQuery.isFetching || isSuggesting;
+  const quoteError = isQuoting ? undefined : quoteQuery.error;
+  // The previous quote stays visible while the next one loads, but cannot be submitted.
+  const quote = quoteError ? undefined : quoteQuery.data;
+
+  function handleError(error: unknown) {
+    setSubmitError(error);
+    onSubmitError();
+    if (hasErrorCode(error, 'price_changed')) {
+      void quoteQuery.refetch();
+      void dispatch(refreshParkingCatalogue());
+    }
+  }
+
+  async function sendBooking(expectedTotalCents: number) {
+    const createBookingRequest = {
+      ...parkingQuoteRequest,
+      plate: values.plate,
+      flightId,
+      itineraryId: itinerary?.id,
+      returnFlightId: values.returnFlight?.id,
+      expectedTotalCents,
+    };
+    const booking = await startCheckout({
+      replacedBookings: bookings.filter(({ state }) => state === 'pending'),
+      body: createBookingRequest,
+      send: key => createBooking({ 'idempotency-key': key, createBookingRequest }).unwrap(),
+      onError: handleError,
+    });
+    if (booking?.plate && values.shouldSavePlate) dispatch(savePlate(booking.plate));
+  }
+
+  function submit() {
+    if (!quote || isQuoting) return;
+    // From here the values stop following their defaults, through sign-in and a declined payment.
+    changeValues(values);
+    setSubmitError(null);
+    requireMember('parking', () => void sendBooking(quote.totalCents));
+  }
+
+  return {
+    ...context,
+    values,
+    bookings,
+    quote,
+    quoteError,
+    isBusy: isQuoting || isSubmitting,
+    submit,
+    retryQuote: () => void quoteQuery.refetch(),
+    getError: (field: string) =>
+      findFieldError(quoteError, field) ?? findFieldError(submitError, field),
+    change(changes: Partial<BookingValues>) {
+      setSubmitError(null);
+      changeValues(changes);
+    },
+  };
+}
