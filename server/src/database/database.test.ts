@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { createTestContext } from '../../test/test-context.js';
 import { createLogger } from '../lib/logger.js';
 import { connectDatabase } from './database.js';
 
@@ -12,5 +13,17 @@ describe('connectDatabase', () => {
     await expect(connection).rejects.toThrow(
       'Cannot connect to PostgreSQL at 127.0.0.1:1 (DATABASE_URL): connect ECONNREFUSED 127.0.0.1:1',
     );
+  });
+});
+
+describe('a transaction', () => {
+  it('releases its connection when the connection is lost before it begins', async () => {
+    const { database } = (await createTestContext()).context;
+    const pool = database.$client;
+    pool.once('acquire', client => client.connection.stream.destroy());
+
+    await expect(database.transaction(() => Promise.resolve())).rejects.toThrow();
+
+    expect(pool.totalCount - pool.idleCount).toBe(0);
   });
 });

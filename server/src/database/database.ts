@@ -29,7 +29,22 @@ export async function connectDatabase(databaseUrl: string, logger: Logger): Prom
   } catch (error) {
     throw createConnectionError(databaseUrl, error);
   }
-  return drizzle({ client: pool, casing: 'snake_case' });
+  return createDatabase(pool);
+}
+
+function createDatabase(pool: pg.Pool): Database {
+  const database = drizzle({ client: pool, casing: 'snake_case' });
+  // Drizzle 0.45 never releases a pooled client whose `begin` fails, so each PostgreSQL restart
+  // would shrink the pool. Check the client out here instead.
+  database.transaction = async (operation, config) => {
+    const client = await pool.connect();
+    try {
+      return await drizzle({ client, casing: 'snake_case' }).transaction(operation, config);
+    } finally {
+      client.release();
+    }
+  };
+  return database;
 }
 
 export function createConnectionError(databaseUrl: string, cause: unknown): Error {
