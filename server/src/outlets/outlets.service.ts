@@ -7,3 +7,8 @@ import { outlets } from './outlets.table.js';
 export function listOutlets(executor: Executor): Promise<Outlet[]> {
   return executor.select().from(outlets).where(isNull(outlets.archivedAt)).orderBy(outlets.name);
 }
+
+/** Returns a subquery for the ids of the outlets that are not archived. */
+export function selectListedOutletIds(executor: Executor) {
+  return executor.select({ id: outlets.id }).from(outlets).where(isNull(outlets.archivedAt));
+}

@@ -2,7 +2,7 @@ import { and, count, desc, eq, getTableColumns, gte, isNull } from 'drizzle-orm'
 import { getOnlyRow, type Executor } from '../database/database.js';
 import { createNotFoundError, ProblemError } from '../http/problem.js';
 import { toAirportDateTime } from '../lib/airport-time.js';
-import { lockPointsAccount } from './points.service.js';
+import { lockPointsAccount } from '../users/points-account.service.js';
 import { issueRewardCode, toRewardCode } from './reward-codes.js';
 import type { BenefitPass, MemberBenefit, TierDetail } from './rewards.dto.js';
 import { benefitPasses, tierBenefits } from './rewards.table.js';

@@ -1,18 +1,12 @@
 import { and, desc, eq, lt } from 'drizzle-orm';
-import type { Executor, Transaction } from '../database/database.js';
-import { createNotFoundError, ProblemError } from '../http/problem.js';
-import { users } from '../users/users.table.js';
+import type { Executor } from '../database/database.js';
+import { ProblemError } from '../http/problem.js';
+import { lockPointsAccount, updatePointsAccount, type PointsAccount } from '../users/points-account.service.js';
 import type { PointsReason, PointsTransactionPage } from './rewards.dto.js';
 import { pointsTransactions } from './rewards.table.js';
-import { calculateTier, type Tier } from './tiers.js';
+import { calculateTier } from './tiers.js';
 
 const CENTS_PER_EARNED_POINT = 100;
-
-export interface PointsAccount {
-  tier: Tier;
-  pointsBalance: number;
-  tierPoints: number;
-}
 
 interface PointsEntry {
   userId: string;
@@ -30,33 +24,6 @@ interface Spend {
   amountCents: number;
   description: string;
   now: Date;
-}
-
-function selectPointsAccount(executor: Executor, userId: string) {
-  const { tier, pointsBalance, tierPoints } = users;
-  return executor
-    .select({ tier, pointsBalance, tierPoints })
-    .from(users)
-    .where(eq(users.id, userId));
-}
-
-export async function getPointsAccount(executor: Executor, userId: string): Promise<PointsAccount> {
-  const [account] = await selectPointsAccount(executor, userId);
-  if (!account) throw createNotFoundError('Member', userId);
-  return account;
-}
-
-/**
- * Serialises the member's rewards changes until `transaction` ends. `for update` would deadlock with
- * the key-share lock that another transaction takes when it inserts a row that references the member.
- */
-export async function lockPointsAccount(
-  transaction: Transaction,
-  userId: string,
-): Promise<PointsAccount> {
-  const [account] = await selectPointsAccount(transaction, userId).for('no key update');
-  if (!account) throw createNotFoundError('Member', userId);
-  return account;
 }
 
 /**
@@ -87,7 +54,7 @@ export function recordPointsTransaction(
     if (rowCount === 0) return null;
 
     const account = { pointsBalance, tierPoints, tier: calculateTier(tierPoints) };
-    await transaction.update(users).set(account).where(eq(users.id, entry.userId));
+    await updatePointsAccount(transaction, entry.userId, account);
     return account;
   });
 }

@@ -214,8 +214,8 @@ export const INTERNATIONAL_AIRSIDE_OUTLETS: Omit<NewOutlet, 'terminal' | 'airsid
     category: 'food',
     description:
       'Twelve Auckland craft beers on tap, wine by the glass and bar snacks, with a departure board above the bar.',
-    locationDescription: 'Level 1, beside gate 12',
-    nearestGate: 12,
+    locationDescription: 'Level 1, beside gate 13',
+    nearestGate: 13,
     lat: -37.006854,
     lng: 174.78316,
     hours: createDailyHours('09:00', '02:00'),

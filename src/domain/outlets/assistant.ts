@@ -1,0 +1,92 @@
+import { min } from 'date-fns/min';
+import { subHours } from 'date-fns/subHours';
+
+import type { Outlet } from '../../api/generated';
+import {
+  calculateFreeTime,
+  calculateJourney,
+  getMovementTime,
+  hasFlightDeparted,
+  isScreeningRequired,
+  type Journey,
+  type JourneyInputs,
+} from '../journey';
+import { findVisitRestriction, hasLeaveBy, previewVisit } from './outletVisits';
+
+const ASSISTANT_LEAD_HOURS = 6;
+const MAX_SUGGESTION_COUNT = 3;
+
+export interface OutletSuggestion {
+  outlet: Outlet;
+  /** 0 if the visit fits the free time. */
+  earlierByMinutes: number;
+}
+
+export interface AssistantAdvice {
+  journey: Journey;
+  freeMinutes: number;
+  suggestions: OutletSuggestion[];
+}
+
+/** A delay does not postpone the start, so the assistant never disappears on someone waiting. */
+function isAssistantActive({ flight, kind, targetTime }: Journey, now: Date): boolean {
+  if (['cancelled', 'diverted', 'incident'].includes(flight.status)) return false;
+  if (hasFlightDeparted(flight)) return false;
+
+  const movementTime = getMovementTime(flight);
+  const startTime = subHours(min([flight.scheduled, movementTime]), ASSISTANT_LEAD_HOURS);
+  return now >= startTime && now < (kind === 'pickup' ? targetTime : movementTime);
+}
+
+/**
+ * Gate numbers rise with the distance from the terminal's entrance, so the route passes every lower
+ * number. An unknown gate counts as the first, which leaves the outlets that every route passes.
+ */
+function listOutletsOnRoute(outlets: readonly Outlet[], inputs: JourneyInputs): Outlet[] {
+  const { flight, terminal } = inputs;
+  const isDeparture = flight.direction === 'departure';
+  const isRouteAirside = isDeparture && isScreeningRequired(terminal, flight);
+  const firstGate = Math.min(...terminal.gateRanges.map(range => range.firstGate));
+  const lastPassedGate = isDeparture ? Number.parseInt(flight.gate ?? '', 10) || firstGate : 0;
+
+  return outlets
+    .filter(
+      outlet =>
+        findVisitRestriction(outlet, inputs) === null &&
+        outlet.airside === isRouteAirside &&
+        (outlet.nearestGate ?? 0) <= lastPassedGate,
+    )
+    .sort((first, second) => (second.nearestGate ?? 0) - (first.nearestGate ?? 0));
+}
+
+/**
+ * Suggests outlets that are on the route and open for the whole visit, nearest to the gate first.
+ * If too few fit the free time, it adds the one that needs the smallest earlier start. Returns null
+ * outside the ASSISTANT_LEAD_HOURS before the flight.
+ */
+export function calculateAssistantAdvice(
+  outlets: readonly Outlet[],
+  inputs: JourneyInputs,
+  now: Date,
+): AssistantAdvice | null {
+  const journey = calculateJourney(inputs, now);
+  if (!isAssistantActive(journey, now)) return null;
+
+  const { freeMinutes, addedOutletIds } = calculateFreeTime(journey, now);
+  const candidates = listOutletsOnRoute(outlets, inputs)
+    .filter(outlet => !addedOutletIds.includes(outlet.id))
+    .map(outlet => ({ outlet, ...previewVisit(inputs, outlet, outlet.visitMinutes, now) }))
+    .filter(({ isOpenThroughout }) => isOpenThroughout);
+
+  const fittingSuggestions = candidates
+    .filter(({ fit }) => fit === 'fits')
+    .map(({ outlet }) => ({ outlet, earlierByMinutes: 0 }));
+  const earlierStartSuggestions = candidates
+    .filter(({ fit }) => fit === 'earlierStart' && hasLeaveBy(journey))
+    .map(({ outlet, earlierByMinutes }) => ({ outlet, earlierByMinutes }))
+    .sort((first, second) => first.earlierByMinutes - second.earlierByMinutes)
+    .slice(0, 1);
+
+  const suggestions = [...fittingSuggestions, ...earlierStartSuggestions];
+  return { journey, freeMinutes, suggestions: suggestions.slice(0, MAX_SUGGESTION_COUNT) };
+}

@@ -1,0 +1,4 @@
+export * from './assistant';
+export * from './openingHours';
+export * from './outletFilters';
+export * from './outletVisits';
