@@ -1,5 +1,115 @@
-import { Text } from '../../components';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useMemo, useState } from 'react';
+
+import { IconButton, Screen, ScreenHeader } from '../../components';
+import {
+  createListings,
+  filterListings,
+  NO_FILTERS,
+  type OutletFilters,
+} from '../../domain/outlets';
+import { useNow } from '../../hooks/useNow';
+import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
+import { useServices } from '../../hooks/useServices';
+import { isDeviceZoneDifferent, joinDetails, MILLISECONDS_PER_MINUTE } from '../../lib';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import {
+  selectHasOutletsRefreshFailed,
+  selectOutlets,
+  selectOutletsFetchedAt,
+} from '../../store/outlets/outletsSelectors';
+import { refreshOutlets } from '../../store/outlets/outletsThunks';
+import { refreshOffers } from '../../store/rewards/rewardsThunks';
+import { ActiveFilters } from './list/ActiveFilters';
+import { FilterBar } from './list/FilterBar';
+import { NoOutlets } from './list/NoOutlets';
+import { OfferCarousel } from './list/OfferCarousel';
+import { OutletList } from './list/OutletList';
+import { OutletMap } from './list/OutletMap';
+import { TERMINAL_NAMES } from './outletText';
+import { SavedDataBanner } from './SavedDataBanner';
 
 export function ExploreScreen() {
-  return <Text>Explore</Text>;
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const { PinMap } = useServices();
+  const now = useNow(MILLISECONDS_PER_MINUTE);
+  const outlets = useAppSelector(selectOutlets);
+  const fetchedAt = useAppSelector(selectOutletsFetchedAt);
+  const hasRefreshFailed = useAppSelector(selectHasOutletsRefreshFailed);
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const [isMapShown, setIsMapShown] = useState(false);
+  useRefreshOnFocus(refreshOutlets);
+  useRefreshOnFocus(refreshOffers);
+
+  const allListings = useMemo(() => createListings(outlets, now), [outlets, now]);
+  const listings = useMemo(() => filterListings(allListings, filters), [allListings, filters]);
+  const openCount = listings.filter(({ status }) => status.isOpen).length;
+  const hasOutlets = outlets.length > 0;
+
+  const refresh = () => Promise.all([dispatch(refreshOutlets()), dispatch(refreshOffers())]);
+  const changeFilters = (changes: Partial<OutletFilters>) =>
+    setFilters(current => ({ ...current, ...changes }));
+  const openOutlet = useCallback(
+    (outletId: string) => navigation.navigate('OutletDetail', { outletId }),
+    [navigation],
+  );
+
+  const subtitle = joinDetails(
+    filters.terminal ? TERMINAL_NAMES[filters.terminal] : 'Both terminals',
+    hasOutlets && `${openCount} open now`,
+    isDeviceZoneDifferent(now) && 'Auckland time',
+  );
+  const viewToggle = PinMap && hasOutlets && (
+    <IconButton
+      icon={isMapShown ? 'format-list-bulleted' : 'map-outline'}
+      label={isMapShown ? 'Show list' : 'Show map'}
+      onPress={() => setIsMapShown(!isMapShown)}
+    />
+  );
+  const header = <ScreenHeader title="Explore" subtitle={subtitle} trailing={viewToggle} />;
+  const banner = (
+    <SavedDataBanner
+      fetchedAt={fetchedAt}
+      hasRefreshFailed={hasRefreshFailed}
+      onRetry={() => void refresh()}
+    />
+  );
+  const emptyContent = <NoOutlets onClearFilters={() => setFilters(NO_FILTERS)} />;
+
+  if (PinMap && hasOutlets && isMapShown) {
+    return (
+      <Screen header={header}>
+        {banner}
+        <ActiveFilters filters={filters} onChange={changeFilters} />
+        {listings.length === 0 ? (
+          emptyContent
+        ) : (
+          <OutletMap PinMap={PinMap} listings={listings} now={now} onOutletPress={openOutlet} />
+        )}
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen header={header} isScrollable={false}>
+      <OutletList
+        listings={listings}
+        now={now}
+        hasTerminal={filters.terminal === null}
+        emptyContent={emptyContent}
+        onOutletPress={openOutlet}
+        onRefresh={refresh}
+        header={
+          <>
+            <FilterBar filters={filters} onChange={changeFilters} />
+            {banner}
+            {listings.length > 0 && filters.query === '' && (
+              <OfferCarousel listings={listings} onOutletPress={openOutlet} />
+            )}
+          </>
+        }
+      />
+    </Screen>
+  );
 }

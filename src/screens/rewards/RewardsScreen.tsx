@@ -1,5 +1,55 @@
-import { Text } from '../../components';
+import { useNavigation } from '@react-navigation/native';
+
+import { IconButton, Screen, ScreenHeader, Shimmer } from '../../components';
+import { useNow } from '../../hooks/useNow';
+import { formatMemberNumber, MILLISECONDS_PER_MINUTE } from '../../lib';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { refreshOffers, refreshRewards } from '../../store/rewards/rewardsThunks';
+import { selectCurrentUser } from '../../store/session/sessionSelectors';
+import { radii } from '../../theme';
+import { BenefitsSection } from './member/BenefitsSection';
+import { MemberCardButton } from './member/MemberCardButton';
+import { OffersSection } from './member/OffersSection';
+import { TierCard } from './member/TierCard';
+import { VouchersSection } from './member/VouchersSection';
+import { RewardsContent } from './RewardsContent';
+
+const TIER_CARD_HEIGHT = 236;
 
 export function RewardsScreen() {
-  return <Text>Rewards</Text>;
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const user = useAppSelector(selectCurrentUser);
+  const now = useNow(MILLISECONDS_PER_MINUTE);
+  const refresh = () => Promise.all([dispatch(refreshRewards()), dispatch(refreshOffers())]);
+
+  const memberActions = user && (
+    <>
+      <IconButton
+        icon="history"
+        label="Points history"
+        onPress={() => navigation.navigate('PointsHistory')}
+      />
+      <MemberCardButton user={user} />
+    </>
+  );
+  const subtitle = user ? `member ${formatMemberNumber(user.memberNumber)}` : 'free to join';
+
+  return (
+    <Screen
+      header={<ScreenHeader title="Rewards" subtitle={subtitle} trailing={memberActions} />}
+      onRefresh={user ? refresh : undefined}>
+      <RewardsContent
+        loadingHeader={<Shimmer width="100%" height={TIER_CARD_HEIGHT} radius={radii.hero} />}
+        renderRewards={rewards => (
+          <>
+            <TierCard rewards={rewards} onConvert={() => navigation.navigate('Convert')} />
+            <BenefitsSection rewards={rewards} now={now} />
+            <VouchersSection vouchers={rewards.vouchers} now={now} />
+            <OffersSection />
+          </>
+        )}
+      />
+    </Screen>
+  );
 }

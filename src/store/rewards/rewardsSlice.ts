@@ -1,7 +1,68 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { api, type Offer, type Rewards, type TierDetail } from '../../api/generated';
 import { persistSlice } from '../persistSlice';
+import { signedOut } from '../session/sessionActions';
 
-const rewardsSlice = createSlice({ name: 'rewards', initialState: {}, reducers: {} });
+export interface RewardsState {
+  /** Null for a guest, and until the first response. */
+  summary: Rewards | null;
+  fetchedAt: string | null;
+  hasRefreshFailed: boolean;
+  offers: Offer[];
+  /** Public, so a sign-out keeps it. */
+  tiers: TierDetail[];
+}
 
-export const createRewardsReducer = persistSlice(rewardsSlice, { version: 1 });
+const initialState: RewardsState = {
+  summary: null,
+  fetchedAt: null,
+  hasRefreshFailed: false,
+  offers: [],
+  tiers: [],
+};
+
+const rewardsSlice = createSlice({
+  name: 'rewards',
+  initialState,
+  reducers: {
+    rewardsRequested(state) {
+      state.hasRefreshFailed = false;
+    },
+    rewardsReceived(state, action: PayloadAction<{ summary: Rewards; fetchedAt: string }>) {
+      return { ...state, ...action.payload, hasRefreshFailed: false };
+    },
+    rewardsRequestFailed(state) {
+      state.hasRefreshFailed = true;
+    },
+  },
+  extraReducers: builder => {
+    const { convertPoints, issueBenefitPass, listOffers, listTiers } = api.endpoints;
+    builder
+      .addCase(signedOut, ({ tiers }) => ({ ...initialState, tiers }))
+      .addMatcher(listOffers.matchFulfilled, (state, { payload }) => {
+        state.offers = payload.offers;
+      })
+      .addMatcher(listTiers.matchFulfilled, (state, { payload }) => {
+        state.tiers = payload.tiers;
+      })
+      // A new code is stored at once, so it survives a connection that drops before the next refresh.
+      .addMatcher(convertPoints.matchFulfilled, ({ summary }, { payload: voucher }) => {
+        if (!summary || summary.vouchers.some(({ id }) => id === voucher.id)) return;
+        summary.vouchers.unshift(voucher);
+        summary.pointsBalance -= voucher.pointsCost;
+      })
+      .addMatcher(issueBenefitPass.matchFulfilled, ({ summary }, { payload: pass }) => {
+        if (!summary || summary.benefitPasses.some(({ id }) => id === pass.id)) return;
+        summary.benefitPasses.unshift(pass);
+        const benefit = summary.benefits.find(({ id }) => id === pass.benefitId);
+        if (benefit) benefit.usedCount += 1;
+      });
+  },
+});
+
+export const { rewardsRequested, rewardsReceived, rewardsRequestFailed } = rewardsSlice.actions;
+export const createRewardsReducer = persistSlice(rewardsSlice, {
+  version: 1,
+  transientKeys: ['hasRefreshFailed'],
+});

@@ -1,0 +1,40 @@
+import { EmptyState, ErrorState, SkeletonRows } from '../../../components';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import {
+  selectHasOutletsRefreshFailed,
+  selectOutlets,
+  selectOutletsFetchedAt,
+} from '../../../store/outlets/outletsSelectors';
+import { refreshOutlets } from '../../../store/outlets/outletsThunks';
+
+/** Explains an empty list: still loading, failed to load, none published, or none matching. */
+export function NoOutlets({ onClearFilters }: { onClearFilters: () => void }) {
+  const dispatch = useAppDispatch();
+  const hasOutlets = useAppSelector(selectOutlets).length > 0;
+  const fetchedAt = useAppSelector(selectOutletsFetchedAt);
+  const hasRefreshFailed = useAppSelector(selectHasOutletsRefreshFailed);
+  const refresh = () => void dispatch(refreshOutlets());
+
+  if (fetchedAt === null) {
+    return hasRefreshFailed ? (
+      <ErrorState title="We couldn’t load the outlets" onRetry={refresh} />
+    ) : (
+      <SkeletonRows label="Loading outlets" rowCount={6} />
+    );
+  }
+  return hasOutlets ? (
+    <EmptyState
+      icon="store-search-outline"
+      title="Nothing matches"
+      message="Try another word, or fewer filters."
+      action={{ label: 'Clear filters', variant: 'tonal', onPress: onClearFilters }}
+    />
+  ) : (
+    <EmptyState
+      icon="storefront-outline"
+      title="No outlets yet"
+      message="The airport hasn’t listed its shops and eateries."
+      action={{ label: 'Check again', variant: 'tonal', onPress: refresh }}
+    />
+  );
+}

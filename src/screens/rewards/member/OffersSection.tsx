@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import type { Offer } from '../../../api/generated';
+import { ListCard, ListRow, SectionHeader } from '../../../components';
+import { useRefreshOnFocus } from '../../../hooks/useRefreshOnFocus';
+import { useAppSelector } from '../../../store/hooks';
+import { selectOutlets } from '../../../store/outlets/outletsSelectors';
+import { refreshOffers } from '../../../store/rewards/rewardsThunks';
+import { OutletTile } from '../../explore/artwork/OutletTile';
+import { OfferSheet } from '../../explore/OfferSheet';
+import { useCurrentOffers } from '../../explore/useCurrentOffers';
+
+export function OffersSection() {
+  const navigation = useNavigation();
+  const offers = useCurrentOffers();
+  const outlets = useAppSelector(selectOutlets);
+  const [openOffer, setOpenOffer] = useState<Offer | null>(null);
+  useRefreshOnFocus(refreshOffers);
+
+  return (
+    <>
+      <SectionHeader title="Offers for you" />
+      <ListCard>
+        {offers.map(offer => {
+          const outlet = outlets.find(({ id }) => id === offer.outletId);
+          return (
+            <ListRow
+              key={offer.id}
+              icon="tag-outline"
+              leading={outlet && <OutletTile outlet={outlet} />}
+              title={offer.title}
+              subtitle={outlet?.name ?? 'Around the airport'}
+              onPress={() => setOpenOffer(offer)}
+            />
+          );
+        })}
+        {offers.length === 0 && (
+          <ListRow
+            icon="tag-outline"
+            iconTone="neutral"
+            title="No offers right now"
+            subtitle="Check again before your next trip"
+          />
+        )}
+      </ListCard>
+      <OfferSheet
+        offer={openOffer}
+        onClose={() => setOpenOffer(null)}
+        onOutletPress={outletId => navigation.navigate('OutletDetail', { outletId })}
+      />
+    </>
+  );
+}
