@@ -5,13 +5,14 @@ import type { Outlet } from '../../api/generated';
 import {
   calculateFreeTime,
   calculateJourney,
+  canAddStep,
   getMovementTime,
-  hasFlightDeparted,
   isScreeningRequired,
   type Journey,
   type JourneyInputs,
+  type TimelineStep,
 } from '../journey';
-import { findVisitRestriction, hasLeaveBy, previewVisit } from './outletVisits';
+import { findVisitRestriction, hasLeaveBy, isTripUpcoming, previewVisit } from './outletVisits';
 
 const ASSISTANT_LEAD_HOURS = 6;
 const MAX_SUGGESTION_COUNT = 3;
@@ -25,17 +26,16 @@ export interface OutletSuggestion {
 export interface AssistantAdvice {
   journey: Journey;
   freeMinutes: number;
+  /** The outlets that are already in the journey and still to be visited. */
+  plannedVisits: { outlet: Outlet; step: TimelineStep }[];
   suggestions: OutletSuggestion[];
 }
 
 /** A delay does not postpone the start, so the assistant never disappears on someone waiting. */
-function isAssistantActive({ flight, kind, targetTime }: Journey, now: Date): boolean {
-  if (['cancelled', 'diverted', 'incident'].includes(flight.status)) return false;
-  if (hasFlightDeparted(flight)) return false;
-
-  const movementTime = getMovementTime(flight);
-  const startTime = subHours(min([flight.scheduled, movementTime]), ASSISTANT_LEAD_HOURS);
-  return now >= startTime && now < (kind === 'pickup' ? targetTime : movementTime);
+function isAssistantActive(journey: Journey, now: Date): boolean {
+  const { flight } = journey;
+  const flightTime = min([flight.scheduled, getMovementTime(flight)]);
+  return now >= subHours(flightTime, ASSISTANT_LEAD_HOURS) && isTripUpcoming(journey, now);
 }
 
 /**
@@ -57,6 +57,13 @@ function listOutletsOnRoute(outlets: readonly Outlet[], inputs: JourneyInputs): 
         (outlet.nearestGate ?? 0) <= lastPassedGate,
     )
     .sort((first, second) => (second.nearestGate ?? 0) - (first.nearestGate ?? 0));
+}
+
+function listPlannedVisits(outlets: readonly Outlet[], { timeline }: Journey) {
+  return timeline.flatMap(step => {
+    const outlet = outlets.find(({ id }) => id === step.refId);
+    return outlet && !step.completedAt ? { outlet, step } : [];
+  });
 }
 
 /**
@@ -87,6 +94,11 @@ export function calculateAssistantAdvice(
     .sort((first, second) => first.earlierByMinutes - second.earlierByMinutes)
     .slice(0, 1);
 
-  const suggestions = [...fittingSuggestions, ...earlierStartSuggestions];
-  return { journey, freeMinutes, suggestions: suggestions.slice(0, MAX_SUGGESTION_COUNT) };
+  const suggestionCount = canAddStep(inputs.itinerary) ? MAX_SUGGESTION_COUNT : 0;
+  return {
+    journey,
+    freeMinutes,
+    plannedVisits: listPlannedVisits(outlets, journey),
+    suggestions: [...fittingSuggestions, ...earlierStartSuggestions].slice(0, suggestionCount),
+  };
 }

@@ -6,6 +6,8 @@ import {
   calculateFreeTime,
   calculateJourney,
   calculateOutletEffect,
+  getMovementTime,
+  hasFlightDeparted,
   isScreeningRequired,
   type Journey,
   type JourneyInputs,
@@ -104,4 +106,11 @@ export function previewVisit(
 /** A draft has no start point or travel minutes, so its leave-by must not be shown. */
 export function hasLeaveBy(journey: Journey): boolean {
   return journey.state === 'active' && journey.hasTravelTime;
+}
+
+/** True until a departure leaves or a pick-up's passenger is due in the hall, unless it is called off. */
+export function isTripUpcoming({ flight, kind, targetTime }: Journey, now: Date): boolean {
+  if (['cancelled', 'diverted', 'incident'].includes(flight.status)) return false;
+  if (kind === 'pickup') return now < targetTime;
+  return !hasFlightDeparted(flight) && now < getMovementTime(flight);
 }

@@ -1,6 +1,7 @@
 import type { Offer } from '../../api/generated';
 import { Button, CodeTicket, Sheet } from '../../components';
-import { formatDateWithYear, formatMemberNumber } from '../../lib';
+import { formatDateWithYear } from '../../lib';
+import { formatMemberNumber } from '../../lib/formatMemberNumber';
 import { useAppSelector } from '../../store/hooks';
 import { selectOutletById } from '../../store/outlets/outletsSelectors';
 import { selectCurrentUser } from '../../store/session/sessionSelectors';

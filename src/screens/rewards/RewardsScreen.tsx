@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 
 import { IconButton, Screen, ScreenHeader, Shimmer } from '../../components';
 import { useNow } from '../../hooks/useNow';
-import { formatMemberNumber, MILLISECONDS_PER_MINUTE } from '../../lib';
+import { MILLISECONDS_PER_MINUTE } from '../../lib';
+import { formatMemberNumber } from '../../lib/formatMemberNumber';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { refreshOffers, refreshRewards } from '../../store/rewards/rewardsThunks';
 import { selectCurrentUser } from '../../store/session/sessionSelectors';

@@ -2,7 +2,8 @@ import { useState } from 'react';
 
 import type { User } from '../../../api/generated';
 import { Button, CodeTicket, IconButton, Sheet } from '../../../components';
-import { formatDateWithYear, formatMemberNumber } from '../../../lib';
+import { formatDateWithYear } from '../../../lib';
+import { formatMemberNumber } from '../../../lib/formatMemberNumber';
 import { useAppSelector } from '../../../store/hooks';
 import { selectRewards } from '../../../store/rewards/rewardsSelectors';
 
