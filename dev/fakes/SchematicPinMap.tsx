@@ -42,12 +42,22 @@ function Pin({ pin, x, y, isSelected, onPress }: PinProps) {
   const style = [
     styles.pin,
     isSelected && styles.selectedPin,
-    { left: x - size / 2, top: y - size / 2, width: size, height: size, backgroundColor: pin.color },
+    {
+      left: x - size / 2,
+      top: y - size / 2,
+      width: size,
+      height: size,
+      backgroundColor: pin.color,
+    },
   ];
   const icon = <Icon name={pin.icon} size={size * 0.54} color="onHero" />;
 
   return onPress ? (
-    <Pressable role="button" aria-label={`Pin for ${pin.title}`} onPress={() => onPress(pin.id)} style={style}>
+    <Pressable
+      role="button"
+      aria-label={`Pin for ${pin.title}`}
+      onPress={() => onPress(pin.id)}
+      style={style}>
       {icon}
     </Pressable>
   ) : (
@@ -68,7 +78,10 @@ export function SchematicPinMap({ pins, selectedPinId, onPinPress, style }: PinM
         <ScrollView horizontal showsHorizontalScrollIndicator={false}>
           <View>
             <View aria-hidden>
-              <Svg width={width * scale} height={height * scale} viewBox={`${x} ${y} ${width} ${height}`}>
+              <Svg
+                width={width * scale}
+                height={height * scale}
+                viewBox={`${x} ${y} ${width} ${height}`}>
                 <AirportDrawing />
               </Svg>
             </View>
@@ -101,5 +114,10 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     borderRadius: radii.pill,
     boxShadow: shadows.card,
   },
-  selectedPin: { zIndex: 1, borderWidth: 3, borderColor: colors.textPrimary, boxShadow: shadows.floating },
+  selectedPin: {
+    zIndex: 1,
+    borderWidth: 3,
+    borderColor: colors.textPrimary,
+    boxShadow: shadows.floating,
+  },
 }));

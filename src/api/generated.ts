@@ -1061,7 +1061,8 @@ export type OfferList = {
   offers: Offer[];
 };
 export type ConversionRequest = {
-  valueCents: 2000;
+  /** The value of a listed denomination. */
+  valueCents: number;
 };
 export type ScreeningTimeList = {
   screeningTimes: ScreeningTime[];

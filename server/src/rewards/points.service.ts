@@ -1,7 +1,11 @@
 import { and, desc, eq, lt } from 'drizzle-orm';
 import type { Executor } from '../database/database.js';
 import { ProblemError } from '../http/problem.js';
-import { lockPointsAccount, updatePointsAccount, type PointsAccount } from '../users/points-account.service.js';
+import {
+  lockPointsAccount,
+  updatePointsAccount,
+  type PointsAccount,
+} from '../users/points-account.service.js';
 import type { PointsReason, PointsTransactionPage } from './rewards.dto.js';
 import { pointsTransactions } from './rewards.table.js';
 import { calculateTier } from './tiers.js';

@@ -129,7 +129,11 @@ export const offerListSchema = z.object({ offers: z.array(offerSchema) }).meta({
 
 export const conversionRequestSchema = z
   .object({
-    valueCents: z.number().int().refine(value => VOUCHER_VALUES_CENTS.includes(value), 'Choose one of the listed vouchers.').describe('The value of a listed denomination.'),
+    valueCents: z
+      .number()
+      .int()
+      .refine(value => VOUCHER_VALUES_CENTS.includes(value), 'Choose one of the listed vouchers.')
+      .describe('The value of a listed denomination.'),
   })
   .meta({ id: 'ConversionRequest' });
 

@@ -3,7 +3,10 @@ import type { Executor, Transaction } from '../database/database.js';
 import { createNotFoundError } from '../http/problem.js';
 import { users } from './users.table.js';
 
-export type PointsAccount = Pick<typeof users.$inferSelect, 'tier' | 'pointsBalance' | 'tierPoints'>;
+export type PointsAccount = Pick<
+  typeof users.$inferSelect,
+  'tier' | 'pointsBalance' | 'tierPoints'
+>;
 
 function selectPointsAccount(executor: Executor, userId: string) {
   const { tier, pointsBalance, tierPoints } = users;

@@ -16,10 +16,7 @@ import {
 import { isOpenBetween } from './openingHours';
 
 export type VisitRestriction =
-  | 'temporarilyClosed'
-  | 'otherTerminal'
-  | 'internationalOnly'
-  | 'afterSecurity';
+  'temporarilyClosed' | 'otherTerminal' | 'internationalOnly' | 'afterSecurity';
 
 /** Returns why a traveller on this trip cannot visit `outlet`, or null if they can. */
 export function findVisitRestriction(

@@ -41,7 +41,8 @@ function OutletPicker({ inputs, onSelect }: OutletPickerProps) {
   });
 
   function renderTag(outlet: Outlet, isOpen: boolean) {
-    if (findOutletStep(inputs.itinerary.steps, outlet.id)) return <Tag icon="check" label="Added" />;
+    if (findOutletStep(inputs.itinerary.steps, outlet.id))
+      return <Tag icon="check" label="Added" />;
     if (!isOpen) return <Tag tone="neutral" label="Closed then" />;
     return <Text variant="metadata">{outlet.visitMinutes} min</Text>;
   }

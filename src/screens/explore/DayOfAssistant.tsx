@@ -84,7 +84,9 @@ export function DayOfAssistant({ flightId }: { flightId: string }) {
                 variant="muted"
                 icon="close"
                 label={`Remove ${outlet.name}`}
-                onPress={() => dispatch(editItinerary(flightId, itinerary => removeStep(itinerary, step.id)))}
+                onPress={() =>
+                  dispatch(editItinerary(flightId, itinerary => removeStep(itinerary, step.id)))
+                }
               />
             }
           />
@@ -113,7 +115,9 @@ export function DayOfAssistant({ flightId }: { flightId: string }) {
             }
           />
         ))}
-        {suggestions.length === 0 && plannedVisits.length === 0 && <NoSuggestionsRow advice={advice} />}
+        {suggestions.length === 0 && plannedVisits.length === 0 && (
+          <NoSuggestionsRow advice={advice} />
+        )}
       </ListCard>
     </>
   );

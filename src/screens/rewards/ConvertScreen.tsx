@@ -53,7 +53,12 @@ function DenominationRow({
         pointsShortfall > 0 ? (
           <Tag tone="neutral" label={`${formatNumber(pointsShortfall)} more`} />
         ) : (
-          <Button size="small" label="Convert" aria-label={`Convert to a ${name}`} onPress={onConvert} />
+          <Button
+            size="small"
+            label="Convert"
+            aria-label={`Convert to a ${name}`}
+            onPress={onConvert}
+          />
         )
       }
     />
@@ -101,9 +106,21 @@ function Denominations({ rewards }: { rewards: Rewards }) {
       )}
       <SectionHeader title="How vouchers work" />
       <ListCard>
-        <ListRow icon="storefront-outline" title="Spend it at the airport" subtitle="Show the code when you pay, even offline" />
-        <ListRow icon="calendar-check-outline" title={`Valid for ${validity}`} subtitle="Used whole, in one purchase" />
-        <ListRow icon="star-four-points-outline" title="Your tier is safe" subtitle="Converting never lowers tier points" />
+        <ListRow
+          icon="storefront-outline"
+          title="Spend it at the airport"
+          subtitle="Show the code when you pay, even offline"
+        />
+        <ListRow
+          icon="calendar-check-outline"
+          title={`Valid for ${validity}`}
+          subtitle="Used whole, in one purchase"
+        />
+        <ListRow
+          icon="star-four-points-outline"
+          title="Your tier is safe"
+          subtitle="Converting never lowers tier points"
+        />
       </ListCard>
       <ConfirmSheet
         isOpen={choice !== null}
@@ -117,7 +134,10 @@ function Denominations({ rewards }: { rewards: Rewards }) {
         {choice && (
           <Card>
             <DetailRow label="Your points" value={formatNumber(choice.balance)} />
-            <DetailRow label="After converting" value={formatNumber(choice.balance - choice.pointsCost)} />
+            <DetailRow
+              label="After converting"
+              value={formatNumber(choice.balance - choice.pointsCost)}
+            />
             <DetailRow label="Valid for" value={validity} />
           </Card>
         )}

@@ -78,7 +78,9 @@ export function PointsHistoryScreen({ navigation }: RootScreenProps<'PointsHisto
     if (transactions.length === 0) return null;
     if (isError && !isFetching) {
       const retry = () => void (hasNextPage ? fetchNextPage() : refetch());
-      return <Banner message="We couldn’t load more." action={{ label: 'Retry', onPress: retry }} />;
+      return (
+        <Banner message="We couldn’t load more." action={{ label: 'Retry', onPress: retry }} />
+      );
     }
     return hasNextPage ? <SkeletonRows label="Loading older points" rowCount={1} /> : null;
   }
@@ -87,7 +89,11 @@ export function PointsHistoryScreen({ navigation }: RootScreenProps<'PointsHisto
     <Screen
       isScrollable={false}
       header={
-        <ScreenHeader title="Points history" subtitle={subtitle} onBack={() => navigation.goBack()} />
+        <ScreenHeader
+          title="Points history"
+          subtitle={subtitle}
+          onBack={() => navigation.goBack()}
+        />
       }>
       <FlashList
         data={transactions}

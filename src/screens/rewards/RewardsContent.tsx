@@ -34,7 +34,11 @@ export function RewardsContent({ loadingHeader, renderRewards }: RewardsContentP
   if (rewards) {
     return (
       <>
-        <SavedDataBanner fetchedAt={fetchedAt} hasRefreshFailed={hasRefreshFailed} onRetry={retry} />
+        <SavedDataBanner
+          fetchedAt={fetchedAt}
+          hasRefreshFailed={hasRefreshFailed}
+          onRetry={retry}
+        />
         {renderRewards(rewards)}
       </>
     );

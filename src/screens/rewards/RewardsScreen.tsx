@@ -41,7 +41,7 @@ export function RewardsScreen() {
       header={<ScreenHeader title="Rewards" subtitle={subtitle} trailing={memberActions} />}
       onRefresh={user ? refresh : undefined}>
       <RewardsContent
-        loadingHeader={<Shimmer width="100%" height={TIER_CARD_HEIGHT} radius={radii.hero} />}
+        loadingHeader={<Shimmer height={TIER_CARD_HEIGHT} radius={radii.hero} />}
         renderRewards={rewards => (
           <>
             <TierCard rewards={rewards} onConvert={() => navigation.navigate('Convert')} />

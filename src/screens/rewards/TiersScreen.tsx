@@ -56,7 +56,9 @@ export function TiersScreen({ navigation }: RootScreenProps<'Tiers'>) {
 
   return (
     <Screen
-      header={<ScreenHeader title="All tiers" subtitle={subtitle} onBack={() => navigation.goBack()} />}>
+      header={
+        <ScreenHeader title="All tiers" subtitle={subtitle} onBack={() => navigation.goBack()} />
+      }>
       {tiers.map(detail => (
         <TierSummary key={detail.tier} detail={detail} isCurrent={detail.tier === rewards?.tier} />
       ))}

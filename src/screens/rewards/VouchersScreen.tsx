@@ -33,7 +33,11 @@ export function VouchersScreen({ navigation }: RootScreenProps<'Vouchers'>) {
   return (
     <Screen
       header={
-        <ScreenHeader title="Vouchers" subtitle="saved on this phone" onBack={() => navigation.goBack()} />
+        <ScreenHeader
+          title="Vouchers"
+          subtitle="saved on this phone"
+          onBack={() => navigation.goBack()}
+        />
       }
       onRefresh={() => dispatch(refreshRewards())}>
       <RewardsContent

@@ -65,7 +65,12 @@ export function AddTimeSheet({
           ))}
         </ChipRow>
       )}
-      <VisitForm key={inputs.flight.id} outlet={outlet} inputs={inputs} onAdded={sheetProps.onClose} />
+      <VisitForm
+        key={inputs.flight.id}
+        outlet={outlet}
+        inputs={inputs}
+        onAdded={sheetProps.onClose}
+      />
     </Sheet>
   );
 }

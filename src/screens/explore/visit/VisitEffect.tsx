@@ -45,8 +45,14 @@ export function VisitEffect({ preview, now }: VisitEffectProps) {
   return (
     <HeroCard aria-live="polite">
       <StatRow>
-        <Stat label="leave home by" variant="heading" value={formatTimeWithDay(journey.leaveBy, now)} />
-        <View style={styles.arrow}><Icon name="arrow-right" color="textSecondary" /></View>
+        <Stat
+          label="leave home by"
+          variant="heading"
+          value={formatTimeWithDay(journey.leaveBy, now)}
+        />
+        <View style={styles.arrow}>
+          <Icon name="arrow-right" color="textSecondary" />
+        </View>
         <Stat
           label="with this stop"
           variant="heading"

@@ -56,7 +56,9 @@ export function VisitForm({ outlet, inputs, onAdded }: VisitFormProps) {
         />
       </ListCard>
       {!preview.isOpenThroughout && (
-        <Banner message={`${outlet.name} won’t be open for a ${minutes} min visit at ${startTime}.`} />
+        <Banner
+          message={`${outlet.name} won’t be open for a ${minutes} min visit at ${startTime}.`}
+        />
       )}
       <VisitEffect preview={preview} now={now} />
       <Button

@@ -24,7 +24,9 @@ export function BenefitPassSheet({ pass, isActive, onClose }: BenefitPassSheetPr
         <CodeTicket
           code={pass.code}
           voidLabel={isActive ? null : 'Redeemed'}
-          details={isActive ? [{ label: 'Expires', value: formatDateWithYear(pass.expiresAt) }] : []}
+          details={
+            isActive ? [{ label: 'Expires', value: formatDateWithYear(pass.expiresAt) }] : []
+          }
         />
       )}
       <Button label="Done" onPress={onClose} />

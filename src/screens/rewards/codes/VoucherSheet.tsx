@@ -34,7 +34,8 @@ export function VoucherSheet({ voucherId, hasBalance = false, onClose }: Voucher
     { label: dateLabel, value: formatDateWithYear(voucher.redeemedAt ?? voucher.expiresAt) },
     { label: 'Points used', value: formatNumber(voucher.pointsCost) },
   ];
-  if (hasBalance) details.push({ label: 'Points left', value: formatNumber(rewards.pointsBalance) });
+  if (hasBalance)
+    details.push({ label: 'Points left', value: formatNumber(rewards.pointsBalance) });
 
   return (
     <Sheet

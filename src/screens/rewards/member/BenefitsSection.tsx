@@ -30,7 +30,13 @@ function BenefitRow({ benefit, onUse }: { benefit: MemberBenefit; onUse: () => v
       title={title}
       subtitle={`${remainingCount} of ${usesPerYear} left this year`}
       trailing={
-        <Button variant="tonal" size="small" label="Use" aria-label={`Use ${title}`} onPress={onUse} />
+        <Button
+          variant="tonal"
+          size="small"
+          label="Use"
+          aria-label={`Use ${title}`}
+          onPress={onUse}
+        />
       }
     />
   ) : (
@@ -103,7 +109,9 @@ export function BenefitsSection({ rewards, now }: { rewards: Rewards; now: Date 
       <ConfirmSheet
         isOpen={benefitToUse !== null}
         onClose={closeConfirmation}
-        overline={benefitToUse ? `uses 1 of your ${countRemainingUses(benefitToUse)} left this year` : ''}
+        overline={
+          benefitToUse ? `uses 1 of your ${countRemainingUses(benefitToUse)} left this year` : ''
+        }
         title={benefitToUse?.title ?? ''}
         message={benefitToUse?.description}
         confirmLabel="Get my code"
