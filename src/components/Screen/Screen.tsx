@@ -40,7 +40,6 @@ export function Screen({
         {isScrollable ? (
           <ScrollView
             ref={scrollRef}
-            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             contentContainerStyle={[

@@ -1,11 +1,12 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { View } from 'react-native';
 
-import { createThemedStyles, radii, sizes, spacing } from '../../theme';
+import { createThemedStyles, radii, sizes, spacing, useIsCompactLayout } from '../../theme';
 import { Icon, type IconName } from '../Icon';
 import { useBottomInset } from '../Screen';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { TabBarFade } from './TabBarFade';
 
 // Five 44-point targets and one label must fit in 320 points.
 const MAXIMUM_LABEL_FONT_SCALE = 1.2;
@@ -18,56 +19,60 @@ interface TabBarProps extends BottomTabBarProps {
 export function TabBar({ state, navigation, icons }: TabBarProps) {
   const styles = useStyles();
   const bottomInset = useBottomInset();
+  const margin = useIsCompactLayout() ? spacing.md : spacing.xl;
 
   return (
-    <View role="tablist" style={[styles.bar, { bottom: bottomInset }]}>
-      {state.routes.map((route, index) => {
-        const isSelected = index === state.index;
-        const icon = icons[route.name];
-        const color = isSelected ? 'onPrimary' : 'textSecondary';
+    <>
+      <TabBarFade height={bottomInset + sizes.tabBar + spacing.lg} />
+      <View
+        role="tablist"
+        style={[styles.bar, { bottom: bottomInset, left: margin, right: margin }]}>
+        {state.routes.map((route, index) => {
+          const isSelected = index === state.index;
+          const icon = icons[route.name];
+          const color = isSelected ? 'onPrimary' : 'textSecondary';
 
-        function selectTab() {
-          const event = navigation.emit({
-            type: 'tabPress',
-            target: route.key,
-            canPreventDefault: true,
-          });
-          if (!isSelected && !event.defaultPrevented) {
-            navigation.navigate(route.name);
+          function selectTab() {
+            const event = navigation.emit({
+              type: 'tabPress',
+              target: route.key,
+              canPreventDefault: true,
+            });
+            if (!isSelected && !event.defaultPrevented) {
+              navigation.navigate(route.name);
+            }
           }
-        }
 
-        return (
-          <Touchable
-            key={route.key}
-            role="tab"
-            aria-label={route.name}
-            aria-selected={isSelected}
-            onPress={selectTab}
-            style={[styles.tab, isSelected && styles.selectedTab]}>
-            {icon && <Icon name={icon} color={color} />}
-            {isSelected && (
-              <Text
-                variant="labelSmall"
-                color={color}
-                numberOfLines={1}
-                maxFontSizeMultiplier={MAXIMUM_LABEL_FONT_SCALE}
-                style={styles.label}>
-                {route.name}
-              </Text>
-            )}
-          </Touchable>
-        );
-      })}
-    </View>
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              aria-label={route.name}
+              aria-selected={isSelected}
+              onPress={selectTab}
+              style={[styles.tab, isSelected && styles.selectedTab]}>
+              {icon && <Icon name={icon} color={color} />}
+              {isSelected && (
+                <Text
+                  variant="labelSmall"
+                  color={color}
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={MAXIMUM_LABEL_FONT_SCALE}
+                  style={styles.label}>
+                  {route.name}
+                </Text>
+              )}
+            </Touchable>
+          );
+        })}
+      </View>
+    </>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   bar: {
     position: 'absolute',
-    left: '4.5%',
-    right: '4.5%',
     flexDirection: 'row',
     height: sizes.tabBar,
     padding: (sizes.tabBar - sizes.touchTarget) / 2 - 1,

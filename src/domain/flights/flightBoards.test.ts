@@ -54,7 +54,9 @@ describe('splitBoard', () => {
 
 describe('listAlternativeBoards', () => {
   it('offers the other direction, then tomorrow, for today', () => {
-    expect(listAlternativeBoards({ direction: 'departure', date: '2027-01-12' }, '2027-01-12')).toEqual([
+    expect(
+      listAlternativeBoards({ direction: 'departure', date: '2027-01-12' }, '2027-01-12'),
+    ).toEqual([
       { direction: 'arrival', date: '2027-01-12' },
       { direction: 'departure', date: '2027-01-13' },
       { direction: 'arrival', date: '2027-01-13' },
@@ -62,9 +64,9 @@ describe('listAlternativeBoards', () => {
   });
 
   it('offers only the other direction for a later date', () => {
-    expect(listAlternativeBoards({ direction: 'arrival', date: '2027-01-20' }, '2027-01-12')).toEqual([
-      { direction: 'departure', date: '2027-01-20' },
-    ]);
+    expect(
+      listAlternativeBoards({ direction: 'arrival', date: '2027-01-20' }, '2027-01-12'),
+    ).toEqual([{ direction: 'departure', date: '2027-01-20' }]);
   });
 });
 
@@ -74,6 +76,10 @@ describe('listBoardDates', () => {
   });
 
   it('ends at the last scheduled date', () => {
-    expect(listBoardDates('2027-01-30', '2027-02-01')).toEqual(['2027-01-30', '2027-01-31', '2027-02-01']);
+    expect(listBoardDates('2027-01-30', '2027-02-01')).toEqual([
+      '2027-01-30',
+      '2027-01-31',
+      '2027-02-01',
+    ]);
   });
 });

@@ -39,9 +39,19 @@ it('names the other airport when an arrival takes off', () => {
 });
 
 it('gives one entry to a delay that also changed the status', () => {
-  expect(listTitles([['status', 'scheduled', 'delayed'], ['estimated', null, AT_1430]])).toEqual(['Delayed to 14:30']);
+  expect(
+    listTitles([
+      ['status', 'scheduled', 'delayed'],
+      ['estimated', null, AT_1430],
+    ]),
+  ).toEqual(['Delayed to 14:30']);
 });
 
 it('lists the newest change first', () => {
-  expect(listTitles([['gate', '8', '12'], ['status', 'scheduled', 'cancelled']])).toEqual(['Cancelled', 'Gate changed to 12']);
+  expect(
+    listTitles([
+      ['gate', '8', '12'],
+      ['status', 'scheduled', 'cancelled'],
+    ]),
+  ).toEqual(['Cancelled', 'Gate changed to 12']);
 });

@@ -8,7 +8,12 @@ const FLIGHTS = [
   buildFlight({ flightIata: 'NZ1010', otherAirportCity: 'Taupo', otherAirportIata: 'TUO' }),
   NZ101,
   buildFlight({ flightIata: 'QF140', airlineName: 'Qantas' }),
-  buildFlight({ flightIata: 'QF152', airlineName: 'Qantas', otherAirportCity: 'Melbourne', otherAirportIata: 'MEL' }),
+  buildFlight({
+    flightIata: 'QF152',
+    airlineName: 'Qantas',
+    otherAirportCity: 'Melbourne',
+    otherAirportIata: 'MEL',
+  }),
 ];
 
 function searchNumbers(query) {

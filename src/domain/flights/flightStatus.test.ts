@@ -1,5 +1,10 @@
 import { buildFlight } from '../../../test/builders/flight';
-import { canPlanJourney, getDisplayedTime, getFlightStatusDisplay, isFeedStale } from './flightStatus';
+import {
+  canPlanJourney,
+  getDisplayedTime,
+  getFlightStatusDisplay,
+  isFeedStale,
+} from './flightStatus';
 
 const NOW = '2027-01-12T09:41:00+13:00';
 

@@ -19,7 +19,11 @@ it.each([
   ['a departure’s gate', {}, 'Intl · Gate 12'],
   ['an arrival’s belt', { direction: 'arrival', baggageBelt: '3' }, 'Intl · Belt 3'],
   ['no gate for a cancelled flight', { status: 'cancelled' }, 'Intl'],
-  ['the usual terminal when none is given', { terminal: null, isInternational: false, gate: null }, 'Dom'],
+  [
+    'the usual terminal when none is given',
+    { terminal: null, isInternational: false, gate: null },
+    'Dom',
+  ],
 ])('shows %s', (_name, overrides, expected) => {
   expect(describeLocation(buildFlight(overrides))).toBe(expected);
 });

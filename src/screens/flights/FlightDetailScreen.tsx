@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 
-import { getErrorMessage, isApiError } from '../../api/apiError';
+import { isApiError } from '../../api/apiError';
 import { api } from '../../api/generated';
 import {
   EmptyState,
@@ -16,6 +16,7 @@ import { refreshFlight } from '../../store/flights/flightsThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { radii } from '../../theme';
 import { FlightDetail } from './detail/FlightDetail';
+import { selectSettledError, useFailureMessage } from './useFailureMessage';
 import { useLiveRefresh } from './useLiveRefresh';
 
 const HERO_PLACEHOLDER_HEIGHT = 232;
@@ -31,8 +32,9 @@ export function FlightDetailScreen({ navigation, route }: RootScreenProps<'Fligh
   const flight = useAppSelector(state => selectFlightById(state, flightId));
   const { error } = api.endpoints.getFlight.useQueryState(
     { id: flightId },
-    { selectFromResult: result => ({ error: result.isFetching ? undefined : result.error }) },
+    { selectFromResult: selectSettledError },
   );
+  const failureMessage = useFailureMessage(error);
   const refresh = useLiveRefresh(
     useCallback(() => dispatch(refreshFlight(flightId)), [dispatch, flightId]),
   );
@@ -42,7 +44,7 @@ export function FlightDetailScreen({ navigation, route }: RootScreenProps<'Fligh
     return (
       <FlightDetail
         flight={flight}
-        hasFailed={Boolean(error)}
+        hasFailed={failureMessage !== null}
         onBack={goBack}
         onRefresh={refresh}
       />
@@ -64,11 +66,11 @@ export function FlightDetailScreen({ navigation, route }: RootScreenProps<'Fligh
         />
       );
     }
-    if (error) {
+    if (failureMessage !== null) {
       return (
         <ErrorState
           title="We couldn’t load this flight"
-          message={getErrorMessage(error)}
+          message={failureMessage}
           onRetry={() => void refresh()}
         />
       );

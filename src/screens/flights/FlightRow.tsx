@@ -84,7 +84,7 @@ export const FlightRow = memo(function FlightRow({
             {isFollowed && (
               <>
                 {'\u00a0'}
-                <Icon name="bell" size={15} color="primary" />
+                <Icon name="star" size={15} color="primary" />
               </>
             )}
           </Text>

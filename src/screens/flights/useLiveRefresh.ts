@@ -16,8 +16,9 @@ export function useIsScreenVisible(): boolean {
 }
 
 /**
- * While the screen is visible, calls `refresh` at once, every `REFRESH_INTERVAL_MS`, and when the
- * network or the event stream reconnects. Returns a manual refresh, which reports its failure.
+ * While the screen is visible and the device online, calls `refresh` at once, every
+ * `REFRESH_INTERVAL_MS`, and when the event stream reconnects. Returns a manual refresh, which
+ * reports its failure.
  */
 export function useLiveRefresh(refresh: () => Promise<RefreshResult>): () => Promise<void> {
   const isVisible = useIsScreenVisible();
@@ -25,7 +26,7 @@ export function useLiveRefresh(refresh: () => Promise<RefreshResult>): () => Pro
   const streamConnectionCount = useAppSelector(selectStreamConnectionCount);
 
   useEffect(() => {
-    if (!isVisible) return undefined;
+    if (!isVisible || !isOnline) return undefined;
     void refresh();
     const timer = setInterval(() => void refresh(), REFRESH_INTERVAL_MS);
     return () => clearInterval(timer);

@@ -81,7 +81,10 @@ describe('merging', () => {
 
   it('inserts a new flight from an event in time order', async () => {
     const { store } = await startWithBoard();
-    const event = buildFlightDetail({ flightIata: 'QF140', scheduled: '2027-01-12T11:00:00+13:00' });
+    const event = buildFlightDetail({
+      flightIata: 'QF140',
+      scheduled: '2027-01-12T11:00:00+13:00',
+    });
 
     store.dispatch(flightEventReceived(event));
 
@@ -111,7 +114,9 @@ describe('merging', () => {
 
     await receiveDetail(runtime, buildFlightDetail({ feedUpdatedAt: '2027-01-11T20:00:00Z' }));
 
-    expect(selectFeedUpdatedAt(runtime.store.getState(), FLIGHT_ID)).toBe('2027-01-12T09:41:00+13:00');
+    expect(selectFeedUpdatedAt(runtime.store.getState(), FLIGHT_ID)).toBe(
+      '2027-01-12T09:41:00+13:00',
+    );
   });
 
   it('holds the newest version after any order of boards, details and events', () => {
@@ -120,7 +125,9 @@ describe('merging', () => {
       (cache, fields) => mergeFlightDetail(cache, buildFlightDetail(fields)),
       (cache, fields) => mergeFlightEvent(cache, buildFlightDetail(fields)),
     ];
-    const deliveriesArbitrary = fc.array(fc.tuple(fc.constantFrom(...merges), fc.nat(20)), { minLength: 1 });
+    const deliveriesArbitrary = fc.array(fc.tuple(fc.constantFrom(...merges), fc.nat(20)), {
+      minLength: 1,
+    });
 
     fc.assert(
       fc.property(deliveriesArbitrary, deliveries => {

@@ -1,9 +1,9 @@
-import { getErrorMessage } from '../../../api/apiError';
 import { EmptyState, ErrorState, SkeletonRows } from '../../../components';
 import type { BoardQuery } from '../../../domain/flights';
 import { addDaysToDateKey, type DateKey } from '../../../lib';
 import type { CachedBoard } from '../../../store/flights/flightCache';
-import { describeBoardDate } from './boardText';
+import { useFailureMessage } from '../useFailureMessage';
+import { describeBoardDate, DIRECTIONS } from './boardText';
 import { NoSearchResults } from './NoSearchResults';
 
 interface EmptyBoardProps {
@@ -22,14 +22,11 @@ interface EmptyBoardProps {
 export function EmptyBoard({ board, error, onRetry, ...props }: EmptyBoardProps) {
   const { boardQuery, today, searchText, onSelectBoard } = props;
   const { direction, date } = boardQuery;
+  const failureMessage = useFailureMessage(error);
 
   if (!board) {
-    return error ? (
-      <ErrorState
-        title="We couldn’t load flights"
-        message={getErrorMessage(error)}
-        onRetry={onRetry}
-      />
+    return failureMessage ? (
+      <ErrorState title="We couldn’t load flights" message={failureMessage} onRetry={onRetry} />
     ) : (
       <SkeletonRows label="Loading flights" leading="time" rowCount={7} />
     );
@@ -39,7 +36,7 @@ export function EmptyBoard({ board, error, onRetry, ...props }: EmptyBoardProps)
       <EmptyState
         icon="calendar-clock-outline"
         title="Schedule not available yet"
-        message={`We don’t have the ${direction}s ${describeBoardDate(date, today)} yet. They’ll show here once the airlines publish them.`}
+        message={`${DIRECTIONS[direction].label} ${describeBoardDate(date, today)} will show here once the airlines publish them.`}
         action={{ variant: 'tonal', icon: 'refresh', label: 'Check again', onPress: onRetry }}
       />
     );

@@ -8,6 +8,7 @@ import { addDaysToDateKey, type DateKey } from '../../../lib';
 import { selectBoard } from '../../../store/flights/flightsSelectors';
 import { useAppSelector } from '../../../store/hooks';
 import { spacing } from '../../../theme';
+import { selectSettledError } from '../useFailureMessage';
 import { BoardDates } from './BoardDates';
 import { BoardList } from './BoardList';
 import { EmptyBoard } from './EmptyBoard';
@@ -28,7 +29,7 @@ export const FlightBoard = memo(function FlightBoard({ onRefresh, ...props }: Fl
   const { direction, date } = boardQuery;
   const board = useAppSelector(state => selectBoard(state, boardQuery));
   const { error } = api.endpoints.listFlights.useQueryState(boardQuery, {
-    selectFromResult: result => ({ error: result.isFetching ? undefined : result.error }),
+    selectFromResult: selectSettledError,
   });
   const { flights, showEarlierFlights } = useListedFlights(boardQuery, searchText);
   const selectDate = useCallback(

@@ -39,7 +39,7 @@ export function NoSearchResults({
       <EmptyState
         icon="airplane-search"
         title={`No ${boardQuery.direction}s found`}
-        message={`${summary} Check the flight number on your booking, or try another date.`}
+        message={`${summary} Check your booking, or try another date.`}
         action={{ variant: 'tonal', label: 'Show all flights', onPress: onClearSearch }}
       />
     );

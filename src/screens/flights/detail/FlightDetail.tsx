@@ -30,7 +30,7 @@ import { useMainAction } from './useMainAction';
 
 interface FlightDetailProps {
   flight: Flight;
-  /** Whether the latest request for the flight failed. */
+  /** Whether the device is offline or the latest request for the flight failed. */
   hasFailed: boolean;
   onBack: () => void;
   onRefresh: () => Promise<void>;

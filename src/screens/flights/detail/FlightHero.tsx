@@ -98,11 +98,9 @@ export function FlightHero({ flight }: { flight: Flight }) {
           <Stat label="estimated" value={formatTimeWithDay(estimated, scheduled)} />
         )}
         <Stat label="terminal" value={getTerminalName(flight)} />
-        {!isCancelled && (gate !== null || flight.direction === 'departure') && (
-          <Stat label="gate" value={gate ?? 'Not yet known'} />
-        )}
-        {!isCancelled && flight.direction === 'arrival' && (
-          <Stat label="bag belt" value={baggageBelt ?? 'Not yet known'} />
+        {!isCancelled && <Stat label="gate" value={gate ?? 'Not set'} />}
+        {flight.direction === 'arrival' && baggageBelt !== null && (
+          <Stat label="belt" value={baggageBelt} />
         )}
       </StatRow>
     </HeroCard>

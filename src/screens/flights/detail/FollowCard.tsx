@@ -5,6 +5,7 @@ import { ConfirmSheet, ListCard, ToggleRow } from '../../../components';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectIsFollowing, selectItinerary } from '../../../store/trips/tripsSelectors';
 import { followFlight, unfollowFlight } from '../../../store/trips/tripsThunks';
+import { FlightAlertSwitch } from '../../notifications/FlightAlertSwitch';
 
 export function FollowCard({ flight }: { flight: Flight }) {
   const dispatch = useAppDispatch();
@@ -26,13 +27,14 @@ export function FollowCard({ flight }: { flight: Flight }) {
     <>
       <ListCard>
         <ToggleRow
-          icon={isFollowing ? 'bell' : 'bell-outline'}
+          icon={isFollowing ? 'star' : 'star-outline'}
           title={isFollowing ? 'Following' : 'Follow this flight'}
           subtitle={isFollowing ? 'Kept on your Home screen' : 'Alerts for time, gate and status'}
           aria-label="Follow this flight"
           value={isFollowing}
           onChange={changeFollowing}
         />
+        {isFollowing && <FlightAlertSwitch flightId={flight.id} />}
       </ListCard>
       <ConfirmSheet
         isOpen={isConfirming}
