@@ -57,6 +57,7 @@ await runCommand(async () => {
     database,
     paymentGateway,
     travelTimeProvider,
+    allowsInsecureCookies: true,
     mailTransport: createMailTransport(config.SMTP_URL),
   });
   await seedDatabase(context);

@@ -20,6 +20,8 @@ export interface ServerDependencies {
   paymentGateway: PaymentGateway | null;
   /** `null` makes every travel time a typical duration. */
   travelTimeProvider: TravelTimeProvider | null;
+  /** Lets the admin's session cookie travel over plain HTTP. The release entry never sets it. */
+  allowsInsecureCookies?: boolean;
 }
 
 /** The first parameter of every service function. */

@@ -47,6 +47,7 @@ export async function createTestContext({
     mailTransport: createRecordingTransport(sentMails),
     paymentGateway: await FakePaymentGateway.create(database),
     travelTimeProvider: null,
+    allowsInsecureCookies: true,
     ...dependencyOverrides,
   });
 
