@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import { expect, test } from '../fixtures';
 import {
   chooseStartAddress,
@@ -6,6 +8,12 @@ import {
   NZ101_ID,
   planJourney,
 } from '../support/journeys';
+
+function waitForSheetButton(page: Page, name: string) {
+  return expect(page.getByRole('dialog').getByRole('button', { name })).toBeInViewport({
+    ratio: 0.9,
+  });
+}
 
 test.beforeEach(async ({ server }) => {
   await server.api.put('/dev/traffic', { fixedMinutes: 34 });
@@ -33,6 +41,7 @@ test('planning', async ({ app, page, captureScreen }) => {
   await captureScreen('setup');
 
   await press('Save journey');
+  await waitForSheetButton(page, 'No, carry-on only');
   await captureScreen('setup-bag-question');
 
   await press('Yes, I’m checking a bag');
@@ -40,21 +49,26 @@ test('planning', async ({ app, page, captureScreen }) => {
   await captureScreen('journey');
 
   await getStepRow(page, 'Bag drop').click();
+  await waitForSheetButton(page, 'Save minutes');
   await captureScreen('journey-edit-step');
   await press('Save minutes');
 
   await press('Add other step');
+  await waitForSheetButton(page, 'Add step');
   await captureScreen('journey-add-step');
-  await page.getByRole('textbox', { name: 'What is it?' }).fill('Collect Aroha');
+  await page.getByRole('textbox', { name: 'What is it?' }).fill('Petrol');
   await press('Add step');
 
   await press('Add parking');
+  await waitForSheetButton(page, 'Add parking time');
   await captureScreen('journey-add-parking');
   await press('Add parking time');
 
   await press('Journey options');
+  await waitForSheetButton(page, 'Delete journey');
   await captureScreen('journey-menu');
   await press('Delete journey');
+  await waitForSheetButton(page, 'Keep journey');
   await captureScreen('journey-delete');
   await press('Keep journey');
 
@@ -142,7 +156,7 @@ test('pick-ups, drafts and offline', async ({ app, page, server, captureScreen }
   await expect(page.getByText('We can’t search addresses')).toBeVisible();
   await captureScreen('setup-offline');
   await press('Save journey');
-  await expect(page.getByRole('textbox', { name: 'Minutes' })).toBeVisible();
+  await waitForSheetButton(page, 'Save minutes');
   await captureScreen('setup-manual-minutes');
 
   await page.getByRole('textbox', { name: 'Minutes' }).fill('45');

@@ -14,9 +14,14 @@ export function findFlightTerminal(
   );
 }
 
+/** Reads a lettered gate such as "4B" as 4. Returns null if the gate is unknown or has no number. */
+export function getGateNumber(flight: Flight): number | null {
+  return Number.parseInt(flight.gate ?? '', 10) || null;
+}
+
 function findGateRange(terminal: Terminal, flight: Flight) {
-  // parseInt reads a lettered gate such as "4B" as gate 4.
-  const gateNumber = Number.parseInt(flight.gate ?? '', 10);
+  const gateNumber = getGateNumber(flight);
+  if (gateNumber === null) return undefined;
   return terminal.gateRanges.find(
     range => gateNumber >= range.firstGate && gateNumber <= range.lastGate,
   );

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { buildFlightDetail } from '../../../test/builders/flight';
 import { atTime, buildArrival } from '../../../test/builders/journey';
-import { buildSignedInState, buildUser } from '../../../test/builders/user';
+import { buildSignedInState } from '../../../test/builders/user';
 import { createJourneyServices } from '../../../test/createJourneyServices';
 import { renderApp } from '../../../test/renderApp';
 import { renderJourney } from '../../../test/renderJourney';
@@ -26,7 +26,7 @@ it('shows the current screening waits', async () => {
 });
 
 it('greets a member by first name', async () => {
-  await renderApp({ preloadedState: buildSignedInState(buildUser({ name: 'Aroha Ngata' })) });
+  await renderApp({ preloadedState: buildSignedInState({ name: 'Aroha Ngata' }) });
 
   expect(screen.getByRole('heading', { name: 'Kia ora, Aroha' })).toBeOnTheScreen();
 });

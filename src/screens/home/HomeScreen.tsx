@@ -10,6 +10,7 @@ import { selectCurrentUser } from '../../store/session/sessionSelectors';
 import { selectTrips } from '../../store/trips/journeySelectors';
 import { selectFollows } from '../../store/trips/tripsSelectors';
 import type { RootState } from '../../store/types';
+import { DayOfAssistant } from '../explore/DayOfAssistant';
 import { StaleFlightsBanner } from '../flights/StaleFlightsBanner';
 import { useToday, useTripsRefresh } from '../journey/journeyHooks';
 import { JourneyUnavailable } from '../journey/JourneyUnavailable';
@@ -68,7 +69,7 @@ export function HomeScreen() {
       <StaleFlightsBanner feedUpdatedAt={feedUpdatedAt} onRetry={refresh} />
       {renderMainCard()}
       <Shortcuts nextTrip={nextTrip} />
-      {/*ASSISTANT*/}
+      {nextTrip && <DayOfAssistant flightId={nextTrip.flight.id} />}
       <FollowedFlights title={nextTrip ? 'Also following' : 'Following'} trips={otherTrips} />
       <ScreeningWaits isRefreshing={isRefreshing} onRetry={refresh} />
     </Screen>

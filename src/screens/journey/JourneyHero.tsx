@@ -5,6 +5,7 @@ import type { Journey } from '../../domain/journey';
 import { formatTime } from '../../lib';
 import { spacing } from '../../theme';
 import { FlightStatusTag } from '../flights/FlightStatusTag';
+import { ReminderToggle } from '../notifications/ReminderToggle';
 import { formatDeadline, formatGate } from './journeyText';
 import { TripHeadline } from './TripHeadline';
 
@@ -28,7 +29,7 @@ function getSummary(journey: Journey): string {
   const isPickup = journey.kind === 'pickup';
   switch (journey.state) {
     case 'draft':
-      return 'Not saved yet. Finish planning to get your leave-by time and reminders.';
+      return 'This is a draft, so there are no reminders yet. Finish planning to save it.';
     case 'active':
       if (journey.progress) return getProgressSummary(journey);
       return journey.hasTravelTime ? formatDeadline(journey) : 'Add your travel time below.';
@@ -53,7 +54,7 @@ export function JourneyHero({ journey }: { journey: Journey }) {
         tag={<FlightStatusTag isDetailed flight={flight} />}
       />
       <Text variant="caption">{getSummary(journey)}</Text>
-      {/*REMINDER*/}
+      <ReminderToggle flightId={flight.id} />
     </HeroCard>
   );
 }

@@ -6,7 +6,7 @@ import { useAppDispatch } from '../../store/hooks';
 import { saveItinerary } from '../../store/trips/tripsThunks';
 
 const BEHIND_MESSAGES: Record<JourneyProgress['deadline'], string> = {
-  gate: 'Your plan no longer fits. Skip any shopping and dining, go straight to the gate, and tell airline staff.',
+  gate: 'Your plan no longer fits. Go straight to the gate and tell airline staff.',
   bagDrop:
     'Your plan no longer fits: bag drop may close before you reach it. Contact your airline now.',
   arrivalsHall: 'They may reach the arrivals hall before you. Let them know you’re on your way.',
@@ -21,7 +21,7 @@ function ProgressNotice({ journey, progress }: { journey: Journey; progress: Jou
         tone={journey.kind === 'pickup' ? 'warning' : 'error'}
         icon="run-fast"
         title={`You’re ${formatDuration(progress.behindMinutes)} behind`}
-        message={BEHIND_MESSAGES[progress.deadline]}
+        message={`${BEHIND_MESSAGES[progress.deadline]} Already further on? Mark your steps as done.`}
       />
     );
   }

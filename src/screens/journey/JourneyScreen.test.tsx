@@ -71,6 +71,15 @@ describe('editing', () => {
     expect(screen.getByText('Enter whole minutes from 0 to 720.')).toBeOnTheScreen();
   });
 
+  it('keeps a step live when it is saved unchanged', async () => {
+    const { user } = await renderJourney();
+
+    await user.press(getButton(/^Drive/));
+    await user.press(getButton('Save minutes'));
+
+    expect(getButton('Drive, 11:20, 40 min, Live traffic')).toBeOnTheScreen();
+  });
+
   it('returns an edited step to live data', async () => {
     const { user } = await renderJourney({
       itinerary: buildItinerary({ stepMinutes: { screening: 35 } }),

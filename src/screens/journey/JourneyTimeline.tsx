@@ -24,7 +24,7 @@ export function JourneyTimeline({ label, rows, onEditRow }: JourneyTimelineProps
             aria-label={[row.title, day, time, row.duration, row.subtitle]
               .filter(Boolean)
               .join(', ')}
-            time={time ?? '--:--'}
+            time={time ?? '—'}
             day={day}
             icon={row.icon}
             tone={row.tone}

@@ -7,7 +7,9 @@ import { useClockSelector } from '../../hooks/useClockSelector';
 import { selectFeedUpdatedAt } from '../../store/flights/flightsSelectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { editItinerary, type ItineraryEdit } from '../../store/trips/tripsThunks';
+import { AddOutletSheet } from '../explore/AddOutletSheet';
 import { StaleFlightsBanner } from '../flights/StaleFlightsBanner';
+import { JourneyBookingNotice } from '../parking/JourneyBookingNotice';
 import { AddStepButtons, type AddStepKind } from './AddStepButtons';
 import { JourneyHero } from './JourneyHero';
 import { useToday } from './journeyHooks';
@@ -97,7 +99,7 @@ export function JourneyView({ journey, onRefresh }: JourneyViewProps) {
       )}
       <JourneyHero journey={journey} />
       <JourneyNotices journey={journey} />
-      {/*BOOKING*/}
+      <JourneyBookingNotice flightId={flightId} />
       {!isEditable && <SectionHeader title="What you had planned" />}
       <JourneyTimeline
         label="Your steps"
@@ -127,7 +129,7 @@ export function JourneyView({ journey, onRefresh }: JourneyViewProps) {
       <StepSheet {...sheetProps} stepId={rowId} onBookParking={bookParking} />
       <ParkingSheet {...sheetProps} isOpen={addKind === 'parking'} onBookParking={bookParking} />
       <CustomStepSheet {...sheetProps} isOpen={addKind === 'custom'} />
-      {/*OUTLET*/}
+      <AddOutletSheet flightId={flightId} isOpen={addKind === 'outlet'} onClose={closeSheet} />
     </Screen>
   );
 }

@@ -145,7 +145,7 @@ export function getStepDetail(step: TimelineStep, journey: Journey, today: Date)
   const text = joinDetails(
     source.text,
     step.type === 'parking' && booking?.code,
-    step.type === 'checkin' && bagDropCutoff && `closes ${formatTime(bagDropCutoff)}`,
+    step.type === 'checkin' && bagDropCutoff && `closes\u00a0${formatTime(bagDropCutoff)}`,
   );
   return { ...source, text };
 }

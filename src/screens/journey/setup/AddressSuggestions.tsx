@@ -50,13 +50,22 @@ function StartPointList({ label, icon, startPoints, onSelect }: StartPointListPr
 
 interface AddressSuggestionsProps {
   query: string;
+  /** The start point being replaced. Listing it lets the user keep it. */
+  previousStartPoint: StartPoint;
   onSelect: (startPoint: StartPoint) => void;
 }
 
 /** Lists matches for `query`, or recent start points while there is no query or no server. */
-export function AddressSuggestions({ query, onSelect }: AddressSuggestionsProps) {
+export function AddressSuggestions({
+  query,
+  previousStartPoint,
+  onSelect,
+}: AddressSuggestionsProps) {
   const dispatch = useAppDispatch();
   const recentStartPoints = useAppSelector(selectRecentStartPoints);
+  const otherStartPoints = recentStartPoints.filter(
+    recent => recent.startLabel !== previousStartPoint.startLabel,
+  );
   const { status, matches } = useAddressSearch(query);
 
   if (matches.length > 0) {
@@ -96,7 +105,9 @@ export function AddressSuggestions({ query, onSelect }: AddressSuggestionsProps)
       <StartPointList
         label="Recent start points"
         icon="history"
-        startPoints={recentStartPoints}
+        startPoints={[previousStartPoint, ...otherStartPoints].filter(
+          ({ startLabel }) => startLabel,
+        )}
         onSelect={onSelect}
       />
       {status === 'idle' && recentStartPoints.length > 0 && (

@@ -100,7 +100,7 @@ export function JourneySetupForm({ baseJourney }: { baseJourney: Journey }) {
       footer={
         <FooterSummary
           label={getLeaveByLabel(journey.itinerary)}
-          value={hasLeaveBy ? formatTimeWithDay(journey.leaveBy, today) : '--:--'}>
+          value={hasLeaveBy ? formatTimeWithDay(journey.leaveBy, today) : '—'}>
           <Button
             label={`Save ${noun}`}
             isLoading={setup.isSaving}

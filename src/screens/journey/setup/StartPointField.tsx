@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { Banner, FieldError, IconButton, Input, ListCard, ListRow } from '../../../components';
-import type { StartPoint } from '../../../domain/journey';
+import { getStartPoint, type StartPoint } from '../../../domain/journey';
 import { useServices } from '../../../hooks/useServices';
 import { joinDetails } from '../../../lib';
 import { isApproximateStart, splitAddressLabel } from '../journeyText';
@@ -9,6 +9,7 @@ import { AddressSuggestions } from './AddressSuggestions';
 import { useCurrentLocation } from './useCurrentLocation';
 
 const MAX_QUERY_LENGTH = 200;
+const LOCATION_HINT = 'Or use your location. It’s only used to work out your travel time.';
 
 function getStartSubtitle(startPoint: StartPoint): string {
   if (startPoint.startPrecision === 'position') return 'From your phone’s location';
@@ -46,7 +47,10 @@ export function StartPointField({
       icon="crosshairs-gps"
       label="Use current location"
       isLoading={status === 'locating'}
-      onPress={requestLocation}
+      onPress={() => {
+        if (query) onChangeQuery('');
+        requestLocation();
+      }}
     />
   );
 
@@ -74,7 +78,7 @@ export function StartPointField({
         <Input
           label="Start address"
           placeholder="Street address or suburb"
-          hint="Or use your location. It’s only used to work out your travel time."
+          hint={query === '' && status === 'idle' ? LOCATION_HINT : undefined}
           icon="map-marker-outline"
           autoComplete="street-address"
           autoCorrect={false}
@@ -87,14 +91,14 @@ export function StartPointField({
           onChangeText={onChangeQuery}
         />
       )}
-      {status === 'denied' && (
+      {status === 'denied' && !query && (
         <Banner
           icon="map-marker-off-outline"
           message="Location is off for Godwit, so type your start address."
           action={{ label: 'Settings', onPress: () => void linking.openAppSettings() }}
         />
       )}
-      {status === 'unavailable' && (
+      {status === 'unavailable' && !query && (
         <Banner
           icon="map-marker-off-outline"
           message="We couldn’t find your location. Try again, or type your start address."
@@ -103,6 +107,7 @@ export function StartPointField({
       {query !== null && (
         <AddressSuggestions
           query={query}
+          previousStartPoint={getStartPoint(startPoint)}
           onSelect={selected => {
             resetLocation();
             onSelect(selected);

@@ -1,8 +1,9 @@
 import { Controller, useForm, useWatch } from 'react-hook-form';
 
 import type { Itinerary } from '../../../api/generated';
-import { Button } from '../../../components';
+import { Button, Chip, ChipRow } from '../../../components';
 import { MAX_STEP_MINUTES, type Journey } from '../../../domain/journey';
+import { formatDuration } from '../../../lib';
 import type { ItineraryEdit } from '../../../store/trips/tripsThunks';
 import { getMinutesError, MinutesInput, parseMinutes, type MinutesRange } from './MinutesInput';
 import { useLeaveByEffect } from './useLeaveByEffect';
@@ -13,6 +14,7 @@ interface MinutesFormProps {
   journey: Journey;
   initialMinutes: number | null;
   range?: MinutesRange;
+  presets?: { label: string; minutes: number }[];
   submitLabel?: string;
   applyMinutes: (itinerary: Itinerary, minutes: number) => Itinerary;
   onSubmit: (edit: ItineraryEdit) => void;
@@ -23,11 +25,12 @@ export function MinutesForm({
   journey,
   initialMinutes,
   range = DEFAULT_RANGE,
+  presets = [],
   submitLabel = 'Save minutes',
   applyMinutes,
   onSubmit,
 }: MinutesFormProps) {
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setValue } = useForm({
     defaultValues: { minutes: String(initialMinutes ?? '') },
   });
   const minutes = parseMinutes(useWatch({ control, name: 'minutes' }), range);
@@ -41,6 +44,17 @@ export function MinutesForm({
 
   return (
     <>
+      {presets.length > 0 && (
+        <ChipRow>
+          {presets.map(preset => (
+            <Chip
+              key={preset.label}
+              label={`${preset.label}, ${formatDuration(preset.minutes)}`}
+              onPress={() => setValue('minutes', String(preset.minutes), { shouldValidate: true })}
+            />
+          ))}
+        </ChipRow>
+      )}
       <Controller
         control={control}
         name="minutes"

@@ -1,5 +1,8 @@
+import { useGetParkingCatalogueQuery } from '../../../api/generated';
 import { ListCard, ListRow, Overline, Sheet } from '../../../components';
 import { setParkingMinutes } from '../../../domain/journey';
+import { useAppSelector } from '../../../store/hooks';
+import { selectParkingCatalogue } from '../../../store/parking/parkingSelectors';
 import { MinutesForm } from './MinutesForm';
 import type { EditSheetProps } from './types';
 
@@ -12,6 +15,10 @@ export function ParkingSheet({
   onEdit,
   onBookParking,
 }: EditSheetProps & { onBookParking: () => void }) {
+  // The query fills the cached catalogue, which also works offline.
+  useGetParkingCatalogueQuery(undefined, { skip: !isOpen });
+  const products = useAppSelector(selectParkingCatalogue)?.products ?? [];
+
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title="Add parking">
       <ListCard>
@@ -29,6 +36,10 @@ export function ParkingSheet({
       <MinutesForm
         journey={journey}
         initialMinutes={SUGGESTED_MINUTES}
+        presets={products.map(({ name, transferMinutes }) => ({
+          label: name,
+          minutes: transferMinutes,
+        }))}
         submitLabel="Add parking time"
         applyMinutes={(itinerary, minutes) => setParkingMinutes(itinerary, minutes, null)}
         onSubmit={edit => {

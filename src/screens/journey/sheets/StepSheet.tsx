@@ -31,10 +31,13 @@ export function StepSheet({
   if (!step) return <Sheet isOpen={false} onClose={onClose} title="" />;
 
   const isUnknown = step.basis === 'unknown';
-  const applyMinutes = (itinerary: Itinerary, minutes: number) =>
-    step.type === 'parking'
+  const applyMinutes = (itinerary: Itinerary, minutes: number) => {
+    // Saving without a change must not freeze a step that follows live data.
+    if (minutes === step.minutes) return itinerary;
+    return step.type === 'parking'
       ? setParkingMinutes(itinerary, minutes, journey.booking?.id ?? null)
       : setStepMinutes(itinerary, step.id, minutes);
+  };
 
   function submitEdit(edit: ItineraryEdit) {
     onClose();
@@ -49,7 +52,7 @@ export function StepSheet({
       message={
         isUnknown
           ? 'We can’t work out the travel time to the airport, so enter your best guess.'
-          : getStepSource(step, journey, today).text
+          : `${getStepSource(step, journey, today).text}.${step.basis === 'user' ? '' : ' Enter your own minutes and we’ll keep them.'}`
       }>
       <MinutesForm
         journey={journey}
