@@ -4,8 +4,10 @@ import { createHttpClient } from '../../api/httpClient';
 import type { AppServices } from '../appServices';
 import { appState } from './appState';
 import { backgroundRefresh } from './backgroundRefresh';
+import { hasMapsApiKey } from './buildConfig';
 import { createConnectivity } from './connectivity';
 import { createEventStream } from './eventStream';
+import { GooglePinMap } from './GooglePinMap';
 import { linking } from './linking';
 import { location } from './location';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
@@ -29,7 +31,8 @@ export function createNativeServices(apiUrl: string): AppServices {
     storage: createAsyncStorage('godwit'),
     tokenStorage,
     DateTimePicker: NativeDateTimePicker,
-    PinMap: null,
+    // Google Maps crashes the app when a map mounts without a key.
+    PinMap: hasMapsApiKey() ? GooglePinMap : null,
     createPaymentService: null,
     push: null,
   };
