@@ -23,7 +23,7 @@ import { convertPoints } from '../../store/rewards/rewardsThunks';
 import { VoucherSheet } from './codes/VoucherSheet';
 import { RewardsContent } from './RewardsContent';
 import { formatVoucherName, VOUCHER_ICON } from './rewardsText';
-import { useIdempotentRequest } from './useIdempotentRequest';
+import { useIdempotentRequest } from '../../hooks/useIdempotentRequest';
 
 function describeFailure(error: unknown): string {
   if (hasErrorCode(error, 'insufficient_points')) {

@@ -9,7 +9,7 @@ import { useAppDispatch } from '../../../store/hooks';
 import { issueBenefitPass } from '../../../store/rewards/rewardsThunks';
 import { BenefitPassSheet } from '../codes/BenefitPassSheet';
 import { getBenefitIcon, getCodeState } from '../rewardsText';
-import { useIdempotentRequest } from '../useIdempotentRequest';
+import { useIdempotentRequest } from '../../../hooks/useIdempotentRequest';
 
 function describeFailure(error: unknown): string {
   if (hasErrorCode(error, 'benefit_used_up')) return 'You’ve used all of these for this year.';

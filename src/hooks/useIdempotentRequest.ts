@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 
-import { isApiError } from '../../api/apiError';
+import { isApiError } from '../api/apiError';
 
 interface RequestState {
   isPending: boolean;
