@@ -1,31 +1,21 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { renderWithProviders } from '../../../test/renderApp';
 import { ResendCodeRow } from './ResendCodeRow';
 
-async function renderAndAdvance(elapsedSeconds) {
-  const onResend = jest.fn().mockResolvedValue(undefined);
-  await renderWithProviders(<ResendCodeRow onResend={onResend} />);
-  for (let second = 0; second < elapsedSeconds; second += 1) {
-    await act(async () => jest.advanceTimersByTime(1000));
-  }
-  return { onResend, button: screen.getByRole('button', { name: 'Resend code' }) };
-}
-
 describe('ResendCodeRow', () => {
-  beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
-  afterEach(() => jest.useRealTimers());
-
   it('is disabled just after a code was sent', async () => {
-    const { button } = await renderAndAdvance(0);
+    await renderWithProviders(<ResendCodeRow onResend={jest.fn()} />);
 
-    expect(button).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Resend code' })).toBeDisabled();
   });
 
   it('requests a new code after 30 seconds', async () => {
-    const { button, onResend } = await renderAndAdvance(30);
+    const onResend = jest.fn().mockResolvedValue(undefined);
+    const { services, user } = await renderWithProviders(<ResendCodeRow onResend={onResend} />);
+    services.clock.set('2027-01-12T09:41:30+13:00');
 
-    await act(async () => fireEvent.press(button));
+    await user.press(await screen.findByRole('button', { name: 'Resend code', disabled: false }));
 
     expect(onResend).toHaveBeenCalledTimes(1);
   });

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 
 import { useUpdateProfileMutation, type User } from '../../api/generated';
 import { FormInput, ListCard, ListRow, Screen, ScreenHeader, showToast } from '../../components';
@@ -15,15 +16,19 @@ export function ContactDetailsScreen() {
 
 function ContactDetailsForm({ user }: { user: User }) {
   const navigation = useNavigation();
-  const [updateProfile, { isLoading, isSuccess }] = useUpdateProfileMutation();
+  const [updateProfile, { isSuccess }] = useUpdateProfileMutation();
   const form = useServerForm<{ name: string; phone: string }>(
     { name: user.name, phone: user.phone ?? '' },
     async profileUpdate => {
       await updateProfile({ profileUpdate }).unwrap();
       showToast({ tone: 'success', message: 'Contact details saved' });
-      if (navigation.isFocused()) navigation.goBack();
     },
   );
+
+  // Leaves after the render that disables the unsaved-changes guard.
+  useEffect(() => {
+    if (isSuccess) navigation.goBack();
+  }, [isSuccess, navigation]);
 
   return (
     <Screen
@@ -53,7 +58,7 @@ function ContactDetailsForm({ user }: { user: User }) {
           subtitle="Your sign-in. Receipts and alerts go here."
         />
       </ListCard>
-      <DiscardChangesSheet hasUnsavedChanges={form.isDirty && !isLoading && !isSuccess} />
+      <DiscardChangesSheet hasUnsavedChanges={form.isDirty && !isSuccess} />
     </Screen>
   );
 }
