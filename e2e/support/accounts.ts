@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import type { Credentials, Session } from '../../src/api/generated';
 import type { AppDriver } from './AppDriver';
 import type { TestServer } from './TestServer';
@@ -36,4 +38,38 @@ export async function submitSignInForm({ page }: AppDriver, { email, password }:
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
   await page.getByLabel('Password', { exact: true }).fill(password);
   await page.getByLabel('Password', { exact: true }).press('Enter');
+}
+
+export interface InboxMail {
+  subject: string;
+  text: string;
+  html: string;
+  to: { address: string }[];
+}
+
+/** Waits for the SMTP inbox to hold a mail to `address` with `subject`, and returns the latest. */
+export async function waitForMail(
+  server: TestServer,
+  address: string,
+  subject: string,
+): Promise<InboxMail> {
+  async function findMail() {
+    const { data: mails } = await server.api.get<InboxMail[]>(`${server.mailInboxUrl}/email`);
+    return mails.filter(mail => mail.to[0].address === address && mail.subject === subject).pop();
+  }
+  await expect.poll(findMail, { message: `Mail "${subject}" to ${address}` }).toBeDefined();
+  return findMail();
+}
+
+export async function readEmailCode(server: TestServer, address: string, subject: string) {
+  const { text } = await waitForMail(server, address, subject);
+  return /^\d{6}$/m.exec(text)[0];
+}
+
+export function pressButton({ page }: AppDriver, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).last().click();
+}
+
+export function fillField({ page }: AppDriver, label: string, value: string): Promise<void> {
+  return page.getByLabel(label, { exact: true }).filter({ visible: true }).last().fill(value);
 }

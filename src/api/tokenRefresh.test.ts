@@ -18,7 +18,9 @@ async function startWithExpiredToken() {
   const { services, store } = await startTestRuntime();
   await signInTestUser(store);
   services.http.on('PATCH /me', ({ headers }) =>
-    headers.Authorization === 'Bearer access-2' ? buildUser() : buildProblem(401, 'unauthenticated'),
+    headers.Authorization === 'Bearer access-2'
+      ? buildUser()
+      : buildProblem(401, 'unauthenticated'),
   );
   const updateProfile = () =>
     store.dispatch(api.endpoints.updateProfile.initiate({ profileUpdate: {} }));

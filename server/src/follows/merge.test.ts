@@ -66,7 +66,9 @@ describe('POST /follows/merge', () => {
     ['08:30', 'account'],
   ])('given a device edit at %s, keeps the %s itinerary', async (deviceTime, expectedLabel) => {
     const { client } = await setUpMerge();
-    await client.saveItinerary(buildItinerary({ startLabel: 'account', updatedAt: atTime('09:00') }));
+    await client.saveItinerary(
+      buildItinerary({ startLabel: 'account', updatedAt: atTime('09:00') }),
+    );
 
     const { body } = await client.mergeTrips({
       itineraries: [buildItinerary({ startLabel: 'device', updatedAt: atTime(deviceTime) })],

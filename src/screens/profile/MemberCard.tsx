@@ -3,6 +3,9 @@ import { View } from 'react-native';
 import type { User } from '../../api/generated';
 import { Divider, HeroCard, Stat, StatRow, Text } from '../../components';
 import { formatNumber } from '../../lib';
+import { formatMemberNumber } from '../../lib/formatMemberNumber';
+import { useAppSelector } from '../../store/hooks';
+import { selectRewards } from '../../store/rewards/rewardsSelectors';
 import { createThemedStyles, radii, spacing } from '../../theme';
 
 const AVATAR_SIZE = 56;
@@ -24,7 +27,7 @@ function Avatar({ name }: { name: string }) {
 
 export function MemberCard({ user }: { user: User }) {
   const styles = useStyles();
-  const { memberNumber } = user;
+  const { tier, pointsBalance } = useAppSelector(selectRewards) ?? user;
   return (
     <HeroCard style={styles.card}>
       <View style={styles.identity}>
@@ -36,9 +39,9 @@ export function MemberCard({ user }: { user: User }) {
       </View>
       <Divider isDashed />
       <StatRow>
-        <Stat label="member" value={`${memberNumber.slice(0, 4)} ${memberNumber.slice(4)}`} />
-        <Stat label="tier" value={user.tier} />
-        <Stat label="points" value={formatNumber(user.pointsBalance)} />
+        <Stat label="member" value={formatMemberNumber(user.memberNumber)} />
+        <Stat label="tier" value={tier} />
+        <Stat label="points" value={formatNumber(pointsBalance)} />
       </StatRow>
     </HeroCard>
   );

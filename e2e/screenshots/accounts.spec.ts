@@ -1,0 +1,176 @@
+import { randomUUID } from 'node:crypto';
+
+import { expect, test } from '../fixtures';
+import {
+  fillField,
+  pressButton,
+  signInMember,
+  signInNewMember,
+  submitSignInForm,
+} from '../support/accounts';
+import { NZ101_ID } from '../support/journeys';
+
+async function getSeededLogin(server, tier) {
+  const { accounts } = (await server.api.get('/dev/accounts')).data;
+  const { email, password } = accounts.find(account => account.tier === tier);
+  return { email, password };
+}
+
+async function bookParking(server, headers, entryAt, exitAt) {
+  const stay = { productId: 'long-stay', entryAt, exitAt, groomingIds: [] };
+  const { data: quote } = await server.api.post('/parking/quotes', stay);
+  const { data: booking } = await server.api.post(
+    '/bookings',
+    { ...stay, plate: 'TUI731', expectedTotalCents: quote.totalCents },
+    { headers: { ...headers, 'Idempotency-Key': randomUUID() } },
+  );
+  const bookingPath = `/bookings/${booking.id}`;
+  const { data: intent } = await server.api.post(`${bookingPath}/payment-intent`, {}, { headers });
+  await server.api.post(`/dev/payment-intents/${intent.id}`, { outcome: 'captured' });
+  await server.api.post(`${bookingPath}/confirm`, {}, { headers });
+}
+
+test('sign-in', async ({ app, page, captureScreen }) => {
+  await app.open();
+  await app.navigate('Profile');
+  await captureScreen('profile-guest');
+
+  await pressButton(app, /Appearance/);
+  await captureScreen('profile-appearance');
+  await page.getByRole('radio', { name: /Match this phone/ }).click();
+
+  await pressButton(app, /About Godwit/);
+  await captureScreen('profile-about');
+  await pressButton(app, 'Back');
+
+  await pressButton(app, /Notifications/);
+  await pressButton(app, /Email alerts/);
+  await captureScreen('auth-sheet');
+
+  await pressButton(app, 'Sign in');
+  await captureScreen('auth-sign-in');
+
+  await submitSignInForm(app, { email: 'sam@example.com', password: 'not the password' });
+  await expect(page.getByText(/don’t match/)).toBeVisible();
+  await captureScreen('auth-sign-in-error');
+
+  await pressButton(app, 'Forgot password?');
+  await captureScreen('auth-forgot-password');
+
+  await pressButton(app, 'Email me a code');
+  await fillField(app, '6-digit code', '4829');
+  await captureScreen('auth-reset-password');
+});
+
+test('sign-up', async ({ app, page, captureScreen }) => {
+  await app.open();
+  await app.navigate('Auth', { screen: 'SignUp' });
+  await captureScreen('auth-sign-up');
+
+  await fillField(app, 'Name', 'Mānia Te Rangi');
+  await fillField(app, 'Email', 'mania@example');
+  await fillField(app, 'Password', 'kuaka');
+  await pressButton(app, 'Email me a code');
+  await expect(page.getByText('Use at least 10 characters.')).toBeVisible();
+  await captureScreen('auth-sign-up-errors');
+
+  await fillField(app, 'Email', 'mania@example.com');
+  await fillField(app, 'Password', 'kuaka over the harbour');
+  await pressButton(app, 'Email me a code');
+  await fillField(app, '6-digit code', '482');
+  await captureScreen('auth-code');
+
+  await fillField(app, '6-digit code', '482913');
+  await expect(page.getByText(/That code is wrong/)).toBeVisible();
+  await captureScreen('auth-code-error');
+});
+
+test('member profile', async ({ app, page, server, captureScreen }) => {
+  await app.open();
+  await signInMember(app, server, await getSeededLogin(server, 'Platinum'));
+  await app.navigate('Profile');
+  await captureScreen('profile-member');
+
+  await pressButton(app, /Contact details/);
+  await captureScreen('profile-contact');
+  await fillField(app, 'Phone (optional)', '021');
+  await pressButton(app, 'Save');
+  await expect(page.getByText(/Enter a phone number like/)).toBeVisible();
+  await pressButton(app, 'Back');
+  await captureScreen('profile-contact-discard');
+  await pressButton(app, 'Discard');
+
+  await pressButton(app, /Change password/);
+  await captureScreen('profile-change-password');
+  await pressButton(app, 'Back');
+
+  await pressButton(app, /Saved plates/);
+  await pressButton(app, 'Remove GODWIT');
+  await captureScreen('profile-plates-remove');
+  await pressButton(app, 'Remove plate');
+  await expect(page.getByText('No saved plates')).toBeVisible();
+  await captureScreen('profile-plates-empty');
+
+  await pressButton(app, /Add a plate/);
+  await fillField(app, 'Licence plate', 'KUAKA 2027');
+  await pressButton(app, 'Save plate');
+  await expect(page.getByText(/A plate has 1 to 7/)).toBeVisible();
+  await captureScreen('profile-plates-add-error');
+  await fillField(app, 'Licence plate', 'kwi 482');
+  await pressButton(app, 'Save plate');
+  await expect(page.getByRole('button', { name: 'Remove KWI482' })).toBeVisible();
+  await captureScreen('profile-plates');
+});
+
+test('sign-out', async ({ app, page, server, captureScreen }) => {
+  await app.open();
+  const member = await signInNewMember(app, server);
+  await app.navigate('Profile');
+  await pressButton(app, /Sign out/);
+  await captureScreen('profile-sign-out');
+  await pressButton(app, 'Stay signed in');
+
+  await page.route(`**/follows/${NZ101_ID}`, route => route.fulfill({ status: 503 }));
+  await app.navigate('FlightDetail', { flightId: NZ101_ID });
+  await page.getByRole('switch', { name: /Follow/ }).click();
+  await pressButton(app, 'Back');
+  await page.getByText(member.email).scrollIntoViewIfNeeded();
+  await captureScreen('profile-unsynced');
+  await pressButton(app, /Sign out/);
+  await captureScreen('profile-sign-out-unsynced');
+
+  await server.api.delete('/me', { headers: member.headers, data: { password: member.password } });
+  await app.restart();
+  await expect(page.getByRole('dialog', { name: /been signed out/ })).toBeVisible();
+  await captureScreen('auth-session-ended');
+});
+
+test('account deletion', async ({ app, page, server, captureScreen }) => {
+  await app.open();
+  const { headers } = await signInNewMember(app, server, { pointsBalance: 4500, tierPoints: 5200 });
+  await bookParking(server, headers, '2027-01-12T12:00:00+13:00', '2027-01-15T10:30:00+13:00');
+  await bookParking(server, headers, '2027-02-05T06:00:00+13:00', '2027-02-09T18:00:00+13:00');
+  await server.api.put(`/follows/${NZ101_ID}`, {}, { headers });
+  await server.api.post(
+    '/vouchers/convert',
+    { valueCents: 2000 },
+    { headers: { ...headers, 'Idempotency-Key': randomUUID() } },
+  );
+  await app.setTime('2027-01-12T12:30:00+13:00');
+
+  await page.route('**/me/deletion-preview', route => route.fulfill({ status: 503 }));
+  await app.navigate('DeleteAccount');
+  await expect(page.getByText('We couldn’t check your account')).toBeVisible();
+  await captureScreen('profile-delete-error');
+
+  await page.unroute('**/me/deletion-preview');
+  await pressButton(app, /Retry/);
+  await expect(page.getByText('Total refund')).toBeVisible();
+  await captureScreen('profile-delete');
+
+  await pressButton(app, 'Delete my account');
+  await fillField(app, 'Password', 'not the password');
+  await pressButton(app, 'Delete account');
+  await expect(page.getByText(/your current password/)).toBeVisible();
+  await captureScreen('profile-delete-confirm');
+});
