@@ -16,6 +16,11 @@ const codeSchema = z.string().trim().toUpperCase();
 const airportIataSchema = codeSchema.regex(/^[A-Z]{3}$/);
 const locationSchema = orNull(codeSchema.regex(/^[A-Z0-9][A-Z0-9 /-]{0,9}$/));
 
+/** The provider prefixes a belt with its terminal building's code: `ITB2` is belt 2. */
+const baggageBeltSchema = locationSchema.transform(
+  belt => belt?.replace(/^[ID]TB(?=\d)/, '') ?? null,
+);
+
 const flightIataSchema = codeSchema
   .regex(FLIGHT_IATA_PATTERN)
   .transform(flightIata => flightIata.replace(FLIGHT_IATA_PATTERN, '$1$2'));
@@ -39,7 +44,7 @@ const liveEndpointSchema = z.object({
   airport: nameSchema,
   terminal: locationSchema,
   gate: locationSchema,
-  baggage: locationSchema,
+  baggage: baggageBeltSchema,
   delay: orNull(z.number().int().min(-MAX_DELAY_MINUTES).max(MAX_DELAY_MINUTES)),
   scheduled: orNull(wallTimeSchema),
   estimated: orNull(wallTimeSchema),

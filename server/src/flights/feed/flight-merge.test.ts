@@ -106,7 +106,7 @@ describe('mergeFlightReport', () => {
       { direction: 'arrival', gate: null, terminal: null, baggage: null },
     );
 
-    expect(row).toMatchObject({ gate: '12', terminal: 'I', baggageBelt: 'ITB2' });
+    expect(row).toMatchObject({ gate: '12', terminal: 'I', baggageBelt: '2' });
   });
 
   it('keeps a codeshare whose row disappears', () => {
