@@ -6,21 +6,19 @@ import { startTestRuntime } from '../../../test/startTestRuntime';
 import { selectFlightById } from '../flights/flightsSelectors';
 import { calculateReconnectDelayMs } from './reconnectDelay';
 
-beforeEach(() => {
-  jest.useFakeTimers();
-  jest.spyOn(Math, 'random').mockReturnValue(0.999);
-});
+beforeEach(() => jest.useFakeTimers());
 
 afterEach(() => {
   jest.useRealTimers();
   jest.restoreAllMocks();
 });
 
-/** Returns the whole seconds from a disconnection until the next connection attempt. */
+/** Returns the whole seconds from a disconnection until the next attempt, at the largest jitter. */
 async function measureReconnectSeconds(eventStream) {
+  jest.spyOn(Math, 'random').mockReturnValue(0.999);
   eventStream.emitDisconnect();
   let seconds = 0;
-  while (eventStream.connections.size === 0) {
+  while (eventStream.connections.size === 0 && seconds < 120) {
     await jest.advanceTimersByTimeAsync(1000);
     seconds += 1;
   }
