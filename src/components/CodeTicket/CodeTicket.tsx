@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 
 import { createThemedStyles, radii, spacing, useTheme } from '../../theme';
 import { Card } from '../Card';
@@ -7,6 +6,7 @@ import { DetailRow, type DetailRowProps } from '../DetailRow';
 import { Divider } from '../Divider';
 import { Tag } from '../Tag';
 import { Text } from '../Text';
+import { QrCode } from './QrCode';
 
 const QR_CODE_SIZE = 140;
 
@@ -27,12 +27,7 @@ export function CodeTicket({ code, details = [], voidLabel }: CodeTicketProps) {
           <Tag tone="neutral" label={voidLabel} />
         ) : (
           <View accessible role="img" aria-label={`QR code for ${code}`} style={styles.quietZone}>
-            <QRCode
-              value={code}
-              size={QR_CODE_SIZE}
-              color={colors.qrModule}
-              backgroundColor={colors.qrBackground}
-            />
+            <QrCode value={code} size={QR_CODE_SIZE} color={colors.qrModule} />
           </View>
         )}
         <Text
