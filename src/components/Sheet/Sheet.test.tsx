@@ -1,6 +1,7 @@
 import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
+import { Input } from '../Input';
 import { OptionSheet } from '../OptionSheet';
 import { Sheet } from './Sheet';
 import { SheetHost } from './SheetHost';
@@ -75,6 +76,23 @@ it('reopens with new content while still closing', () => {
   screen.rerender(<Sheet isOpen title="Add step" onClose={onClose} />);
 
   expect(screen.getAllByRole('heading', HIDDEN)).toEqual([screen.getByText('Add step.')]);
+});
+
+it('keeps the state of a second sheet when the first unmounts', async () => {
+  const renderSheets = isFirstMounted => (
+    <>
+      {isFirstMounted && <Sheet isOpen title="First" onClose={jest.fn()} />}
+      <Sheet isOpen title="Second" onClose={jest.fn()}>
+        <Input variant="password" label="Password" />
+      </Sheet>
+    </>
+  );
+  render(renderSheets(true), { wrapper: SheetHost });
+  await userEvent.press(screen.getByLabelText('Show password', HIDDEN));
+
+  screen.rerender(renderSheets(false));
+
+  expect(screen.getByRole('button', { name: 'Hide password' })).toBeVisible();
 });
 
 it('closes an option sheet before it reports the selection', async () => {

@@ -1,6 +1,6 @@
 import { Portal } from '@gorhom/portal';
 import { NavigationContext } from '@react-navigation/native';
-import { useContext, useEffect, useEffectEvent, useState } from 'react';
+import { useContext, useEffect, useEffectEvent, useId, useState } from 'react';
 import { BackHandler, Keyboard } from 'react-native';
 
 import { durations } from '../../theme';
@@ -17,6 +17,7 @@ export interface SheetProps extends SheetContent {
 
 /** A modal bottom sheet as tall as its content, which scrolls if it exceeds the window. */
 export function Sheet({ isOpen, onClose, isDismissible = true, ...content }: SheetProps) {
+  const sheetId = useId();
   const navigation = useContext(NavigationContext);
   const { isMounted, openCount } = usePresence(isOpen);
   useHiddenBackground(isOpen);
@@ -50,9 +51,10 @@ export function Sheet({ isOpen, onClose, isDismissible = true, ...content }: She
   if (!isMounted) {
     return null;
   }
+  // The host renders its portals as an array without keys of its own.
   return (
     <Portal key={openCount}>
-      <NavigationContext value={navigation}>
+      <NavigationContext key={`${sheetId}-${openCount}`} value={navigation}>
         <SheetPanel isOpen={isOpen} isDismissible={isDismissible} onClose={onClose} {...content} />
       </NavigationContext>
     </Portal>
