@@ -72,6 +72,19 @@ export function enqueueRefundMail(executor: Executor, booking: BookingRow) {
   });
 }
 
+export function enqueueFailedPaymentMail(executor: Executor, booking: BookingRow) {
+  const outcome = booking.extendedExitAt ? 'Your stay wasn’t extended' : 'Your parking wasn’t booked';
+  return enqueueMemberMail(executor, booking, {
+    subject: outcome,
+    heading: outcome,
+    paragraphs: [
+      'Your bank didn’t approve the payment we were checking. You can try again in Godwit.',
+      'If your bank does charge you for it, we’ll refund you automatically.',
+    ],
+    details: describeStay(booking),
+  });
+}
+
 export function enqueueLateCaptureMail(executor: Executor, payment: PaymentRow) {
   const amount = formatCents(payment.amountCents);
   return enqueueMemberMail(executor, payment, {

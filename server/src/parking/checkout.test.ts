@@ -166,6 +166,19 @@ describe('reconcilePayments', () => {
     expect(sentMails).toMatchObject([{ subject: 'We’ve refunded $60.00' }]);
   });
 
+  it('emails the member when a payment that was being checked fails', async () => {
+    const { holdBooking, pay, runParkingJobs, runDueJobs, paymentGateway, sentMails } =
+      await createParkingContext();
+    const intentId = await pay((await holdBooking()).id, 'timeout');
+    await runParkingJobs();
+
+    await paymentGateway.setOutcome(intentId, 'declined');
+    await runParkingJobs();
+    await runDueJobs();
+
+    expect(sentMails).toMatchObject([{ subject: 'Your parking wasn’t booked' }]);
+  });
+
   it('refunds a capture that it first sees after the entry time', async () => {
     const { holdBooking, pay, clock, runParkingJobs, paymentGateway } =
       await createParkingContext();

@@ -8,6 +8,7 @@ import {
   transitionPayment,
   type PaymentRow,
 } from '../payments/payments.service.js';
+import { enqueueFailedPaymentMail } from './booking-mails.js';
 import { lockBooking, saveBooking } from './booking-rows.js';
 import { fulfillHold, releaseHold } from './holds.js';
 import type { BookingRow } from './parking.table.js';
@@ -69,6 +70,8 @@ async function updateHold(
     await fulfillHold(transaction, booking, payment, now);
   } else if (isExpired || isFinalStatus(status)) {
     await releaseHold(transaction, booking);
+    // The member was told not to pay again, and may have closed the app.
+    if (booking.isPaymentProcessing) await enqueueFailedPaymentMail(transaction, booking);
   } else if (status === 'processing') {
     await saveBooking(transaction, booking.id, { isPaymentProcessing: true });
   }

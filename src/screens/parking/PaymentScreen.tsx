@@ -139,6 +139,12 @@ export function PaymentScreen({ navigation, route }: RootScreenProps<'Payment'>)
   const storedBooking = useAppSelector(state => selectBookingById(state, route.params.bookingId));
   // The result changes or removes the stored booking, while the screen still describes this payment.
   const [booking] = useState(storedBooking);
-  if (!booking?.pendingPayment) return <MissingBooking />;
+  const paidBookingId = booking?.pendingPayment ? undefined : booking?.id;
+
+  useEffect(() => {
+    if (paidBookingId) navigation.dispatch(finishCheckout('BookingDetail', paidBookingId));
+  }, [navigation, paidBookingId]);
+
+  if (!booking?.pendingPayment) return <MissingBooking isLoading={Boolean(booking)} />;
   return <PaymentView booking={booking} payment={booking.pendingPayment} navigation={navigation} />;
 }
