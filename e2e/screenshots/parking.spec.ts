@@ -17,7 +17,11 @@ const expectText = (page: Page, text: string | RegExp) =>
   expect(page.getByText(text).filter({ visible: true }).last()).toBeVisible();
 
 const scrollTo = (page: Page, text: string | RegExp) =>
-  page.getByText(text).filter({ visible: true }).last().evaluate(element => element.scrollIntoView());
+  page
+    .getByText(text)
+    .filter({ visible: true })
+    .last()
+    .evaluate(element => element.scrollIntoView());
 
 test('parking as a guest', async ({ app, page, captureScreen }) => {
   await app.open();
@@ -56,7 +60,10 @@ test('parking as a guest', async ({ app, page, captureScreen }) => {
   await app.goOnline();
   await page.route('**/parking/products', async route => {
     const response = await route.fetch();
-    await route.fulfill({ response, json: { ...(await response.json()), isPaymentAvailable: false } });
+    await route.fulfill({
+      response,
+      json: { ...(await response.json()), isPaymentAvailable: false },
+    });
   });
   await app.restart();
   await app.openTab('Parking');
@@ -76,7 +83,7 @@ test('booking and paying', async ({ app, page, server, captureScreen }) => {
   await app.navigate('ParkingBooking', { flightId: NZ101_ID });
   await page.getByRole('checkbox', { name: /Exterior wash/ }).click();
   await expectText(page, '$85.00');
-  await scrollTo(page, 'Short stay');
+  await page.getByRole('radiogroup', { name: 'Car park' }).scrollIntoViewIfNeeded();
   await captureScreen('parking-form');
 
   await pickTime(page, 'exit', 'Thu 14 Jan', '15:00');

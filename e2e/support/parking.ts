@@ -59,7 +59,11 @@ export async function createPaidBooking(
     { ...request, expectedTotalCents: quote.totalCents },
     { headers: { ...headers, 'Idempotency-Key': randomUUID() } },
   );
-  const { data: intent } = await api.post(`/bookings/${booking.id}/payment-intent`, {}, { headers });
+  const { data: intent } = await api.post(
+    `/bookings/${booking.id}/payment-intent`,
+    {},
+    { headers },
+  );
   await api.post(`/dev/payment-intents/${intent.id}`, { outcome: 'captured' });
   return (await api.post(`/bookings/${booking.id}/confirm`, {}, { headers })).data;
 }

@@ -369,8 +369,9 @@ CREATE INDEX "follows_flight_id_index" ON "follows" USING btree ("flight_id");--
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "itineraries_flight_id_index" ON "itineraries" USING btree ("flight_id");--> statement-breakpoint
 CREATE INDEX "bookings_user_index" ON "bookings" USING btree ("user_id","entry_at");--> statement-breakpoint
-CREATE INDEX "bookings_plate_index" ON "bookings" USING btree ("plate");--> statement-breakpoint
-CREATE INDEX "bookings_entry_index" ON "bookings" USING btree ("entry_at");--> statement-breakpoint
+CREATE INDEX "bookings_plate_index" ON "bookings" USING btree ("plate","entry_at");--> statement-breakpoint
+CREATE INDEX "bookings_entry_index" ON "bookings" USING btree ("entry_at","id");--> statement-breakpoint
+CREATE INDEX "bookings_exit_index" ON "bookings" USING btree ("exit_at","id");--> statement-breakpoint
 CREATE INDEX "bookings_confirmed_exit_index" ON "bookings" USING btree ("exit_at") WHERE "bookings"."state" = 'confirmed';--> statement-breakpoint
 CREATE INDEX "bookings_return_flight_index" ON "bookings" USING btree ("return_flight_id") WHERE "bookings"."state" = 'confirmed' and not "bookings"."is_late_return_notified";--> statement-breakpoint
 CREATE INDEX "payments_booking_index" ON "payments" USING btree ("booking_id","sequence_number");--> statement-breakpoint

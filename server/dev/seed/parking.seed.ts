@@ -5,7 +5,7 @@ const PRODUCTS: (typeof parkingProducts.$inferInsert)[] = [
   {
     id: 'short-stay',
     name: 'Short stay',
-    description: 'Covered, and a short walk from check-in',
+    description: 'Covered, steps from check-in',
     kind: 'short',
     ratePerDayCents: 4900,
     minHours: 1,
@@ -14,7 +14,7 @@ const PRODUCTS: (typeof parkingProducts.$inferInsert)[] = [
   {
     id: 'long-stay',
     name: 'Long stay',
-    description: 'Best value, with a free shuttle day and night',
+    description: 'Free shuttle, day and night',
     kind: 'long',
     ratePerDayCents: 2000,
     minHours: 48,
@@ -23,7 +23,7 @@ const PRODUCTS: (typeof parkingProducts.$inferInsert)[] = [
   {
     id: 'valet',
     name: 'Valet',
-    description: 'Hand over your keys at the terminal door',
+    description: 'Leave your keys at the door',
     kind: 'valet',
     ratePerDayCents: 6900,
     minHours: 24,
@@ -35,19 +35,19 @@ const GROOMING_PACKAGES: (typeof groomingPackages.$inferInsert)[] = [
   {
     id: 'exterior-wash',
     name: 'Exterior wash',
-    description: 'Hand wash, wheels and windows',
+    description: 'Washed by hand',
     priceCents: 2500,
   },
   {
     id: 'interior-refresh',
     name: 'Interior refresh',
-    description: 'Vacuum, mats and dashboard',
+    description: 'Vacuum and wipe',
     priceCents: 4500,
   },
   {
     id: 'full-groom',
     name: 'Full groom',
-    description: 'Inside and out, with a polish',
+    description: 'Inside and out',
     priceCents: 8900,
   },
 ];

@@ -73,7 +73,9 @@ export function enqueueRefundMail(executor: Executor, booking: BookingRow) {
 }
 
 export function enqueueFailedPaymentMail(executor: Executor, booking: BookingRow) {
-  const outcome = booking.extendedExitAt ? 'Your stay wasn’t extended' : 'Your parking wasn’t booked';
+  const outcome = booking.extendedExitAt
+    ? 'Your stay wasn’t extended'
+    : 'Your parking wasn’t booked';
   return enqueueMemberMail(executor, booking, {
     subject: outcome,
     heading: outcome,

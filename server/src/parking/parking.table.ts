@@ -94,8 +94,9 @@ export const bookings = pgTable(
   table => [
     check('bookings_stay_check', sql`${table.exitAt} > ${table.entryAt}`),
     index('bookings_user_index').on(table.userId, table.entryAt),
-    index('bookings_plate_index').on(table.plate),
-    index('bookings_entry_index').on(table.entryAt),
+    index('bookings_plate_index').on(table.plate, table.entryAt),
+    index('bookings_entry_index').on(table.entryAt, table.id),
+    index('bookings_exit_index').on(table.exitAt, table.id),
     index('bookings_confirmed_exit_index')
       .on(table.exitAt)
       .where(sql`${table.state} = 'confirmed'`),

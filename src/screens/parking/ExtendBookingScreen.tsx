@@ -4,6 +4,7 @@ import {
   useExtendBookingMutation,
   useQuoteExtensionQuery,
   type Booking,
+  type ExtendBookingRequest,
   type ExtensionQuote,
 } from '../../api/generated';
 import {
@@ -68,7 +69,6 @@ function ExtensionForm({ booking, navigation }: { booking: Booking; navigation: 
   const { DateTimePicker, createPaymentService } = useServices();
   const [exitTime, setExitTime] = useState(() => getDefaultExit(booking));
   const [isPicking, setIsPicking] = useState(false);
-  const { startCheckout, isSubmitting } = useCheckout();
   const [extendBooking] = useExtendBookingMutation();
 
   const exitAt = exitTime.toISOString();
@@ -84,14 +84,16 @@ function ExtensionForm({ booking, navigation }: { booking: Booking; navigation: 
     (exitTime.getTime() - toEpochMs(booking.exitAt)) / MILLISECONDS_PER_MINUTE,
   );
 
-  async function submit({ amountCents }: ExtensionQuote) {
-    const extendBookingRequest = { exitAt, expectedAmountCents: amountCents };
-    const result = await startCheckout({
-      replacedBookings: booking.pendingPayment ? [booking] : [],
-      body: extendBookingRequest,
-      send: key => extendBooking({ id, 'idempotency-key': key, extendBookingRequest }).unwrap(),
-      onError: () => void refetch(),
-    });
+  const checkout = useCheckout<ExtendBookingRequest>({
+    body: { exitAt, expectedAmountCents: quote?.amountCents ?? 0 },
+    replacedBookings: booking.pendingPayment ? [booking] : [],
+    sendRequest: (extendBookingRequest, key) =>
+      extendBooking({ id, 'idempotency-key': key, extendBookingRequest }).unwrap(),
+    onError: () => void refetch(),
+  });
+
+  async function submit() {
+    const result = await checkout.start();
     if (!result || result.pendingPayment) return;
     showToast({ message: `Extended to ${formatDateTime(result.exitAt)}` });
     navigation.dispatch(finishCheckout('BookingDetail', id));
@@ -109,8 +111,8 @@ function ExtensionForm({ booking, navigation }: { booking: Booking; navigation: 
       <Button
         label={isFree ? 'Extend for free' : 'Continue to payment'}
         isDisabled={Boolean(quoteError) || (!isFree && !createPaymentService)}
-        isLoading={isFetching || isSubmitting}
-        onPress={() => quote && void submit(quote)}
+        isLoading={isFetching || checkout.isPending}
+        onPress={() => void submit()}
       />
     </FooterSummary>
   );

@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { Flight } from '../../api/generated';
 import {
   Banner,
   Button,
-  Chip,
-  ChipRow,
+  IconButton,
   ListCard,
   SearchField,
   Sheet,
@@ -30,7 +30,6 @@ import { selectFollows } from '../../store/trips/tripsSelectors';
 import { FlightRow } from '../flights/FlightRow';
 
 const MAX_RESULT_COUNT = 4;
-const DAY_OFFSETS = [-1, 0, 1];
 
 interface ReturnFlightSearchProps {
   entryAt: Instant;
@@ -82,11 +81,11 @@ function ArrivalResults({
   const candidates = flights.filter(
     flight => getMovementTime(flight).getTime() > toEpochMs(entryAt),
   );
+  // Followed flights come first, then those that land nearest the exit time.
   const getDistance = (flight: Flight) =>
     follows[flight.id] ? -1 : Math.abs(toEpochMs(flight.scheduled) - toEpochMs(exitAt));
-  const matches = query.trim()
-    ? searchFlights(candidates, query)
-    : candidates.sort((first, second) => getDistance(first) - getDistance(second));
+  candidates.sort((first, second) => getDistance(first) - getDistance(second));
+  const matches = query.trim() ? searchFlights(candidates, query) : candidates;
 
   if (matches.length === 0) {
     return <Banner tone="neutral" message="No arrival matches on that day." />;
@@ -115,12 +114,13 @@ function ArrivalResults({
 }
 
 function ReturnFlightSearch(props: ReturnFlightSearchProps) {
-  const exitDate = getDateKey(props.exitAt);
-  const [date, setDate] = useState(exitDate);
+  const [date, setDate] = useState(getDateKey(props.exitAt));
   const [query, setQuery] = useState('');
-  const dates = DAY_OFFSETS.map(offset => addDaysToDateKey(exitDate, offset)).filter(
-    dateKey => dateKey >= getDateKey(props.entryAt),
-  );
+
+  function changeDate(dayCount: number) {
+    const nextDate = addDaysToDateKey(date, dayCount);
+    if (nextDate >= getDateKey(props.entryAt)) setDate(nextDate);
+  }
 
   return (
     <>
@@ -130,23 +130,19 @@ function ReturnFlightSearch(props: ReturnFlightSearchProps) {
         value={query}
         onChangeText={setQuery}
       />
-      <ChipRow>
-        {dates.map(dateKey => (
-          <Chip
-            key={dateKey}
-            role="radio"
-            label={formatDate(getStartOfDate(dateKey))}
-            isSelected={dateKey === date}
-            onPress={() => setDate(dateKey)}
-          />
-        ))}
-      </ChipRow>
+      <View style={styles.dateRow}>
+        <IconButton icon="chevron-left" label="Previous day" onPress={() => changeDate(-1)} />
+        <Text variant="label" align="center" aria-live="polite" style={styles.date}>
+          Landing {formatDate(getStartOfDate(date))}
+        </Text>
+        <IconButton icon="chevron-right" label="Next day" onPress={() => changeDate(1)} />
+      </View>
       <ArrivalResults key={date} date={date} query={query} {...props} />
     </>
   );
 }
 
-/** Searches the arrivals of the exit day and the days beside it. */
+/** Searches one day's arrivals, starting with the day of `exitAt`. */
 export function ReturnFlightSheet({
   isOpen,
   error,
@@ -166,3 +162,8 @@ export function ReturnFlightSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  dateRow: { flexDirection: 'row', alignItems: 'center' },
+  date: { flex: 1 },
+});

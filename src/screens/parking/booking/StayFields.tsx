@@ -76,7 +76,7 @@ export function StayFields({ form }: { form: BookingForm }) {
               returnFlightError ??
               (returnFlight
                 ? `Lands ${formatDateTime(getMovementTime(returnFlight))}`
-                : 'We’ll set your exit and watch for delays')
+                : 'It sets your exit time for you')
             }
             subtitleColor={returnFlightError ? 'error' : undefined}
             onPress={() => setOverlay('returnFlight')}

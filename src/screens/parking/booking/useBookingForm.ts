@@ -1,7 +1,9 @@
-import { useState } from 'react';
-
 import { hasErrorCode } from '../../../api/apiError';
-import { useCreateBookingMutation, useQuoteParkingQuery } from '../../../api/generated';
+import {
+  useCreateBookingMutation,
+  useQuoteParkingQuery,
+  type CreateBookingRequest,
+} from '../../../api/generated';
 import { useRequireMember } from '../../../hooks/useRequireMember';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectBookings } from '../../../store/parking/parkingSelectors';
@@ -21,9 +23,7 @@ export function useBookingForm(options: BookingFormOptions, onSubmitError: () =>
   const bookings = useAppSelector(selectBookings);
   const itinerary = useAppSelector(state => (flightId ? selectItinerary(state, flightId) : null));
   const { values, changeValues, isSuggesting, ...context } = useBookingValues(options);
-  const { startCheckout, isSubmitting } = useCheckout();
   const [createBooking] = useCreateBookingMutation();
-  const [submitError, setSubmitError] = useState<unknown>(null);
 
   const parkingQuoteRequest = {
     productId: values.productId,
@@ -40,30 +40,28 @@ export function useBookingForm(options: BookingFormOptions, onSubmitError: () =>
   // The previous quote stays visible while the next one loads, but cannot be submitted.
   const quote = quoteError ? undefined : quoteQuery.data;
 
-  function handleError(error: unknown) {
-    setSubmitError(error);
-    onSubmitError();
-    if (hasErrorCode(error, 'price_changed')) {
-      void quoteQuery.refetch();
-      void dispatch(refreshParkingCatalogue());
-    }
-  }
-
-  async function sendBooking(expectedTotalCents: number) {
-    const createBookingRequest = {
+  const checkout = useCheckout<CreateBookingRequest>({
+    body: {
       ...parkingQuoteRequest,
       plate: values.plate,
       flightId,
       itineraryId: itinerary?.id,
       returnFlightId: values.returnFlight?.id,
-      expectedTotalCents,
-    };
-    const booking = await startCheckout({
-      replacedBookings: bookings.filter(({ state }) => state === 'pending'),
-      body: createBookingRequest,
-      send: key => createBooking({ 'idempotency-key': key, createBookingRequest }).unwrap(),
-      onError: handleError,
-    });
+      expectedTotalCents: quote?.totalCents ?? 0,
+    },
+    replacedBookings: bookings.filter(({ state }) => state === 'pending'),
+    sendRequest: (createBookingRequest, key) =>
+      createBooking({ 'idempotency-key': key, createBookingRequest }).unwrap(),
+    onError(error) {
+      onSubmitError();
+      if (!hasErrorCode(error, 'price_changed')) return;
+      void quoteQuery.refetch();
+      void dispatch(refreshParkingCatalogue());
+    },
+  });
+
+  async function sendBooking() {
+    const booking = await checkout.start();
     if (booking?.plate && values.shouldSavePlate) dispatch(savePlate(booking.plate));
   }
 
@@ -71,8 +69,7 @@ export function useBookingForm(options: BookingFormOptions, onSubmitError: () =>
     if (!quote || isQuoting) return;
     // From here the values stop following their defaults, through sign-in and a declined payment.
     changeValues(values);
-    setSubmitError(null);
-    requireMember('parking', () => void sendBooking(quote.totalCents));
+    requireMember('parking', () => void sendBooking());
   }
 
   return {
@@ -81,13 +78,13 @@ export function useBookingForm(options: BookingFormOptions, onSubmitError: () =>
     bookings,
     quote,
     quoteError,
-    isBusy: isQuoting || isSubmitting,
+    isBusy: isQuoting || checkout.isPending,
     submit,
     retryQuote: () => void quoteQuery.refetch(),
     getError: (field: string) =>
-      findFieldError(quoteError, field) ?? findFieldError(submitError, field),
+      findFieldError(quoteError, field) ?? findFieldError(checkout.error, field),
     change(changes: Partial<BookingValues>) {
-      setSubmitError(null);
+      checkout.clearError();
       changeValues(changes);
     },
   };

@@ -17,7 +17,7 @@ function SignInRow() {
       <ListRow
         icon="ticket-confirmation-outline"
         title="Already booked?"
-        subtitle="Your codes are in your account"
+        subtitle="See your codes"
         trailing={
           <Button
             variant="tonal"

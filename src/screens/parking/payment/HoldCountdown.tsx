@@ -9,9 +9,10 @@ import { spacing } from '../../../theme';
 
 const MILLISECONDS_PER_SECOND = 1000;
 
+/** Spells out the units, since "14:58" would read as a time of day. */
 function formatMinutesAndSeconds(durationMs: number): string {
   const totalSeconds = Math.floor(durationMs / MILLISECONDS_PER_SECOND);
-  return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
+  return `${Math.floor(totalSeconds / 60)} min ${String(totalSeconds % 60).padStart(2, '0')} s`;
 }
 
 export function HoldCountdown({ label, expiresAt }: { label: string; expiresAt: string }) {
@@ -26,7 +27,7 @@ export function HoldCountdown({ label, expiresAt }: { label: string; expiresAt: 
         <Text variant="captionStrong" style={styles.label}>
           {label}
         </Text>
-        <Text variant="time" color="primary">
+        <Text variant="timeSmall" color="primary">
           {formatMinutesAndSeconds(remainingMs)}
         </Text>
       </View>

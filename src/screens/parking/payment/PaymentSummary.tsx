@@ -18,6 +18,10 @@ export function PaymentSummary({
   payment: PendingPayment;
 }) {
   const { extendedExitAt, amountCents } = payment;
+  const extensionItems = [
+    { label: 'New total', amountCents: booking.totalCents + amountCents },
+    { label: 'Already paid', amountCents: booking.totalCents },
+  ];
   const productRow = (
     <ListRow
       icon={PRODUCT_ICONS[booking.productKind]}
@@ -49,15 +53,7 @@ export function PaymentSummary({
       )}
       <Card style={styles.receipt}>
         <View>
-          {extendedExitAt ? (
-            <DetailRow
-              variant="lineItem"
-              label="Already paid"
-              value={formatMoney(booking.totalCents)}
-            />
-          ) : (
-            <LineItems lineItems={booking.lineItems} />
-          )}
+          <LineItems lineItems={extendedExitAt ? extensionItems : booking.lineItems} />
         </View>
         <Divider />
         <DetailRow label="To pay, including GST" value={formatMoney(amountCents)} />

@@ -1,0 +1,81 @@
+import { buildBooking, buildPendingBooking } from '../../../test/builders/parking';
+import {
+  findOpenPayment,
+  findOverlappingBooking,
+  getBookingPhase,
+  getDefaultEntry,
+  getEarliestEntry,
+  groupBookings,
+  isCancellable,
+} from '.';
+
+describe('getBookingPhase', () => {
+  it.each([
+    ['2027-01-20T09:59+13:00', 'upcoming'],
+    ['2027-01-20T10:00+13:00', 'parked'],
+    ['2027-01-23T10:00+13:00', 'finished'],
+  ])('at %s shows a cached confirmed booking as %s', (now, expectedPhase) => {
+    expect(getBookingPhase(buildBooking(), new Date(now))).toBe(expectedPhase);
+  });
+});
+
+describe('isCancellable', () => {
+  it.each([
+    ['2027-01-19T09:59+13:00', true],
+    ['2027-01-19T10:00+13:00', false],
+  ])('at %s is %s', (now, expected) => {
+    expect(isCancellable(buildBooking(), new Date(now))).toBe(expected);
+  });
+});
+
+describe('findOpenPayment', () => {
+  it('ignores a hold that has expired', () => {
+    expect(findOpenPayment(buildPendingBooking(), new Date('2027-01-12T09:56+13:00'))).toBeNull();
+  });
+});
+
+describe('groupBookings', () => {
+  it('lists a refunded future booking as past, and omits an unpaid one', () => {
+    const bookings = [
+      buildBooking({ id: 'confirmed' }),
+      buildBooking({ id: 'refunded', state: 'refunded' }),
+      buildPendingBooking(),
+    ];
+
+    expect(groupBookings(bookings, new Date('2027-01-12T09:41+13:00'))).toMatchObject({
+      current: [{ id: 'confirmed' }],
+      past: [{ id: 'refunded' }],
+    });
+  });
+});
+
+describe('findOverlappingBooking', () => {
+  it.each([
+    ['2027-01-23T09:59+13:00', 'K7M2-9QXD'],
+    ['2027-01-23T10:00+13:00', undefined],
+  ])('for an entry at %s finds %s', (entryAt, expectedCode) => {
+    const stay = { entryAt: new Date(entryAt), exitAt: new Date('2027-01-25T10:00+13:00') };
+
+    expect(findOverlappingBooking([buildBooking()], stay)?.code).toBe(expectedCode);
+  });
+});
+
+describe('getDefaultEntry', () => {
+  const earliestEntry = getEarliestEntry(new Date('2027-01-12T09:41+13:00'), 2);
+
+  it("rounds the journey's arrival down to five minutes", () => {
+    expect(getDefaultEntry(new Date('2027-01-12T12:04+13:00'), earliestEntry)).toEqual(
+      new Date('2027-01-12T12:00+13:00'),
+    );
+  });
+
+  it('is never within the lead time', () => {
+    expect(getDefaultEntry(new Date('2027-01-12T10:30+13:00'), earliestEntry)).toEqual(
+      new Date('2027-01-12T11:45+13:00'),
+    );
+  });
+
+  it('is 09:00 in two days without a journey', () => {
+    expect(getDefaultEntry(null, earliestEntry)).toEqual(new Date('2027-01-14T09:00+13:00'));
+  });
+});

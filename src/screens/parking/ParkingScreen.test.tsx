@@ -1,0 +1,40 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildBooking, buildPendingBooking } from '../../../test/builders/parking';
+import { NETWORK_ERROR } from '../../../test/FakeHttpServer';
+import { renderParking } from '../../../test/renderParking';
+
+it('shows prices to a guest', async () => {
+  await renderParking({ tab: 'Parking', member: null });
+
+  expect(await screen.findByRole('button', { name: /Valet.*\$69/ })).toBeOnTheScreen();
+});
+
+it('shows the code of the next booking', async () => {
+  await renderParking({ tab: 'Parking', bookings: [buildBooking()] });
+
+  expect(await screen.findByText('K7M2-9QXD')).toBeOnTheScreen();
+});
+
+it('lists a refunded booking under Past', async () => {
+  const { user } = await renderParking({
+    tab: 'Parking',
+    bookings: [buildBooking({ state: 'refunded' })],
+  });
+
+  await user.press(await screen.findByRole('radio', { name: 'Past' }));
+
+  expect(await screen.findByText('Refunded')).toBeOnTheScreen();
+});
+
+it('offers to finish a pending payment', async () => {
+  await renderParking({ tab: 'Parking', bookings: [buildPendingBooking()] });
+
+  expect(await screen.findByText('Long stay is held until 09:56.')).toBeOnTheScreen();
+});
+
+it('offers a retry when the prices cannot load', async () => {
+  await renderParking({ tab: 'Parking', responses: { 'GET /parking/products': NETWORK_ERROR } });
+
+  expect(await screen.findByText('We couldn’t load the car parks')).toBeOnTheScreen();
+});
