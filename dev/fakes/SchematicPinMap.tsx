@@ -8,11 +8,11 @@ import { createThemedStyles, radii } from '../../src/theme';
 import { AirportDrawing } from './schematic/AirportDrawing';
 import { projectCoordinates, type Box, type Point } from './schematic/airportPlan';
 
-const MARGIN_METRES = 28;
+const MARGIN_METRES = 46;
 /** Points per metre. The minimum keeps neighbouring pins apart; a smaller map scrolls instead. */
-const SCALE_RANGE = { min: 0.85, max: 1.3 };
-const PIN_SIZE = 32;
-const SELECTED_PIN_SIZE = 42;
+const SCALE_RANGE = { min: 0.85, max: 1.1 };
+const PIN_SIZE = 30;
+const SELECTED_PIN_SIZE = 40;
 
 /** Returns the plan's visible area in metres, centred on `points`, and its points per metre. */
 function calculateViewport(points: Point[], size: Omit<Box, keyof Point>) {

@@ -1,6 +1,5 @@
 import { desc, eq } from 'drizzle-orm';
 import { getOnlyRow, type Executor } from '../database/database.js';
-import { formatCents } from '../lib/money.js';
 import { recordPointsTransaction } from './points.service.js';
 import { issueRewardCode, toRewardCode } from './reward-codes.js';
 import { VOUCHER_VALUES_CENTS, type Voucher, type VoucherDenomination } from './rewards.dto.js';
@@ -38,7 +37,7 @@ export function convertPoints(
       delta: -pointsCost,
       tierPointsDelta: 0,
       reason: 'convert',
-      description: `${formatCents(valueCents)} voucher`,
+      description: `$${valueCents / 100} voucher`,
       now,
     });
     const rows = await transaction

@@ -19,7 +19,7 @@ export const DOMESTIC_OUTLETS: Omit<NewOutlet, 'terminal'>[] = [
   },
   {
     name: 'Southerly Kitchen',
-    specialty: 'All-day dining',
+    specialty: 'Bistro',
     category: 'food',
     description:
       'Eggs any way at breakfast, then burgers, fish and chips and salads until the last jet leaves.',
@@ -35,7 +35,7 @@ export const DOMESTIC_OUTLETS: Omit<NewOutlet, 'terminal'>[] = [
   },
   {
     name: 'Paper Plane',
-    specialty: 'Books and news',
+    specialty: 'Books',
     category: 'retail',
     description: 'Newspapers, paperbacks, chargers and last-minute gifts.',
     locationDescription: 'Level 1, opposite gate 24',
@@ -65,7 +65,7 @@ export const DOMESTIC_OUTLETS: Omit<NewOutlet, 'terminal'>[] = [
   },
   {
     name: 'Squeeze',
-    specialty: 'Juice and smoothies',
+    specialty: 'Juice',
     category: 'food',
     description: 'Cold-pressed juice, feijoa smoothies and fruit cups.',
     locationDescription: 'Level 1, between gates 30 and 31',
@@ -126,7 +126,7 @@ export const DOMESTIC_OUTLETS: Omit<NewOutlet, 'terminal'>[] = [
   },
   {
     name: 'Manukau Deli',
-    specialty: 'Sandwiches and salads',
+    specialty: 'Sandwiches',
     category: 'food',
     description: 'Sandwiches, soup, salads and coffee, with seats that face the arrivals gate.',
     locationDescription: 'Ground floor, beside baggage claim',
@@ -158,7 +158,7 @@ export const DOMESTIC_OUTLETS: Omit<NewOutlet, 'terminal'>[] = [
     name: 'Little Fledglings',
     specialty: 'Toys',
     category: 'retail',
-    description: 'Soft toys, picture books and quiet games and gifts for young travellers.',
+    description: 'Soft toys, picture books and quiet games, and gifts for young travellers.',
     locationDescription: 'Ground floor, opposite the check-in kiosks',
     airside: false,
     nearestGate: null,
@@ -186,7 +186,7 @@ export const DOMESTIC_OUTLETS: Omit<NewOutlet, 'terminal'>[] = [
   },
   {
     name: 'Ridgeline Outfitters',
-    specialty: 'Outdoor clothing',
+    specialty: 'Clothing',
     category: 'retail',
     description: 'Rain jackets, thermals, beanies and day packs for the weather down south.',
     locationDescription: 'Ground floor, on the way to the regional gates',

@@ -34,7 +34,7 @@ export const INTERNATIONAL_AIRSIDE_OUTLETS: Omit<NewOutlet, 'terminal' | 'airsid
   },
   {
     name: 'Southern Cellar',
-    specialty: 'Wine and spirits',
+    specialty: 'Wine',
     category: 'duty_free',
     description:
       'Central Otago pinot noir, Marlborough sauvignon blanc, gin and whisky, sealed in a bag for your flight.',
@@ -94,7 +94,7 @@ export const INTERNATIONAL_AIRSIDE_OUTLETS: Omit<NewOutlet, 'terminal' | 'airsid
   },
   {
     name: 'Aurora Beauty Hall',
-    specialty: 'Perfume and skincare',
+    specialty: 'Perfume',
     category: 'duty_free',
     description:
       'Fragrance, cosmetics and skincare, with travel sizes and a free ten-minute skin consultation.',
@@ -181,7 +181,7 @@ export const INTERNATIONAL_AIRSIDE_OUTLETS: Omit<NewOutlet, 'terminal' | 'airsid
   },
   {
     name: 'Longhaul Books',
-    specialty: 'Books and news',
+    specialty: 'Books',
     category: 'retail',
     description: 'New fiction, magazines, puzzle books, water and snacks for the seat pocket.',
     locationDescription: 'Level 1, between gates 5 and 6',
@@ -255,7 +255,7 @@ export const INTERNATIONAL_AIRSIDE_OUTLETS: Omit<NewOutlet, 'terminal' | 'airsid
   },
   {
     name: 'Last Call Duty Free',
-    specialty: 'Spirits and sweets',
+    specialty: 'Spirits',
     category: 'duty_free',
     description: 'The best-selling spirits, wine and confectionery, a minute from the far gates.',
     locationDescription: 'Level 1, between gates 16 and 17',

@@ -1,0 +1,108 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildFlightDetail } from '../../../test/builders/flight';
+import { buildOutlet } from '../../../test/builders/outlet';
+import { createJourneyServices } from '../../../test/createJourneyServices';
+import { renderJourney } from '../../../test/renderJourney';
+
+const OUTLETS = [
+  buildOutlet(),
+  buildOutlet({ name: 'Tide Table', visitMinutes: 45 }),
+  buildOutlet({ name: 'Red-eye', terminal: 'D' }),
+];
+
+/** NZ101 departs at 14:00. The journey leaves at 11:20 and has 30 unassigned minutes. */
+function renderTrip(options = {}) {
+  const services = createJourneyServices([buildFlightDetail()]);
+  services.http.on('GET /outlets', { outlets: OUTLETS });
+  return renderJourney({ services, route: null, ...options });
+}
+
+function listOutletSteps(itinerary) {
+  return itinerary.steps.filter(({ refId }) => refId).map(({ label, minutes }) => [label, minutes]);
+}
+
+describe('the day-of assistant', () => {
+  it('appears 6 hours before the departure', async () => {
+    await renderTrip({ clockTime: '08:00' });
+
+    expect(screen.getByText('On your way to gate 12')).toBeOnTheScreen();
+  });
+
+  it('is absent 6 hours and 1 minute before the departure', async () => {
+    await renderTrip({ clockTime: '07:59' });
+
+    expect(screen.queryByText('On your way to gate 12')).toBeNull();
+  });
+
+  it('adds an outlet with one tap, without a saved journey', async () => {
+    const { user, getItinerary } = await renderTrip({ itinerary: null });
+
+    await user.press(screen.getByRole('button', { name: 'Add Harbour Roast' }));
+
+    expect(listOutletSteps(getItinerary())).toEqual([['Harbour Roast', 15]]);
+  });
+
+  it('returns the minutes of a removed outlet', async () => {
+    const { user } = await renderTrip();
+    await user.press(screen.getByRole('button', { name: 'Add Harbour Roast' }));
+
+    await user.press(screen.getByRole('button', { name: 'Remove Harbour Roast' }));
+
+    expect(screen.getByText('30 min free')).toBeOnTheScreen();
+  });
+
+  it('says how much earlier a long visit makes the start', async () => {
+    await renderTrip();
+
+    expect(screen.getByText('If you leave 15 min earlier')).toBeOnTheScreen();
+  });
+
+  it('says when no time is left', async () => {
+    await renderTrip({ clockTime: '13:00' });
+
+    expect(screen.getByText('No time left for a stop')).toBeOnTheScreen();
+  });
+});
+
+describe('adding an outlet on Journey', () => {
+  async function openPicker(options = {}) {
+    const app = await renderTrip({ route: 'Journey', ...options });
+    await app.user.press(screen.getByRole('button', { name: /Shop or eat/i }));
+    await screen.findByText('Tide Table');
+    return app;
+  }
+
+  it('omits the other terminal’s outlets', async () => {
+    await openPicker();
+
+    expect(screen.queryByText('Red-eye')).toBeNull();
+  });
+
+  it('shows the effect on leave-by before it saves anything', async () => {
+    const { user, getItinerary } = await openPicker();
+
+    await user.press(screen.getByText('Tide Table'));
+
+    expect(screen.getByText('You’ll leave 15 min earlier.')).toBeOnTheScreen();
+    expect(listOutletSteps(getItinerary())).toEqual([]);
+  });
+
+  it('saves the chosen minutes', async () => {
+    const { user, getItinerary } = await openPicker();
+    await user.press(screen.getByText('Tide Table'));
+    await user.press(screen.getByRole('button', { name: 'Decrease time here' }));
+
+    await user.press(screen.getByRole('button', { name: 'Add 40 min' }));
+
+    expect(listOutletSteps(getItinerary())).toEqual([['Tide Table', 40]]);
+  });
+
+  it('warns when the earlier start has already passed', async () => {
+    const { user } = await openPicker({ clockTime: '11:15' });
+
+    await user.press(screen.getByText('Tide Table'));
+
+    expect(screen.getByText('This would make you late')).toBeOnTheScreen();
+  });
+});
