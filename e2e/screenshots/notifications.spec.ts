@@ -31,7 +31,7 @@ test('notifications', async ({ app, page, server, captureScreen }) => {
   await expect(page.getByText('Leave now for NZ101')).toBeVisible();
   await captureScreen('notifications-settings');
 
-  await page.getByText('When Godwit is closed').scrollIntoViewIfNeeded();
+  await page.getByText(/^Reminders still arrive/).scrollIntoViewIfNeeded();
   await server.api.patch(`/dev/flights/${NZ101_ID}`, { delayMinutes: 30 });
   await expect(page.getByTestId('notification-banner')).toBeVisible();
   await captureScreen('notifications-settings-end');

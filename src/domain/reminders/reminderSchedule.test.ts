@@ -44,6 +44,12 @@ describe('findOverdueReminder', () => {
     );
   });
 
+  it('gives the true minutes left when the early reminder is late', () => {
+    expect(findOverdueReminder(source, pendingReminders, atTime('11:12'))?.title).toBe(
+      'Leave in 8 minutes for NZ101',
+    );
+  });
+
   it('says when the time to leave was', () => {
     expect(findOverdueReminder(source, pendingReminders, atTime('11:30'))?.body).toMatch(
       /^Your time to leave was 11:20\./,

@@ -2,13 +2,10 @@ import { subMinutes } from 'date-fns/subMinutes';
 
 import { toEpochMs, type Instant } from '../../lib';
 import { getMovementTime, type Journey } from '../journey';
-import {
-  createEarlyMessage,
-  createLeaveMessage,
-  EARLY_REMINDER_MINUTES,
-  getReminderIds,
-} from './reminderText';
+import { createEarlyMessage, createLeaveMessage, getReminderIds } from './reminderText';
 import type { NotificationMessage, Reminder, ReminderSource } from './types';
+
+const EARLY_REMINDER_MINUTES = 15;
 
 /** The OS rejects a past trigger, and one this close can be past by the time it is scheduled. */
 const SCHEDULING_MARGIN_MS = 3_000;
@@ -69,7 +66,7 @@ export function findOverdueReminder(
     const isPending = pendingReminders.some(({ id }) => id === ids.leave);
     return isPending ? createLeaveMessage(source, now) : null;
   }
-  // An early reminder that has moved into the past is skipped: its 15 minutes would be untrue.
+  // An early reminder that a change has moved into the past is skipped, like any past trigger.
   const isEarlyOverdue = pendingReminders.some(
     ({ id, triggerAt }) => id === ids.early && toEpochMs(triggerAt) === earlyTime.getTime(),
   );

@@ -1,12 +1,10 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
-import { formatDuration, formatTimeWithDay, type Instant } from '../../lib';
+import { formatCount, formatDuration, formatTimeWithDay, type Instant } from '../../lib';
 import { createDeepLinkUrl } from '../deepLinks';
 import { describeRoute } from '../flights';
 import { getMovementTime } from '../journey';
 import type { NotificationMessage, ReminderSource } from './types';
-
-export const EARLY_REMINDER_MINUTES = 15;
 
 export function getReminderIds(flightId: string) {
   return { early: `reminder:${flightId}:early`, leave: `reminder:${flightId}:leave` };
@@ -35,11 +33,12 @@ function createJourneyUrl({ journey }: ReminderSource): string {
 }
 
 export function createEarlyMessage(source: ReminderSource, shownAt: Instant): NotificationMessage {
-  const leaveBy = formatTimeWithDay(source.journey.leaveBy, shownAt);
+  const { leaveBy, flight } = source.journey;
+  const remainingMinutes = differenceInMinutes(leaveBy, shownAt, { roundingMethod: 'round' });
   return {
-    id: getReminderIds(source.journey.flight.id).early,
-    title: `Leave in ${EARLY_REMINDER_MINUTES} minutes ${describePurpose(source)}`,
-    body: `Leave by ${leaveBy}. ${describeBasis(source, shownAt)}`,
+    id: getReminderIds(flight.id).early,
+    title: `Leave in ${formatCount(Math.max(1, remainingMinutes), 'minute')} ${describePurpose(source)}`,
+    body: `Leave by ${formatTimeWithDay(leaveBy, shownAt)}. ${describeBasis(source, shownAt)}`,
     url: createJourneyUrl(source),
   };
 }

@@ -66,7 +66,7 @@ export function DevicePermissionList() {
       <PermissionRow
         icon="refresh"
         title="Background refresh"
-        subtitle="Checks flights when Godwit is closed"
+        subtitle="Checks flights while closed"
         isAllowed={isBackgroundRefreshAvailable}
         onPress={isBackgroundRefreshAvailable ? undefined : actions.openAppSettings}
       />

@@ -1,7 +1,7 @@
 import { ListCard, ListRow, ToggleRow } from '../../components';
 import { describeRoute } from '../../domain/flights';
 import { getMovementTime } from '../../domain/journey';
-import { useNow } from '../../hooks/useNow';
+import { useClockSelector } from '../../hooks/useClockSelector';
 import { formatDateTime } from '../../lib';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectTrips } from '../../store/trips/journeySelectors';
@@ -10,13 +10,14 @@ import { followNotifyChanged } from '../../store/trips/tripsSlice';
 
 export function FlightAlertList() {
   const dispatch = useAppDispatch();
-  const now = useNow();
-  const trips = useAppSelector(state => selectTrips(state, now));
+  const flights = useClockSelector((state, now) =>
+    selectTrips(state, now).map(trip => trip.flight),
+  );
   const follows = useAppSelector(selectFollows);
 
   return (
     <ListCard>
-      {trips.length === 0 && (
+      {flights.length === 0 && (
         <ListRow
           icon="airplane"
           iconTone="neutral"
@@ -24,7 +25,7 @@ export function FlightAlertList() {
           subtitle="Follow a flight to hear about its time, gate and status."
         />
       )}
-      {trips.map(({ flight }) => (
+      {flights.map(flight => (
         <ToggleRow
           key={flight.id}
           icon={flight.direction === 'departure' ? 'airplane-takeoff' : 'airplane-landing'}

@@ -29,8 +29,7 @@ export function NotificationSettingsScreen({
         size="medium"
         icon="bell-ring-outline"
         label="Send a test reminder"
-        isDisabled={!isGranted}
-        disabledReason="Turn on notifications first."
+        disabledReason={isGranted ? undefined : 'Turn on notifications first.'}
         onPress={sendTestReminder}
       />
 

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 
-import { ConfirmSheet } from '../../components';
+import { ConfirmSheet, ListCard, ListRow } from '../../components';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectShouldExplainPermission } from '../../store/notifications/notificationsSelectors';
 import {
@@ -12,14 +12,23 @@ import { useNotificationActions } from './useNotificationActions';
 const REASONS = {
   reminders: {
     title: 'Know when to leave',
-    message:
-      'Godwit can remind you 15 minutes before you need to leave, and tell you if that time changes.',
+    benefits: [
+      { icon: 'alarm', title: 'Two reminders', subtitle: '15 minutes before, and when it’s time' },
+      {
+        icon: 'update',
+        title: 'If your time changes',
+        subtitle: 'For a delay, traffic or a queue',
+      },
+    ],
   },
   alerts: {
     title: 'Hear about changes',
-    message: 'Godwit can tell you when a flight you follow is delayed, changes gate or lands.',
+    benefits: [
+      { icon: 'update', title: 'Delays and gates', subtitle: 'Only for the flights you follow' },
+      { icon: 'airplane', title: 'Take-off and landing', subtitle: 'And any cancellation' },
+    ],
   },
-};
+} as const;
 
 interface PermissionSheetProps {
   purpose: NotificationPurpose;
@@ -32,6 +41,7 @@ export function PermissionSheet({ purpose, isNeeded }: PermissionSheetProps) {
   const isFocused = useIsFocused();
   const shouldExplain = useAppSelector(state => selectShouldExplainPermission(state, purpose));
   const { enable } = useNotificationActions();
+  const { title, benefits } = REASONS[purpose];
 
   function close() {
     dispatch(permissionExplained(purpose));
@@ -39,7 +49,7 @@ export function PermissionSheet({ purpose, isNeeded }: PermissionSheetProps) {
 
   return (
     <ConfirmSheet
-      {...REASONS[purpose]}
+      title={title}
       overline="notifications"
       confirmLabel="Allow notifications"
       isOpen={isNeeded && isFocused && shouldExplain}
@@ -47,7 +57,12 @@ export function PermissionSheet({ purpose, isNeeded }: PermissionSheetProps) {
       onConfirm={() => {
         close();
         enable();
-      }}
-    />
+      }}>
+      <ListCard hasDividers={false}>
+        {benefits.map(benefit => (
+          <ListRow key={benefit.title} {...benefit} />
+        ))}
+      </ListCard>
+    </ConfirmSheet>
   );
 }

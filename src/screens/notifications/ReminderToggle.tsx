@@ -32,7 +32,7 @@ export function ReminderToggle({ flightId }: { flightId: string }) {
   if (description === null) return null;
 
   return (
-    <>
+    <View style={styles.section}>
       <Divider isDashed />
       <View style={styles.row}>
         <Icon name={isOn ? 'bell-outline' : 'bell-off-outline'} size={22} color="primary" />
@@ -49,11 +49,12 @@ export function ReminderToggle({ flightId }: { flightId: string }) {
       </View>
       {isOn && <DeliveryWarning purpose="reminders" />}
       <PermissionSheet purpose="reminders" isNeeded={isOn} />
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  section: { gap: spacing.md, marginTop: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   description: { flex: 1 },
 });

@@ -64,7 +64,7 @@ describe('the permission request', () => {
 
   it('gives its reason, and schedules the reminders once allowed', async () => {
     const { user, notifications } = await openScreen('Journey', { permissions });
-    expect(await screen.findByText(/remind you 15 minutes before/)).toBeOnTheScreen();
+    expect(await screen.findByText('15 minutes before, and when it’s time')).toBeOnTheScreen();
 
     await user.press(screen.getByRole('button', { name: 'Allow notifications' }));
 
@@ -83,7 +83,7 @@ describe('the permission request', () => {
   it('appears on Flight Detail for a followed flight', async () => {
     await openScreen('FlightDetail', { hasJourney: false, permissions });
 
-    expect(await screen.findByText(/when a flight you follow is delayed/)).toBeOnTheScreen();
+    expect(await screen.findByText('Only for the flights you follow')).toBeOnTheScreen();
   });
 });
 
