@@ -85,6 +85,7 @@ test('the day of travel', async ({ app, page, server, captureScreen }) => {
     await app.runBackgroundRefresh();
   };
   await app.open();
+  await page.addStyleTag({ content: '[data-testid="notification-banner"] { visibility: hidden }' });
   await planJourney(app, { hasCheckedBag: true });
 
   await server.api.put('/dev/traffic', { fixedMinutes: 85 });
@@ -118,6 +119,11 @@ test('the day of travel', async ({ app, page, server, captureScreen }) => {
   await captureScreen('home-progress');
 
   await app.navigate('Journey', { flightId: NZ101_ID });
+  await getStepRow(page, 'Walk to gate 12').click();
+  await press(/^I’m at the gate/);
+  await expect(page.getByText('all steps done').last()).toBeVisible();
+  await captureScreen('journey-at-gate');
+
   await setTime('12T14:30');
   await expect(page.getByText('This flight has left Auckland')).toBeVisible();
   await captureScreen('journey-departed');

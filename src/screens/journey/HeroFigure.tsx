@@ -9,6 +9,8 @@ interface HeroFigureProps {
   value: string;
   /** Smaller text before `value`, such as the day of a time. */
   prefix?: string | null;
+  /** Smaller text after `value`, such as "to spare". */
+  suffix?: string;
   /** Words take a smaller size than a time or a duration. */
   isWords?: boolean;
   color?: ColorName;
@@ -19,7 +21,16 @@ interface HeroFigureProps {
 }
 
 /** The main figure of a hero card. */
-export function HeroFigure({ label, value, prefix, isWords, color, tag, note }: HeroFigureProps) {
+export function HeroFigure({
+  label,
+  value,
+  prefix,
+  suffix,
+  isWords,
+  color,
+  tag,
+  note,
+}: HeroFigureProps) {
   const figureVariant = useIsCompactLayout() ? 'displayCompact' : 'display';
   return (
     <View style={isWords && styles.words}>
@@ -33,6 +44,7 @@ export function HeroFigure({ label, value, prefix, isWords, color, tag, note }: 
         <Text variant={isWords ? 'title' : figureVariant} color={color} style={styles.text}>
           {prefix ? <Text variant="heading">{`${prefix} `}</Text> : null}
           {value}
+          {suffix ? <Text variant="heading" color={color ?? 'primary'}>{` ${suffix}`}</Text> : null}
         </Text>
         {note}
       </View>

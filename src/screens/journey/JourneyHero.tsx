@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { HeroCard, Text } from '../../components';
 import type { Journey } from '../../domain/journey';
@@ -45,20 +45,26 @@ function getSummary(journey: Journey): string {
 }
 
 export function JourneyHero({ journey }: { journey: Journey }) {
-  const { flight } = journey;
+  const { flight, progress } = journey;
+  // Beside the user's own progress, the flight's "On time" would read as a verdict on them.
+  const hasTag = !progress || flight.status !== 'scheduled';
+
   return (
     <HeroCard style={styles.card}>
-      <TripHeadline
-        flight={flight}
-        journey={journey}
-        tag={<FlightStatusTag isDetailed flight={flight} />}
-      />
-      <Text variant="caption">{getSummary(journey)}</Text>
+      <View style={styles.headline}>
+        <TripHeadline
+          flight={flight}
+          journey={journey}
+          tag={hasTag && <FlightStatusTag isDetailed flight={flight} />}
+        />
+        <Text variant="caption">{getSummary(journey)}</Text>
+      </View>
       <ReminderToggle flightId={flight.id} />
     </HeroCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, paddingVertical: spacing.lg },
+  card: { gap: spacing.sm + spacing.xxs, paddingVertical: spacing.lg },
+  headline: { gap: spacing.xxs },
 });

@@ -64,7 +64,7 @@ export function JourneyNotices({ journey }: { journey: Journey }) {
         />
       )}
       {!progress && journey.isHeavyTraffic && (
-        <Banner icon="car-multiple" message="Traffic is heavy. Your leave-by time allows for it." />
+        <Banner icon="car-multiple" message="Traffic is heavy. We’ve allowed for it." />
       )}
     </>
   );

@@ -187,6 +187,14 @@ describe('progress', () => {
     expect(getButton(/^Shopping and dining, 12:55, 15 min/)).toBeOnTheScreen();
   });
 
+  it('says when the plan no longer fits', async () => {
+    const itinerary = markStepDone(buildItinerary(), 'screening', atTime('12:55'));
+
+    await renderJourney({ itinerary, clockTime: '13:15' });
+
+    expect(screen.getByText(/Your plan no longer fits/)).toBeOnTheScreen();
+  });
+
   it('undoes the last mark', async () => {
     const itinerary = markStepDone(buildItinerary(), 'screening', atTime('12:20'));
     const { user } = await renderJourney({ itinerary, clockTime: '12:20' });

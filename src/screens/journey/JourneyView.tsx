@@ -100,7 +100,7 @@ export function JourneyView({ journey, onRefresh }: JourneyViewProps) {
       <JourneyHero journey={journey} />
       <JourneyNotices journey={journey} />
       <JourneyBookingNotice flightId={flightId} />
-      {!isEditable && <SectionHeader title="What you had planned" />}
+      {!isEditable && <SectionHeader title="Your plan" />}
       <JourneyTimeline
         label="Your steps"
         rows={buildTravellerRows(journey, today)}

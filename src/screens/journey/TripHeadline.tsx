@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { Text } from '../../components';
 import {
   getMovementTime,
   type Journey,
@@ -19,6 +18,20 @@ interface ProgressFigureProps {
   tag?: ReactNode;
 }
 
+function getMarginFigure({ status, shortening, behindMinutes, spareMinutes }: JourneyProgress) {
+  if (status === 'behind') {
+    return { value: formatDuration(behindMinutes), suffix: 'behind', color: 'error' } as const;
+  }
+  if (shortening) {
+    return {
+      value: formatDuration(shortening.byMinutes),
+      suffix: 'short',
+      color: 'warning',
+    } as const;
+  }
+  return { value: formatDuration(spareMinutes), suffix: 'to spare' };
+}
+
 function ProgressFigure({ journey, progress, tag }: ProgressFigureProps) {
   if (!progress.currentStep) {
     const value =
@@ -26,27 +39,8 @@ function ProgressFigure({ journey, progress, tag }: ProgressFigureProps) {
     return <HeroFigure isWords label="all steps done" value={value} tag={tag} />;
   }
 
-  const figures = {
-    behind: { minutes: progress.behindMinutes, note: 'behind', color: 'error' },
-    tight: { minutes: progress.shortening?.byMinutes ?? 0, note: 'short', color: 'warning' },
-    onTrack: { minutes: progress.spareMinutes, note: 'to spare', color: 'primary' },
-  } as const;
-  const { minutes, note, color } =
-    figures[progress.status === 'finished' ? 'onTrack' : progress.status];
-
-  return (
-    <HeroFigure
-      label={`now: ${getStepAppearance(progress.currentStep, journey).title}`}
-      value={formatDuration(minutes)}
-      color={color === 'primary' ? undefined : color}
-      tag={tag}
-      note={
-        <Text variant="label" color={color}>
-          {note}
-        </Text>
-      }
-    />
-  );
+  const label = `now: ${getStepAppearance(progress.currentStep, journey).title}`;
+  return <HeroFigure label={label} tag={tag} {...getMarginFigure(progress)} />;
 }
 
 /** The figure that matters now: leave-by, progress, the flight's time, or why there is none. */

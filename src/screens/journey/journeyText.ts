@@ -138,8 +138,12 @@ export function getStepSource(step: TimelineStep, journey: Journey, today: Date)
 /** The line under a step's title: its source, plus a booking code, cut-off or completion time. */
 export function getStepDetail(step: TimelineStep, journey: Journey, today: Date): StepSource {
   if (journey.progress && step.completedAt) {
-    return { text: `Done at ${formatTime(step.completedAt)}`, color: 'primary' };
+    return { text: `Done by ${formatTime(step.completedAt)}`, color: 'primary' };
   }
+  // Nothing is refreshed for a journey that is over, so staleness is no longer worth a warning.
+  const isOver = journey.state !== 'active' && journey.state !== 'draft';
+  if (isOver && step.source !== 'user') return { text: 'Estimate' };
+
   const source = getStepSource(step, journey, today);
   const { booking, bagDropCutoff } = journey;
   const text = joinDetails(

@@ -3,7 +3,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 import type { IconName } from '../../components';
 import { getTerminalName } from '../../domain/flights';
 import { getGateLeadMinutes, type Journey, type TimelineStep } from '../../domain/journey';
-import { formatDuration, joinDetails } from '../../lib';
+import { formatDuration, formatTime, joinDetails } from '../../lib';
 import type { ColorName, Tone } from '../../theme';
 import {
   formatGate,
@@ -90,7 +90,7 @@ function buildBufferRows(journey: Journey): TimelineRowModel[] {
     time: addMinutes(finishTime, bufferMinutes),
     icon: 'coffee-outline',
     title: 'Free time',
-    subtitle: 'Bag drop gets you here early',
+    subtitle: 'After an early bag drop',
     duration: formatDuration(slackMinutes),
     isEditable: false,
   };
@@ -114,12 +114,25 @@ function buildTargetRow({ kind, flight, targetTime }: Journey): TimelineRowModel
       };
 }
 
+/** Explains a target that is earlier than the end of the steps above it. */
+function flagOverrun(
+  row: TimelineRowModel,
+  { progress, finishTime, targetTime }: Journey,
+): TimelineRowModel {
+  if (!progress?.currentStep || finishTime <= targetTime) return row;
+  return {
+    ...row,
+    subtitle: `These steps end at ${formatTime(finishTime)}`,
+    subtitleColor: 'warning',
+  };
+}
+
 export function buildTravellerRows(journey: Journey, today: Date): TimelineRowModel[] {
   return [
     buildStartRow(journey),
     ...journey.timeline.map(step => buildStepRow(step, journey, today)),
     ...buildBufferRows(journey),
-    buildTargetRow(journey),
+    flagOverrun(buildTargetRow(journey), journey),
   ];
 }
 

@@ -20,7 +20,7 @@ export function JourneyMenu({ journey, isOpen, onClose }: Omit<EditSheetProps, '
     value: 'edit',
     icon: 'pencil-outline',
     label: 'Edit plan',
-    description: `Start point, travel mode${journey.kind === 'pickup' ? '' : ', bag'} and buffer`,
+    description: `Start, mode${journey.kind === 'pickup' ? '' : ', bag'} and buffer`,
   };
   const options: SheetOption<MenuAction>[] = [
     ...(state === 'active' || state === 'draft' ? [editOption] : []),

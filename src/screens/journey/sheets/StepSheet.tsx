@@ -52,7 +52,7 @@ export function StepSheet({
       message={
         isUnknown
           ? 'We can’t work out the travel time to the airport, so enter your best guess.'
-          : `${getStepSource(step, journey, today).text}.${step.basis === 'user' ? '' : ' Enter your own minutes and we’ll keep them.'}`
+          : `${getStepSource(step, journey, today).text}.${step.basis === 'user' ? '' : ' Change it and we’ll keep yours.'}`
       }>
       <MinutesForm
         journey={journey}
