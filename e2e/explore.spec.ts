@@ -2,7 +2,10 @@ import { expect, test } from './fixtures';
 import { editStepMinutes, getStepRow, NZ101_ID, planJourney } from './support/journeys';
 import { followFlight, openOutlet } from './support/rewards';
 
-test('adding time at an outlet moves leave-by as the sheet said it would', async ({ app, page }) => {
+test('adding time at an outlet moves leave-by as the sheet said it would', async ({
+  app,
+  page,
+}) => {
   await app.open();
   await planJourney(app);
   await editStepMinutes(page, 'Drive', 40);
@@ -38,7 +41,10 @@ test.describe('6 hours and 1 minute before a followed departure', () => {
   });
 });
 
-test('Explore searches, filters and opens an outlet after an offline restart', async ({ app, page }) => {
+test('Explore searches, filters and opens an outlet after an offline restart', async ({
+  app,
+  page,
+}) => {
   await app.open();
   await app.openTab('Explore');
   await expect(page.getByText('Aurora Beauty Hall')).toBeVisible();

@@ -10,7 +10,9 @@ test.beforeEach(async ({ app, server }) => {
   await app.openTab('Rewards');
 });
 
-test('converting NZD 20 from 2,500 points leaves 500 and a voucher for 12 months', async ({ page }) => {
+test('converting NZD 20 from 2,500 points leaves 500 and a voucher for 12 months', async ({
+  page,
+}) => {
   await convertPointsToVoucher(page);
 
   const sheet = page.getByRole('dialog', { name: 'Your $20 voucher' });
@@ -31,10 +33,15 @@ test('a conversion whose response is lost makes one voucher when retried', async
 
   await page.getByRole('button', { name: 'Convert 2,000 points' }).click();
 
-  await expect(page.getByRole('dialog', { name: 'Your $20 voucher' })).toContainText('Points left500');
+  await expect(page.getByRole('dialog', { name: 'Your $20 voucher' })).toContainText(
+    'Points left500',
+  );
 });
 
-test('the member card and a voucher are readable after an offline restart', async ({ app, page }) => {
+test('the member card and a voucher are readable after an offline restart', async ({
+  app,
+  page,
+}) => {
   await convertPointsToVoucher(page);
   const code = await page.getByText(VOUCHER_CODE_PATTERN).innerText();
 

@@ -101,9 +101,16 @@ test('Day-of assistant', async ({ app, page, captureScreen }) => {
   await page.getByRole('button', { name: 'Add Harbour Roast' }).click();
   await page.getByRole('button', { name: 'Add Longhaul Books' }).click();
   await captureAssistant('assistant-earlier-start', /If you leave/);
+});
 
-  await app.setTime('2027-01-12T21:00:00+13:00');
-  await planJourney(app, { flightId: FJ413_ID });
-  await app.restart();
-  await captureAssistant('assistant-pick-up', 'While you wait');
+test.describe('on the evening of a pick-up', () => {
+  test.use({ startTime: '2027-01-12T21:00:00+13:00' });
+
+  test('Day-of assistant for a greeter', async ({ app, page, captureScreen }) => {
+    await app.open();
+    await planJourney(app, { flightId: FJ413_ID });
+    await app.restart();
+    await page.getByText('While you wait').scrollIntoViewIfNeeded();
+    await captureScreen('assistant-pick-up');
+  });
 });

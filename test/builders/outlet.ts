@@ -5,7 +5,10 @@ export function buildDailyHours(opens: string, closes: string): OpeningInterval[
 }
 
 /** Harbour Roast: airside near international gate 10, always open, 15 minutes. `id` follows `name`. */
-export function buildOutlet({ name = 'Harbour Roast', ...overrides }: Partial<Outlet> = {}): Outlet {
+export function buildOutlet({
+  name = 'Harbour Roast',
+  ...overrides
+}: Partial<Outlet> = {}): Outlet {
   return {
     id: name.toLowerCase().replaceAll(' ', '-'),
     name,

@@ -32,7 +32,15 @@ export function buildBenefit(overrides: Partial<MemberBenefit> = {}): MemberBene
 
 export function buildBenefitPass(): BenefitPass {
   const { id: benefitId, title, description, icon } = buildBenefit();
-  return { ...ACTIVE_CODE, id: 'pass-1', code: 'B7KQ-3MXD-9RTA', benefitId, title, description, icon };
+  return {
+    ...ACTIVE_CODE,
+    id: 'pass-1',
+    code: 'B7KQ-3MXD-9RTA',
+    benefitId,
+    title,
+    description,
+    icon,
+  };
 }
 
 export function buildOffer(overrides: Partial<Offer> = {}): Offer {

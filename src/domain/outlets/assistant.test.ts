@@ -118,9 +118,14 @@ describe('the assistant’s suggestions', () => {
   });
 
   it('lists open landside outlets while a greeter waits', () => {
-    const outlets = [buildOutlet(), buildOutlet({ name: 'Arrivals', airside: false, nearestGate: null })];
+    const outlets = [
+      buildOutlet(),
+      buildOutlet({ name: 'Arrivals', airside: false, nearestGate: null }),
+    ];
 
-    expect(listNames({ outlets, flight: buildArrival(), clockTime: '22:00' })).toEqual(['Arrivals']);
+    expect(listNames({ outlets, flight: buildArrival(), clockTime: '22:00' })).toEqual([
+      'Arrivals',
+    ]);
   });
 
   it('moves leave-by by exactly the stated minutes when a suggestion is added', () => {

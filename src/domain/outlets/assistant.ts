@@ -6,6 +6,7 @@ import {
   calculateFreeTime,
   calculateJourney,
   canAddStep,
+  getGateNumber,
   getMovementTime,
   isScreeningRequired,
   type Journey,
@@ -26,6 +27,7 @@ export interface OutletSuggestion {
 export interface AssistantAdvice {
   journey: Journey;
   freeMinutes: number;
+  canLeaveEarlier: boolean;
   /** The outlets that are already in the journey and still to be visited. */
   plannedVisits: { outlet: Outlet; step: TimelineStep }[];
   suggestions: OutletSuggestion[];
@@ -47,7 +49,7 @@ function listOutletsOnRoute(outlets: readonly Outlet[], inputs: JourneyInputs): 
   const isDeparture = flight.direction === 'departure';
   const isRouteAirside = isDeparture && isScreeningRequired(terminal, flight);
   const firstGate = Math.min(...terminal.gateRanges.map(range => range.firstGate));
-  const lastPassedGate = isDeparture ? Number.parseInt(flight.gate ?? '', 10) || firstGate : 0;
+  const lastPassedGate = isDeparture ? (getGateNumber(flight) ?? firstGate) : 0;
 
   return outlets
     .filter(
@@ -79,7 +81,7 @@ export function calculateAssistantAdvice(
   const journey = calculateJourney(inputs, now);
   if (!isAssistantActive(journey, now)) return null;
 
-  const { freeMinutes, addedOutletIds } = calculateFreeTime(journey, now);
+  const { freeMinutes, canLeaveEarlier, addedOutletIds } = calculateFreeTime(journey, now);
   const candidates = listOutletsOnRoute(outlets, inputs)
     .filter(outlet => !addedOutletIds.includes(outlet.id))
     .map(outlet => ({ outlet, ...previewVisit(inputs, outlet, outlet.visitMinutes, now) }))
@@ -98,6 +100,7 @@ export function calculateAssistantAdvice(
   return {
     journey,
     freeMinutes,
+    canLeaveEarlier,
     plannedVisits: listPlannedVisits(outlets, journey),
     suggestions: [...fittingSuggestions, ...earlierStartSuggestions].slice(0, suggestionCount),
   };

@@ -52,7 +52,10 @@ describe('getOpeningStatus', () => {
   });
 
   it('closes at 03:00 when daylight saving skips the closing time', () => {
-    const status = getStatus(buildDailyHours('18:00', '02:30'), new Date('2027-09-26T01:45:00+12:00'));
+    const status = getStatus(
+      buildDailyHours('18:00', '02:30'),
+      new Date('2027-09-26T01:45:00+12:00'),
+    );
 
     expect(status).toEqual({
       kind: 'closingSoon',
@@ -76,7 +79,11 @@ describe('getOpeningStatus', () => {
     const mondayMs = Date.parse('2027-01-11T00:00:00+13:00');
     const formatMinute = minute => new Date(minute * 60_000).toISOString().slice(11, 16);
     const halfHourArbitrary = fc.nat(47).map(index => index * 30);
-    const spanArbitrary = fc.record({ day: fc.nat(6), start: halfHourArbitrary, end: halfHourArbitrary });
+    const spanArbitrary = fc.record({
+      day: fc.nat(6),
+      start: halfHourArbitrary,
+      end: halfHourArbitrary,
+    });
 
     fc.assert(
       fc.property(fc.array(spanArbitrary), fc.nat(7 * 96 - 1), (spans, quarterHour) => {

@@ -9,8 +9,18 @@ const OUTLETS = [
     description: 'Pies and coffee.',
     hours: buildDailyHours('04:00', '09:00'),
   }),
-  buildOutlet({ name: 'Hive & Meadow', specialty: 'Mānuka honey', category: 'tax_free', description: 'A sweet gift.' }),
-  buildOutlet({ name: 'Pop’s Deli', specialty: 'Sandwiches', description: 'Soup and coffee.', airside: false }),
+  buildOutlet({
+    name: 'Hive & Meadow',
+    specialty: 'Mānuka honey',
+    category: 'tax_free',
+    description: 'A sweet gift.',
+  }),
+  buildOutlet({
+    name: 'Pop’s Deli',
+    specialty: 'Sandwiches',
+    description: 'Soup and coffee.',
+    airside: false,
+  }),
   buildOutlet({ name: 'Red-eye', specialty: 'Coffee', terminal: 'D' }),
 ];
 

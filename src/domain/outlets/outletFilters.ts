@@ -6,7 +6,7 @@ export const CATEGORY_LABELS: Record<OutletCategory, string> = {
   food: 'Food and drink',
   duty_free: 'Duty-free',
   tax_free: 'Tax-free',
-  retail: 'Shops',
+  retail: 'Retail',
 };
 
 /** A null field matches every outlet. */

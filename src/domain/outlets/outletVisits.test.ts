@@ -25,6 +25,15 @@ describe('findVisitRestriction', () => {
 
     expect(findVisitRestriction(buildOutlet(outletOverrides), inputs)).toBe(expected);
   });
+
+  it('refuses a landside outlet once the user is through security', () => {
+    const steps = buildItinerary().steps.map(step =>
+      step.type === 'screening' ? { ...step, completedAt: atTime('12:25').toISOString() } : step,
+    );
+    const inputs = buildJourneyInputs({ itinerary: buildItinerary({ steps }) });
+
+    expect(findVisitRestriction(buildOutlet({ airside: false }), inputs)).toBe('beforeSecurity');
+  });
 });
 
 // The journey leaves at 11:20, clears screening at 12:25 and has 30 unassigned minutes.
@@ -46,13 +55,20 @@ describe('previewVisit', () => {
   });
 
   it('is too long when the new leave-by has passed', () => {
-    expect(previewVisit(buildJourneyInputs(), buildOutlet(), 45, atTime('11:10')).fit).toBe('tooLong');
+    expect(previewVisit(buildJourneyInputs(), buildOutlet(), 45, atTime('11:10')).fit).toBe(
+      'tooLong',
+    );
   });
 
   it('counts the minutes of the visit that it replaces as available', () => {
     const itinerary = addOutletStep(buildItinerary(), buildOutletVisit({ minutes: 20 }));
 
-    const preview = previewVisit(buildJourneyInputs({ itinerary }), buildOutlet(), 30, atTime('09:41'));
+    const preview = previewVisit(
+      buildJourneyInputs({ itinerary }),
+      buildOutlet(),
+      30,
+      atTime('09:41'),
+    );
 
     expect(preview).toMatchObject({ fit: 'fits', availableMinutes: 30 });
   });

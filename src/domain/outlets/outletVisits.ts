@@ -6,6 +6,7 @@ import {
   calculateFreeTime,
   calculateJourney,
   calculateOutletEffect,
+  findStepByType,
   getMovementTime,
   hasFlightDeparted,
   isScreeningRequired,
@@ -16,20 +17,23 @@ import {
 import { isOpenBetween } from './openingHours';
 
 export type VisitRestriction =
-  'temporarilyClosed' | 'otherTerminal' | 'internationalOnly' | 'afterSecurity';
+  'temporarilyClosed' | 'otherTerminal' | 'internationalOnly' | 'afterSecurity' | 'beforeSecurity';
 
 /** Returns why a traveller on this trip cannot visit `outlet`, or null if they can. */
 export function findVisitRestriction(
   outlet: Outlet,
-  { flight, terminal }: Pick<JourneyInputs, 'flight' | 'terminal'>,
+  { flight, terminal, itinerary }: JourneyInputs,
 ): VisitRestriction | null {
   const isDeparture = flight.direction === 'departure';
   const requiresInternationalTrip = ['duty_free', 'tax_free'].includes(outlet.category);
   const passesScreening = isDeparture && isScreeningRequired(terminal, flight);
+  const hasPassedScreening =
+    passesScreening && Boolean(findStepByType(itinerary.steps, 'screening')?.completedAt);
 
   if (outlet.isTemporarilyClosed) return 'temporarilyClosed';
   if (outlet.terminal !== terminal.code) return 'otherTerminal';
   if (outlet.airside && !passesScreening) return 'afterSecurity';
+  if (!outlet.airside && hasPassedScreening) return 'beforeSecurity';
   if (requiresInternationalTrip && !(isDeparture && flight.isInternational)) {
     return 'internationalOnly';
   }
@@ -85,7 +89,8 @@ export function previewVisit(
 
   const plannedStep = findOutletStep(effect.journey.timeline, outlet.id);
   const startTime = max([plannedStep?.startTime ?? passTime, now]);
-  const replacedMinutes = findOutletStep(journey.timeline, outlet.id)?.minutes ?? 0;
+  const remainingSteps = journey.timeline.filter(step => !step.completedAt);
+  const replacedMinutes = findOutletStep(remainingSteps, outlet.id)?.minutes ?? 0;
   const availableMinutes = freeMinutes + replacedMinutes;
   const overrunFit = canLeaveEarlier && leaveBy >= now ? 'earlierStart' : 'tooLong';
 

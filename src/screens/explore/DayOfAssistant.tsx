@@ -20,8 +20,20 @@ function describeHeading({ kind, flight }: Journey): string {
   return flight.gate ? `On your way to gate ${flight.gate}` : 'On your way to the gate';
 }
 
-function NoSuggestionsRow({ advice: { journey, freeMinutes } }: { advice: AssistantAdvice }) {
+function NoSuggestionsRow({ advice }: { advice: AssistantAdvice }) {
   const navigation = useNavigation();
+  const { journey, freeMinutes, canLeaveEarlier } = advice;
+  if (freeMinutes === 0 && canLeaveEarlier) {
+    return (
+      <ListRow
+        icon="clock-plus-outline"
+        iconTone="neutral"
+        title="No time set aside for a stop"
+        subtitle="Make some in your plan"
+        onPress={() => navigation.navigate('JourneySetup', { flightId: journey.flight.id })}
+      />
+    );
+  }
   if (freeMinutes === 0) {
     const destination = journey.kind === 'pickup' ? 'the arrivals hall' : 'your gate';
     return (
@@ -68,7 +80,7 @@ export function DayOfAssistant({ flightId }: { flightId: string }) {
     <>
       <SectionHeader
         title={describeHeading(journey)}
-        note={freeMinutes > 0 ? `${formatDuration(freeMinutes)} free` : 'No time to spare'}
+        note={`${formatDuration(freeMinutes)} free`}
       />
       <ListCard>
         {plannedVisits.map(({ outlet, step }) => (

@@ -7,7 +7,11 @@ import { createTestServices } from '../../../test/createTestServices';
 import { renderApp } from '../../../test/renderApp';
 
 const OUTLETS = [
-  buildOutlet({ name: 'Early Bird', specialty: 'Bakery', hours: buildDailyHours('04:00', '10:00') }),
+  buildOutlet({
+    name: 'Early Bird',
+    specialty: 'Bakery',
+    hours: buildDailyHours('04:00', '10:00'),
+  }),
   buildOutlet(),
   buildOutlet({ name: 'Lantern', specialty: 'Noodles', hours: buildDailyHours('11:00', '02:00') }),
 ];

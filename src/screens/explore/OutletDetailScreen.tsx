@@ -12,7 +12,7 @@ import { OutletLocation } from './detail/OutletLocation';
 import { OutletOffers } from './detail/OutletOffers';
 import { OutletSummary } from './detail/OutletSummary';
 import { WeeklyHours } from './detail/WeeklyHours';
-import { NoOutlets } from './list/NoOutlets';
+import { OutletsLoadState } from './OutletsLoadState';
 import { RESTRICTION_MESSAGES } from './outletText';
 import { AddTimeSheet } from './visit/AddTimeSheet';
 
@@ -31,14 +31,14 @@ export function OutletDetailScreen({ route, navigation }: RootScreenProps<'Outle
           <EmptyState
             icon="storefront-outline"
             title="No longer listed"
-            message="This outlet has left the airport. Any time you planned for it stays in your journey."
+            message="The airport has removed this outlet. Any time you planned for it stays in your journey."
             action={{
               label: 'Explore other outlets',
               onPress: () => navigation.popTo('Tabs', { screen: 'Explore' }),
             }}
           />
         ) : (
-          <NoOutlets onClearFilters={goBack} />
+          <OutletsLoadState />
         )}
       </Screen>
     );

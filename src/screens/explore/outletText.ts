@@ -12,6 +12,7 @@ export const RESTRICTION_MESSAGES: Record<VisitRestriction, string> = {
   temporarilyClosed: 'This outlet is temporarily closed.',
   otherTerminal: 'This outlet isn’t in your flight’s terminal.',
   afterSecurity: 'This outlet is after security, which you won’t pass through on this trip.',
+  beforeSecurity: 'This outlet is before security, which you’ve already passed through.',
   internationalOnly: 'Duty-free and tax-free shopping is for international departures only.',
 };
 

@@ -16,11 +16,13 @@ import {
   useRefreshControl,
   type IconName,
 } from '../../components';
+import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
 import { formatDateWithYear, formatNumber, joinDetails } from '../../lib';
 import type { RootScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../store/hooks';
 import { usePointsHistoryInfiniteQuery } from '../../store/rewards/pointsHistoryApi';
 import { selectRewards } from '../../store/rewards/rewardsSelectors';
+import { refreshRewards } from '../../store/rewards/rewardsThunks';
 import { spacing } from '../../theme';
 import { VOUCHER_ICON } from './rewardsText';
 
@@ -54,6 +56,7 @@ export function PointsHistoryScreen({ navigation }: RootScreenProps<'PointsHisto
   const balance = useAppSelector(selectRewards)?.pointsBalance;
   const { data, isError, isFetching, hasNextPage, fetchNextPage, refetch } =
     usePointsHistoryInfiniteQuery(undefined, { refetchOnMountOrArgChange: true });
+  useRefreshOnFocus(refreshRewards);
   const paddingBottom = useBottomClearance();
   const refreshControl = useRefreshControl(refetch);
   const transactions = data?.pages.flatMap(page => page.transactions) ?? [];

@@ -68,11 +68,15 @@ describe('Rewards', () => {
 
     await pressButton(user, 'Get my code');
 
-    expect(await screen.findByRole('img', { name: 'QR code for B7KQ-3MXD-9RTA' })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('img', { name: 'QR code for B7KQ-3MXD-9RTA' }),
+    ).toBeOnTheScreen();
   });
 
   it('shows a redemption when the tab regains focus', async () => {
-    const { navigation, services } = await renderRewards(buildRewards({ vouchers: [buildVoucher()] }));
+    const { navigation, services } = await renderRewards(
+      buildRewards({ vouchers: [buildVoucher()] }),
+    );
     await screen.findByText('Expires 12 Jan 2028');
     await act(async () => navigation.navigate('Tabs', { screen: 'Home' }));
     const voucher = buildVoucher({ state: 'redeemed', redeemedAt: '2027-01-12T10:00:00+13:00' });
@@ -142,7 +146,13 @@ describe('Points history', () => {
   it('loads the next page at the end of the list', async () => {
     const buildPage = (description, nextCursor) => ({
       transactions: [
-        { id: description, description, delta: 85, reason: 'earn', createdAt: '2027-01-10T10:00:00+13:00' },
+        {
+          id: description,
+          description,
+          delta: 85,
+          reason: 'earn',
+          createdAt: '2027-01-10T10:00:00+13:00',
+        },
       ],
       nextCursor,
     });

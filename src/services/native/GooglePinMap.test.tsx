@@ -10,8 +10,20 @@ jest.mock('react-native-maps', () => ({
 }));
 
 const PINS = [
-  { id: 'north', title: 'North', coordinates: { lat: -37.004, lng: 174.782 }, color: 'red', icon: 'fish' },
-  { id: 'south', title: 'South', coordinates: { lat: -37.006, lng: 174.786 }, color: 'blue', icon: 'pill' },
+  {
+    id: 'north',
+    title: 'North',
+    coordinates: { lat: -37.004, lng: 174.782 },
+    color: 'red',
+    icon: 'fish',
+  },
+  {
+    id: 'south',
+    title: 'South',
+    coordinates: { lat: -37.006, lng: 174.786 },
+    color: 'blue',
+    icon: 'pill',
+  },
 ];
 
 it('frames every pin on a Google map', () => {

@@ -9,7 +9,8 @@ export interface RewardsState {
   summary: Rewards | null;
   fetchedAt: string | null;
   hasRefreshFailed: boolean;
-  offers: Offer[];
+  /** Null for a guest, and until the first response. */
+  offers: Offer[] | null;
   /** Public, so a sign-out keeps it. */
   tiers: TierDetail[];
 }
@@ -18,7 +19,7 @@ const initialState: RewardsState = {
   summary: null,
   fetchedAt: null,
   hasRefreshFailed: false,
-  offers: [],
+  offers: null,
   tiers: [],
 };
 

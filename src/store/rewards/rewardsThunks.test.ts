@@ -48,7 +48,7 @@ it('discards the rewards, and a response in flight, on sign-out', async () => {
   store.dispatch(signedOut());
   await refresh;
 
-  expect(store.getState().rewards).toMatchObject({ summary: null, offers: [] });
+  expect(store.getState().rewards).toMatchObject({ summary: null, offers: null });
 });
 
 it('omits a stored offer after its end', async () => {

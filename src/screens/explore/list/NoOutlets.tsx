@@ -1,27 +1,17 @@
-import { EmptyState, ErrorState, SkeletonRows } from '../../../components';
+import { EmptyState } from '../../../components';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import {
-  selectHasOutletsRefreshFailed,
-  selectOutlets,
-  selectOutletsFetchedAt,
-} from '../../../store/outlets/outletsSelectors';
+import { selectOutlets, selectOutletsFetchedAt } from '../../../store/outlets/outletsSelectors';
 import { refreshOutlets } from '../../../store/outlets/outletsThunks';
+import { OutletsLoadState } from '../OutletsLoadState';
 
 /** Explains an empty list: still loading, failed to load, none published, or none matching. */
 export function NoOutlets({ onClearFilters }: { onClearFilters: () => void }) {
   const dispatch = useAppDispatch();
   const hasOutlets = useAppSelector(selectOutlets).length > 0;
   const fetchedAt = useAppSelector(selectOutletsFetchedAt);
-  const hasRefreshFailed = useAppSelector(selectHasOutletsRefreshFailed);
   const refresh = () => void dispatch(refreshOutlets());
 
-  if (fetchedAt === null) {
-    return hasRefreshFailed ? (
-      <ErrorState title="We couldn’t load the outlets" onRetry={refresh} />
-    ) : (
-      <SkeletonRows label="Loading outlets" rowCount={6} />
-    );
-  }
+  if (fetchedAt === null) return <OutletsLoadState />;
   return hasOutlets ? (
     <EmptyState
       icon="store-search-outline"

@@ -10,7 +10,7 @@ interface VisitEffectProps {
 }
 
 function describeChange(earlierByMinutes: number): string {
-  if (earlierByMinutes === 0) return 'No change: it fits the time you’ve already set aside.';
+  if (earlierByMinutes === 0) return 'It fits the time you’ve already set aside.';
   const direction = earlierByMinutes > 0 ? 'earlier' : 'later';
   return `You’ll leave ${formatDuration(Math.abs(earlierByMinutes))} ${direction}.`;
 }

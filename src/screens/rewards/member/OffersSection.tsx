@@ -6,6 +6,8 @@ import { ListCard, ListRow, SectionHeader } from '../../../components';
 import { useRefreshOnFocus } from '../../../hooks/useRefreshOnFocus';
 import { useAppSelector } from '../../../store/hooks';
 import { selectOutlets } from '../../../store/outlets/outletsSelectors';
+import { refreshOutlets } from '../../../store/outlets/outletsThunks';
+import { selectHasLoadedOffers } from '../../../store/rewards/rewardsSelectors';
 import { refreshOffers } from '../../../store/rewards/rewardsThunks';
 import { OutletTile } from '../../explore/artwork/OutletTile';
 import { OfferSheet } from '../../explore/OfferSheet';
@@ -14,9 +16,13 @@ import { useCurrentOffers } from '../../explore/useCurrentOffers';
 export function OffersSection() {
   const navigation = useNavigation();
   const offers = useCurrentOffers();
+  const hasLoaded = useAppSelector(selectHasLoadedOffers);
   const outlets = useAppSelector(selectOutlets);
   const [openOffer, setOpenOffer] = useState<Offer | null>(null);
   useRefreshOnFocus(refreshOffers);
+  // A new offer can belong to a new outlet.
+  useRefreshOnFocus(refreshOutlets);
+  if (!hasLoaded) return null;
 
   return (
     <>
