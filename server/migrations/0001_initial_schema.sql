@@ -1,3 +1,4 @@
+CREATE TYPE "public"."staff_role" AS ENUM('operator', 'retailer');--> statement-breakpoint
 CREATE TYPE "public"."email_code_purpose" AS ENUM('sign_up', 'password_reset');--> statement-breakpoint
 CREATE TYPE "public"."booking_state" AS ENUM('pending', 'confirmed', 'cancelled', 'refunded', 'completed');--> statement-breakpoint
 CREATE TYPE "public"."parking_kind" AS ENUM('short', 'long', 'valet');--> statement-breakpoint
@@ -31,6 +32,36 @@ CREATE TABLE "addresses" (
 	"unit" text,
 	"lat" double precision NOT NULL,
 	"lng" double precision NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "audit_entries" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "audit_entries_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"staff_id" uuid,
+	"area" text NOT NULL,
+	"action" text NOT NULL,
+	"subject" text NOT NULL,
+	"subject_path" text NOT NULL,
+	"details" jsonb NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "staff_accounts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"name" text NOT NULL,
+	"role" "staff_role" NOT NULL,
+	"password_hash" text NOT NULL,
+	"session_generation" integer DEFAULT 1 NOT NULL,
+	"last_signed_in_at" timestamp with time zone,
+	"version" integer DEFAULT 1 NOT NULL,
+	"archived_at" timestamp with time zone,
+	CONSTRAINT "staff_accounts_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "staff_sessions" (
+	"sid" text PRIMARY KEY NOT NULL,
+	"sess" json NOT NULL,
+	"expire" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "terminals" (
@@ -336,6 +367,7 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_points_balance_check" CHECK ("users"."points_balance" >= 0)
 );
 --> statement-breakpoint
+ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_staff_id_staff_accounts_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff_accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "member_sessions" ADD CONSTRAINT "member_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_session_id_member_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."member_sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "flight_change_events" ADD CONSTRAINT "flight_change_events_flight_id_flights_id_fk" FOREIGN KEY ("flight_id") REFERENCES "public"."flights"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -358,6 +390,10 @@ ALTER TABLE "screening_times" ADD CONSTRAINT "screening_times_terminal_terminals
 CREATE INDEX "address_areas_street_words_index" ON "address_areas" USING gin ("name_words") WITH (fastupdate=off) WHERE kind = 'street';--> statement-breakpoint
 CREATE INDEX "address_areas_suburb_words_index" ON "address_areas" USING gin ("name_words") WITH (fastupdate=off) WHERE kind = 'suburb';--> statement-breakpoint
 CREATE INDEX "addresses_street_number_index" ON "addresses" USING btree ("street_id","number");--> statement-breakpoint
+CREATE INDEX "audit_entries_staff_index" ON "audit_entries" USING btree ("staff_id","id");--> statement-breakpoint
+CREATE INDEX "audit_entries_area_index" ON "audit_entries" USING btree ("area","id");--> statement-breakpoint
+CREATE INDEX "audit_entries_subject_index" ON "audit_entries" USING btree ("subject_path","id");--> statement-breakpoint
+CREATE INDEX "staff_sessions_expire_index" ON "staff_sessions" USING btree ("expire");--> statement-breakpoint
 CREATE INDEX "email_codes_email_index" ON "email_codes" USING btree ("email","purpose");--> statement-breakpoint
 CREATE INDEX "member_sessions_user_id_index" ON "member_sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "member_sessions_expires_at_index" ON "member_sessions" USING btree ("expires_at");--> statement-breakpoint
