@@ -5,6 +5,7 @@ import { renderApp } from '../../../test/renderApp';
 import {
   buildReminderItinerary,
   createNotificationServices,
+  startNotificationRuntime,
 } from '../../../test/startNotificationRuntime';
 import { refreshTrips } from '../../store/trips/refreshThunks';
 import { activateItinerary, followFlight } from '../../store/trips/tripsThunks';
@@ -94,6 +95,20 @@ describe('the alert switch on Flight Detail', () => {
     await user.press(await screen.findByRole('switch', { name: 'Alerts for this flight' }));
 
     expect(store.getState().trips.follows[flightId].notify).toBe(false);
+  });
+});
+
+describe('a tap on a reminder', () => {
+  it('opens its journey from an offline cold start', async () => {
+    const { services, getRuntime } = await startNotificationRuntime();
+    await getRuntime().flushStorage();
+    getRuntime().stop();
+    services.connectivity.isOnline.set(false);
+    services.notifications.initialUrl = services.notifications.scheduled.get()[0].url;
+
+    await renderApp({ services });
+
+    expect(await screen.findByText('Remind me at 11:20 and 11:35')).toBeOnTheScreen();
   });
 });
 

@@ -2,6 +2,7 @@ import { waitFor } from '@testing-library/react-native';
 
 import { buildFlight } from '../../../test/builders/flight';
 import { atTime, buildArrival, buildItinerary } from '../../../test/builders/journey';
+import { buildTravelTime } from '../../../test/createJourneyServices';
 import {
   buildReminderItinerary,
   startNotificationRuntime,
@@ -159,6 +160,16 @@ describe('a move of leave-by', () => {
         body: 'NZ101 to Sydney now departs at 14:30. Based on information from 09:41.',
       },
     ]);
+  });
+
+  it('is announced when traffic makes it earlier', async () => {
+    const itinerary = buildItinerary({ stepMinutes: { checkin: 0, screening: 20, walk: 0 } });
+    const app = await startNotificationRuntime({ itinerary });
+    app.services.http.on('POST /travel-times', buildTravelTime({ durationMinutes: 65 }));
+
+    await app.getRuntime().refreshInBackground();
+
+    expect(app.getDisplayedTitles()).toEqual(['Leave by 11:10, 25 min earlier']);
   });
 
   it('adds up two 9-minute moves', async () => {
