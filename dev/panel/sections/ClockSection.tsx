@@ -9,13 +9,12 @@ export function ClockSection() {
   const { devServer } = useDevContext();
   const now = useNow();
 
-  function setClock(epochMs: number) {
-    return devServer.put('/dev/clock', { now: new Date(epochMs).toISOString() });
-  }
-
   async function advanceClock(minutes: number) {
     const { data } = await devServer.get<{ now: string }>('/dev/clock');
-    await setClock(Date.parse(data.now) + minutes * MILLISECONDS_PER_MINUTE);
+    const nextTime = new Date(Date.parse(data.now) + minutes * MILLISECONDS_PER_MINUTE);
+    await devServer.put('/dev/clock', { now: nextTime.toISOString() });
+    // Without a poll, the board would be stale until the next scheduled one.
+    await devServer.post('/dev/jobs/poll-flight-feed');
   }
 
   return (
@@ -29,7 +28,6 @@ export function ClockSection() {
             onPress={() => advanceClock(minutes)}
           />
         ))}
-        <PanelButton label="Real time" onPress={() => setClock(Date.now())} />
       </PanelRow>
     </PanelSection>
   );
