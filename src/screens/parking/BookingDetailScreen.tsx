@@ -75,7 +75,7 @@ export function BookingDetailScreen({ navigation, route }: RootScreenProps<'Book
 
   return (
     <Screen header={header} onRefresh={refresh}>
-      {status === 'failed' && <StaleBookingsBanner onRetry={() => void refresh()} />}
+      <StaleBookingsBanner hasFailed={status === 'failed'} onRetry={() => void refresh()} />
       <BookingAlert booking={booking} />
       {isCancelled && (
         <Banner

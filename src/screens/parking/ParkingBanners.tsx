@@ -5,12 +5,12 @@ import { Banner } from '../../components';
 import { findOpenPayment, isBookingCurrent, isCancellable } from '../../domain/parking';
 import { useNow } from '../../hooks/useNow';
 import { formatDateTime, formatMoney, formatTime, formatTimeWithDay } from '../../lib';
-import { selectIsOnline } from '../../store/device/deviceSelectors';
 import { useAppSelector } from '../../store/hooks';
 import {
   selectBookingsFetchedAt,
   selectParkingCatalogue,
 } from '../../store/parking/parkingSelectors';
+import { SavedDataBanner } from '../explore/SavedDataBanner';
 
 export function PaymentUnavailableBanner() {
   return (
@@ -34,18 +34,21 @@ export function CancellationBanner({ cancellableUntil }: { cancellableUntil: str
   return <Banner message={`Starts ${timing}, so it can’t be cancelled.`} />;
 }
 
-export function StaleBookingsBanner({ onRetry }: { onRetry: () => void }) {
-  const now = useNow();
-  const isOnline = useAppSelector(selectIsOnline);
+export function StaleBookingsBanner({
+  hasFailed,
+  onRetry,
+}: {
+  hasFailed: boolean;
+  onRetry: () => void;
+}) {
   const fetchedAt = useAppSelector(selectBookingsFetchedAt);
-  const cause = isOnline ? 'Couldn’t refresh.' : 'You’re offline.';
-  return (
-    <Banner
-      icon="cloud-off-outline"
-      message={fetchedAt ? `${cause} Last updated ${formatTimeWithDay(fetchedAt, now)}` : cause}
-      action={{ label: 'Retry', onPress: onRetry }}
-    />
-  );
+  if (hasFailed && !fetchedAt) {
+    const action = { label: 'Retry', onPress: onRetry };
+    return (
+      <Banner icon="cloud-off-outline" message="We couldn’t load your bookings." action={action} />
+    );
+  }
+  return <SavedDataBanner fetchedAt={fetchedAt} hasRefreshFailed={hasFailed} onRetry={onRetry} />;
 }
 
 /** The one thing about `booking` that needs the member's attention, if there is any. */

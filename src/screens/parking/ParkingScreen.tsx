@@ -47,7 +47,7 @@ export function ParkingScreen() {
 
   const listHeader = (
     <View style={styles.header}>
-      {isSignedIn && status === 'failed' && <StaleBookingsBanner onRetry={() => void refresh()} />}
+      <StaleBookingsBanner hasFailed={status === 'failed'} onRetry={() => void refresh()} />
       {past.length > 0 && (
         <SegmentedControl
           label="My bookings"
