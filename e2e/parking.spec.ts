@@ -27,7 +27,7 @@ test('three days of long stay with a wash cost $85 and join the journey', async 
   await expectHeading(page, 'You’re booked');
   await pressButton(page, 'View journey');
 
-  await expect(getStepRow(page, 'Long stay.*')).toHaveAccessibleName(/25 min, Booked/);
+  await expect(getStepRow(page, 'Parking: Long stay')).toHaveAccessibleName(/25 min, Booked/);
   expect(await listGatewayIntents(server)).toMatchObject([
     { status: 'captured', amountCents: 8500 },
   ]);
@@ -78,7 +78,7 @@ test('cancelling refunds the payment and removes the parking step', async ({
   });
   await app.restart();
   await planJourney(app, { flightId });
-  await expect(getStepRow(page, 'Long stay.*')).toBeVisible();
+  await expect(getStepRow(page, 'Parking: Long stay')).toBeVisible();
 
   await app.navigate('BookingDetail', { bookingId: id });
   await pressButton(page, 'Cancel booking');
@@ -87,7 +87,7 @@ test('cancelling refunds the payment and removes the parking step', async ({
   await app.navigate('Journey', { flightId });
 
   await expect(getStepRow(page, 'Leave home')).toBeVisible();
-  await expect(getStepRow(page, 'Long stay.*')).toBeHidden();
+  await expect(getStepRow(page, 'Parking: Long stay')).toBeHidden();
   expect(await listGatewayIntents(server)).toMatchObject([{ refundedCents: 6000 }]);
 });
 
