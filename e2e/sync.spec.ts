@@ -10,9 +10,13 @@ import { editStepMinutes, FJ413_ID, getStepRow, NZ101_ID, planJourney } from './
 
 const NZ6_ID = 'NZ6-2027-01-12-departure';
 
+function getFollowSwitch({ page }: AppDriver) {
+  return page.getByRole('switch', { name: 'Follow this flight' });
+}
+
 async function toggleFollow(app: AppDriver, flightId: string) {
   await app.navigate('FlightDetail', { flightId });
-  await app.page.getByRole('switch', { name: /Follow/ }).click();
+  await getFollowSwitch(app).click();
   await pressButton(app, 'Back');
 }
 
@@ -101,9 +105,9 @@ test('two phones converge after offline edits, and an unfollow stays removed', a
   await secondApp.open();
   await signInMember(secondApp, server, { email, password });
   await secondApp.navigate('FlightDetail', { flightId: FJ413_ID });
-  await expect(secondApp.page.getByRole('switch', { name: /Following/ })).toBeVisible();
+  await expect(getFollowSwitch(secondApp)).toBeChecked();
   await app.navigate('FlightDetail', { flightId: NZ6_ID });
-  await expect(app.page.getByRole('switch', { name: /Follow this/ })).toBeVisible();
+  await expect(getFollowSwitch(app)).toBeVisible();
 
   await app.goOffline();
   await secondApp.goOffline();

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { Route } from '@playwright/test';
 
 import { expect, test } from '../fixtures';
 import {
@@ -112,6 +113,7 @@ test('member profile', async ({ app, page, server, captureScreen }) => {
   await captureScreen('profile-plates-empty');
 
   await pressButton(app, /Add a plate/);
+  await captureScreen('profile-plates-add');
   await fillField(app, 'Licence plate', 'KUAKA 2027');
   await pressButton(app, 'Save plate');
   await expect(page.getByText(/A plate has 1 to 7/)).toBeVisible();
@@ -134,7 +136,8 @@ test('sign-out', async ({ app, page, server, captureScreen }) => {
   await app.navigate('FlightDetail', { flightId: NZ101_ID });
   await page.getByRole('switch', { name: /Follow/ }).click();
   await pressButton(app, 'Back');
-  await page.getByText(member.email).scrollIntoViewIfNeeded();
+  await page.getByText(/waiting to sync/).waitFor();
+  await page.getByText(member.user.name, { exact: true }).scrollIntoViewIfNeeded();
   await captureScreen('profile-unsynced');
   await pressButton(app, /Sign out/);
   await captureScreen('profile-sign-out-unsynced');
@@ -158,8 +161,10 @@ test('account deletion', async ({ app, page, server, captureScreen }) => {
   );
   await app.setTime('2027-01-12T12:30:00+13:00');
 
-  await page.route('**/me/deletion-preview', route => route.fulfill({ status: 503 }));
+  const previewRoute = new Promise<Route>(resolve => page.route('**/me/deletion-preview', resolve));
   await app.navigate('DeleteAccount');
+  await captureScreen('profile-delete-loading');
+  await (await previewRoute).fulfill({ status: 503 });
   await expect(page.getByText('We couldn’t check your account')).toBeVisible();
   await captureScreen('profile-delete-error');
 

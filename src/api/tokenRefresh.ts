@@ -1,12 +1,10 @@
 import type { BaseQueryApi } from '@reduxjs/toolkit/query';
 
 import type { AppServices } from '../services';
-import { sessionRevoked, signedOut } from '../store/session/sessionActions';
-import { selectIsSignedIn, selectSessionGeneration } from '../store/session/sessionSelectors';
-import type { RootState } from '../store/types';
 import { isUnreachableError, type ApiError } from './apiError';
 import type { Session } from './generated';
 import { sendRequest, type ApiRequest, type ApiResult } from './sendRequest';
+import { sessionRevoked, signedOut, type SessionIdentity } from './sessionContract';
 import { createSingleFlight } from './singleFlight';
 
 // These routes get no token, so a CDN can cache them and a sign-out does not discard them.
@@ -45,13 +43,13 @@ export async function sendWithAuthentication(
   services: AppServices,
   queryApi: BaseQueryApi,
 ): Promise<ApiResult> {
-  const getState = queryApi.getState as () => RootState;
-  if (isPublicPath(request.url) || !selectIsSignedIn(getState())) {
+  const getSession = () => (queryApi.getState() as { session: SessionIdentity }).session;
+  if (isPublicPath(request.url) || !getSession().user) {
     return sendRequest(services.httpClient, request, queryApi.signal);
   }
 
-  const generation = selectSessionGeneration(getState());
-  const isCurrent = () => selectSessionGeneration(getState()) === generation;
+  const { generation } = getSession();
+  const isCurrent = () => getSession().generation === generation;
 
   async function sendWithToken(accessToken: string | undefined): Promise<ApiResult> {
     if (!isCurrent()) return { error: SESSION_ENDED_ERROR };

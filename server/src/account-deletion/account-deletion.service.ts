@@ -19,6 +19,7 @@ export async function previewAccountDeletion(
   const bookings = await getAccountDeletionImpact(context.database, { userId, now });
   const { pointsBalance, vouchers } = await getRewards(context, userId);
   const { follows, itineraries } = await listCurrentTrips(context, userId);
+  const followedIds = follows.map(follow => follow.flightId);
   const activeVouchers = vouchers.filter(voucher => voucher.state === 'active');
 
   return {
@@ -31,7 +32,7 @@ export async function previewAccountDeletion(
     activeVoucherCount: activeVouchers.length,
     activeVoucherValueCents: activeVouchers.reduce((sum, { valueCents }) => sum + valueCents, 0),
     followCount: follows.length,
-    itineraryCount: itineraries.length,
+    itineraryCount: itineraries.filter(({ flightId }) => followedIds.includes(flightId)).length,
   };
 }
 

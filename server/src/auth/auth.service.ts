@@ -156,6 +156,6 @@ function createInvalidCredentialsError(): ProblemError {
 
 function createWrongPasswordError(field: string): ProblemError {
   return new ProblemError(403, 'wrong_password', `${field} is incorrect`, {
-    errors: [{ field, message: "That isn't your current password." }],
+    errors: [{ field, message: 'That isn’t your current password.' }],
   });
 }

@@ -25,15 +25,16 @@ export async function listFollows(executor: Executor, userId: string): Promise<F
   }));
 }
 
-/** Includes a tombstone. */
-export async function findFollowRow(
+/** Includes a tombstone. The lock keeps the email job from changing `alertBaseline` meanwhile. */
+export async function lockFollowRow(
   executor: Executor,
   { userId, flight }: TripKey,
 ): Promise<FollowRow | undefined> {
   const [row] = await executor
     .select()
     .from(follows)
-    .where(and(eq(follows.userId, userId), eq(follows.flightId, flight.id)));
+    .where(and(eq(follows.userId, userId), eq(follows.flightId, flight.id)))
+    .for('update');
   return row;
 }
 
@@ -43,7 +44,7 @@ export async function upsertFollow(
   key: TripKey,
   { notify, createdAt }: Pick<FollowRow, 'notify' | 'createdAt'>,
 ): Promise<void> {
-  const stored = await findFollowRow(executor, key);
+  const stored = await lockFollowRow(executor, key);
   if (stored?.deletedAt && stored.deletedAt > createdAt) return;
 
   const isFollowing = stored?.deletedAt === null;
@@ -61,7 +62,7 @@ export async function markFollowDeleted(
   key: TripKey,
   deletedAt: Date,
 ): Promise<void> {
-  const stored = await findFollowRow(executor, key);
+  const stored = await lockFollowRow(executor, key);
   if (stored && (stored.deletedAt ?? stored.createdAt) > deletedAt) return;
 
   await writeFollowRow(executor, key, {

@@ -15,27 +15,34 @@ import { lockUser } from '../users/users.service.js';
 import { getMovementTime } from './flight-changes.js';
 import type { Follow, FollowUpdate, Trips } from './follows.dto.js';
 import {
-  findFollowRow,
+  lockFollowRow,
   listFollows,
   markFollowDeleted,
   upsertFollow,
   type TripKey,
 } from './follows.service.js';
 
-const TRIP_LIFETIME_HOURS = 24;
+const FOLLOW_LIFETIME_HOURS = 24;
+// Outlasts the follow, so that the app can still show the journey as expired.
+const ITINERARY_LIFETIME_HOURS = 7 * 24;
 
 export async function listCurrentFollows(
   context: ServerContext,
   userId: string,
 ): Promise<Follow[]> {
-  return omitEndedTrips(context, await listFollows(context.database, userId));
+  return omitEndedTrips(
+    context,
+    await listFollows(context.database, userId),
+    FOLLOW_LIFETIME_HOURS,
+  );
 }
 
 export async function listCurrentItineraries(
   context: ServerContext,
   userId: string,
 ): Promise<Itinerary[]> {
-  return omitEndedTrips(context, await listItineraries(context.database, userId));
+  const itineraries = await listItineraries(context.database, userId);
+  return omitEndedTrips(context, itineraries, ITINERARY_LIFETIME_HOURS);
 }
 
 export async function listCurrentTrips(context: ServerContext, userId: string): Promise<Trips> {
@@ -105,7 +112,7 @@ export async function mergeTrips(
     for (const flight of await findFlights(transaction, flightIds)) {
       const key = { userId, flight };
       for (const follow of follows.filter(({ flightId }) => flightId === flight.id)) {
-        const stored = await findFollowRow(transaction, key);
+        const stored = await lockFollowRow(transaction, key);
         const notify = stored?.deletedAt === null ? stored.notify : follow.notify;
         const createdAt = resolveEditTime(context, follow.createdAt);
         await upsertFollow(transaction, key, { notify, createdAt });
@@ -128,7 +135,7 @@ async function applyItinerary(
 ): Promise<void> {
   const { userId } = key;
   const { id: itineraryId, flightId } = itinerary;
-  const follow = await findFollowRow(transaction, key);
+  const follow = await lockFollowRow(transaction, key);
   const stored = await findItineraryRow(transaction, userId, flightId);
 
   // An edit to a journey that was deleted by an unfollow must not restore the follow.
@@ -205,10 +212,11 @@ function resolveEditTime({ clock }: ServerContext, deviceTime: string | undefine
 async function omitEndedTrips<TripRecord extends { flightId: string }>(
   { database, clock }: ServerContext,
   records: TripRecord[],
+  lifetimeHours: number,
 ): Promise<TripRecord[]> {
   const flightIds = records.map(record => record.flightId);
   const currentFlightIds = (await findFlights(database, flightIds))
-    .filter(flight => addHours(getMovementTime(flight), TRIP_LIFETIME_HOURS) > clock.now())
+    .filter(flight => addHours(getMovementTime(flight), lifetimeHours) > clock.now())
     .map(flight => flight.id);
   return records.filter(record => currentFlightIds.includes(record.flightId));
 }

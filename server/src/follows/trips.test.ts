@@ -115,6 +115,18 @@ describe('itineraries', () => {
     expect(await client.listItineraries()).toMatchObject([{ bufferMin: 45 }]);
   });
 
+  it.each([
+    ['2027-01-19T13:59:00+13:00', 1],
+    ['2027-01-19T14:00:00+13:00', 0],
+  ])('lists, at %s, %i itineraries of a flight on 12 January', async (now, expectedCount) => {
+    const { client, clock } = await setUpTrips();
+    await client.saveItinerary(buildItinerary()).expect(204);
+
+    clock.set(now);
+
+    expect(await client.listItineraries()).toHaveLength(expectedCount);
+  });
+
   it('keeps the follow when the itinerary is deleted', async () => {
     const { client } = await setUpTrips();
     await client.saveItinerary(buildItinerary());

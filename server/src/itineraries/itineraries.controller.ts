@@ -13,7 +13,7 @@ export const itineraryRoutes = [
     operationId: 'listItineraries',
     method: 'get',
     path: '/itineraries',
-    summary: 'List itineraries, until 24 hours after their flights',
+    summary: 'List itineraries, until 7 days after their flights',
     tag: 'Trips',
     response: tripsSchema.pick({ itineraries: true }),
     handle: async ({ context, member }) => ({

@@ -35,7 +35,7 @@ const phoneSchema = z
   .overwrite(normalizePhone)
   .refine(
     phone => phone === '' || PHONE_PATTERN.test(phone),
-    'Enter a phone number like 021 123 4567 or +61 412 345 678.',
+    'Enter a phone number like 021 123 4567.',
   );
 
 /** Converts a typed licence plate (`xyz 789`, `XYZ-789`) to its stored form (`XYZ789`). */

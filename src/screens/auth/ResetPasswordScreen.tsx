@@ -33,7 +33,7 @@ export function ResetPasswordScreen({ navigation, route }: AuthScreenProps<'Rese
       <AuthHero
         icon="email-fast-outline"
         title="Check your email"
-        message={`If ${email} has an account, we’ve sent it a code. It works for 15 minutes.`}
+        message={`If ${email} has an account, a code is on its way.`}
       />
       <CodeInput control={form.control} name="code" onComplete={() => form.setFocus('password')} />
       <FormInput

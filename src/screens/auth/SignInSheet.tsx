@@ -17,7 +17,11 @@ const SHEET_TEXT = {
   },
   sync: {
     title: 'Sign in to keep your trips',
-    message: 'Your flights and journeys follow you to any phone.',
+    message: 'Your journeys follow you to any phone.',
+  },
+  alerts: {
+    title: 'Sign in for email alerts',
+    message: 'We’ll email you when a flight you follow is cancelled, delayed or changes gate.',
   },
   revoked: {
     title: 'You’ve been signed out',

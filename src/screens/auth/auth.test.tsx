@@ -121,6 +121,16 @@ describe('useRequireMember', () => {
     await waitFor(() => expect(action).toHaveBeenCalledTimes(1));
   });
 
+  it('resumes the action after the guest switches from sign-up to sign-in', async () => {
+    const { action, user } = await pressMemberOnlyButton();
+    await pressButton(user, 'Create account');
+    await pressButton(user, 'Already a member? Sign in');
+
+    await submitSignInForm(user);
+
+    await waitFor(() => expect(action).toHaveBeenCalledTimes(1));
+  });
+
   it('discards the action when the guest closes the sign-in screen', async () => {
     const { action, store, user } = await pressMemberOnlyButton();
     await pressButton(user, 'Sign in');

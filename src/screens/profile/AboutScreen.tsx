@@ -26,7 +26,7 @@ export function AboutScreen({ navigation }: RootScreenProps<'About'>) {
         <ListRow
           icon="cellphone-lock"
           title="Your trips"
-          subtitle="A guest’s trips are saved only on this phone. A member’s are also kept in their account until about 30 days after the flight."
+          subtitle="Saved only on this phone, unless you sign in. Your account then keeps them until about 30 days after the flight."
         />
         <ListRow
           icon="map-marker-outline"

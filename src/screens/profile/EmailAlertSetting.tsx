@@ -36,7 +36,7 @@ export function EmailAlertSetting() {
           icon="email-outline"
           title="Email alerts"
           subtitle="Sign in to hear about changes even when the app is closed"
-          onPress={() => requireMember('sync')}
+          onPress={() => requireMember('alerts')}
         />
       )}
     </ListCard>

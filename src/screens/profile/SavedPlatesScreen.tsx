@@ -52,7 +52,7 @@ export function SavedPlatesScreen({ navigation }: RootScreenProps<'SavedPlates'>
             ))}
           </ListCard>
           <Text variant="caption" align="center">
-            Choose a saved plate with one tap when you book parking.
+            Choose one with a tap when you book parking.
           </Text>
         </>
       )}

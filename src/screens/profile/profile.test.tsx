@@ -53,6 +53,15 @@ describe('ProfileScreen', () => {
     expect(await screen.findByText('travelling as a guest')).toBeOnTheScreen();
   });
 
+  it('shows edits that are waiting for a connection', async () => {
+    const { services, store } = await openMemberProfile();
+    await act(async () => services.connectivity.isOnline.set(false));
+
+    await act(async () => store.dispatch(followFlight('NZ101-2027-01-12-departure')));
+
+    expect(screen.getByText('Changes to 1 trip are waiting to sync.')).toBeOnTheScreen();
+  });
+
   it('warns before a sign-out that would lose unsynced edits', async () => {
     const { store, user } = await openMemberProfile();
     await act(async () => store.dispatch(followFlight('NZ101-2027-01-12-departure')));

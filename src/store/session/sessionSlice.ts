@@ -1,14 +1,11 @@
 import { createSlice, isAnyOf } from '@reduxjs/toolkit';
 
-import { api, type User } from '../../api/generated';
+import { api } from '../../api/generated';
+import type { SessionIdentity } from '../../api/sessionContract';
 import { persistSlice } from '../persistSlice';
 import { sessionRevoked, signedIn, signedOut } from './sessionActions';
 
-export interface SessionState {
-  /** Null for a guest. The tokens are in `TokenStorage`, never in the store. */
-  user: User | null;
-  /** Increases on each sign-in and sign-out, which identifies responses to an earlier session. */
-  generation: number;
+export interface SessionState extends SessionIdentity {
   /** True until the user has been told that the server ended the session. */
   hasRevocationNotice: boolean;
 }

@@ -3,6 +3,7 @@ import { selectFollows } from '../trips/tripsSelectors';
 import type { RootState } from '../types';
 
 export const selectHasMerged = (state: RootState) => state.sync.hasMerged;
+export const selectHasLastSyncFailed = (state: RootState) => state.sync.hasLastSyncFailed;
 export const selectSyncQueue = (state: RootState) => state.sync.queue;
 
 /** The number of flights with changes that exist only on this device. */

@@ -17,9 +17,15 @@ export interface SyncState {
   /** A member's edits that the server has not acknowledged, oldest first. */
   queue: { id: number; edit: TripEdit }[];
   nextEditId: number;
+  hasLastSyncFailed: boolean;
 }
 
-const initialState: SyncState = { hasMerged: false, queue: [], nextEditId: 1 };
+const initialState: SyncState = {
+  hasMerged: false,
+  queue: [],
+  nextEditId: 1,
+  hasLastSyncFailed: false,
+};
 
 const syncSlice = createSlice({
   name: 'sync',
@@ -37,6 +43,9 @@ const syncSlice = createSlice({
     editAcknowledged(state, { payload: id }: PayloadAction<number>) {
       state.queue = state.queue.filter(entry => entry.id !== id);
     },
+    syncFinished(state, action: PayloadAction<{ isSuccess: boolean }>) {
+      state.hasLastSyncFailed = !action.payload.isSuccess;
+    },
     mergeAcknowledged(state) {
       state.hasMerged = true;
     },
@@ -46,5 +55,8 @@ const syncSlice = createSlice({
   },
 });
 
-export const { editQueued, editAcknowledged, mergeAcknowledged } = syncSlice.actions;
-export const createSyncReducer = persistSlice(syncSlice, { version: 1 });
+export const { editQueued, editAcknowledged, mergeAcknowledged, syncFinished } = syncSlice.actions;
+export const createSyncReducer = persistSlice(syncSlice, {
+  version: 1,
+  transientKeys: ['hasLastSyncFailed'],
+});

@@ -7,7 +7,7 @@ import { selectFollows, selectItineraries } from '../trips/tripsSelectors';
 import { tripsReplaced } from '../trips/tripsSlice';
 import type { AppDispatch, AppThunk, RootState } from '../types';
 import { selectHasMerged, selectSyncQueue } from './syncSelectors';
-import { editAcknowledged, mergeAcknowledged, type TripEdit } from './syncSlice';
+import { editAcknowledged, mergeAcknowledged, syncFinished, type TripEdit } from './syncSlice';
 
 // A retry of these rejections would fail again and block every later edit.
 const PERMANENT_ERROR_CODES = ['flight_not_found', 'validation_failed'];
@@ -22,16 +22,19 @@ export function syncTrips(): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, services) => {
     if (!selectIsSignedIn(getState())) return true;
     const generation = selectSessionGeneration(getState());
+    const isSameSession = () => selectSessionGeneration(getState()) === generation;
+
+    async function runSyncSteps(): Promise<boolean> {
+      while (isSameSession()) {
+        if (await runSyncStep(dispatch, getState)) return true;
+      }
+      return false;
+    }
 
     return joinSync(services, generation, async () => {
-      try {
-        while (selectSessionGeneration(getState()) === generation) {
-          if (await runSyncStep(dispatch, getState)) return true;
-        }
-        return false;
-      } catch {
-        return false;
-      }
+      const isSuccess = await runSyncSteps().catch(() => false);
+      if (isSameSession()) dispatch(syncFinished({ isSuccess }));
+      return isSuccess;
     });
   };
 }
