@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 
 import { findChromiumPath } from './e2e/support/chromium';
@@ -7,6 +8,8 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
   reporter: 'list',
+  // Each worker runs a server with its own pool; PostgreSQL allows 100 connections by default.
+  workers: Math.min(4, Math.ceil(availableParallelism() / 2)),
   timeout: 240_000,
   expect: { timeout: 30_000 },
   use: {
