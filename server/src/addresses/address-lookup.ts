@@ -1,7 +1,7 @@
 import { and, desc, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../database/database.js';
 import type { AreaCandidate, SearchTerm } from './address-ranking.js';
-import { listSpellingKeys, listSynonyms } from './address-words.js';
+import { listSpellingKeys, listSynonyms, splitWords } from './address-words.js';
 import { addressAreas, addresses, addressSpellings } from './addresses.table.js';
 import type { HouseNumber } from './house-number.js';
 
@@ -15,7 +15,7 @@ export async function buildSearchTerms(executor: Executor, words: string[]): Pro
   const spellings = await executor
     .select()
     .from(addressSpellings)
-    .where(inArray(addressSpellings.key, words.flatMap(listSpellingKeys)));
+    .where(sql`${addressSpellings.key} = any(${sql.param(words.flatMap(listSpellingKeys))})`);
 
   return words.map((word, index) => {
     const keys = listSpellingKeys(word);
@@ -38,19 +38,20 @@ function toCorrectedTextQuery(term: SearchTerm): string {
 }
 
 function countMatches(textQueries: string[]): SQL {
-  const words = sql`(${addressAreas.nameWords} || ${addressAreas.localityWords})`;
-  const matches = textQueries.map(textQuery => sql`(${words} @@ ${textQuery}::tsquery)::int`);
-  return sql.join(matches, sql` + `);
+  return sql`(
+    select count(*) from unnest(${sql.param(textQueries)}::tsquery[]) as text_query
+    where (${addressAreas.nameWords} || ${addressAreas.localityWords}) @@ text_query
+  )`;
 }
 
-function findAreas(
+async function findAreas(
   executor: Executor,
   condition: SQL | undefined,
   terms: SearchTerm[],
   tieBreakers: SQL[] = [],
 ): Promise<AreaCandidate[]> {
   const { id, name, locality, lat, lng, isInAuckland } = getTableColumns(addressAreas);
-  return executor
+  const rows = await executor
     .select({ id, name, locality, lat, lng, isInAuckland })
     .from(addressAreas)
     .where(condition)
@@ -62,6 +63,12 @@ function findAreas(
       desc(addressAreas.addressCount),
     )
     .limit(MAX_CANDIDATE_COUNT);
+  // The stored vectors are sorted, and ranking needs the words in their written order.
+  return rows.map(row => ({
+    ...row,
+    nameWords: splitWords(row.name),
+    localityWords: splitWords(row.locality),
+  }));
 }
 
 function matchName(terms: SearchTerm[]): SQL {

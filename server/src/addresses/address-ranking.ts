@@ -1,5 +1,4 @@
 import { calculateDistanceKm, type Position } from '../lib/position.js';
-import { splitWords } from './address-words.js';
 import type { HouseNumber } from './house-number.js';
 
 /** One typed word, with the stored words that it may stand for. */
@@ -16,6 +15,8 @@ export interface AreaCandidate extends Position {
   id: number;
   name: string;
   locality: string;
+  nameWords: string[];
+  localityWords: string[];
   isInAuckland: boolean;
 }
 
@@ -40,7 +41,7 @@ const COSTS = {
   neighbouringSuburb: 0.5,
   outsideAuckland: 1,
   suburbFallback: 2,
-  reorderedNameWord: 2,
+  reorderedNameWord: 2.5,
   differentUnit: 0.1,
   differentNumberPart: 0.25,
 };
@@ -73,8 +74,8 @@ function calculateWordCost(term: SearchTerm, storedWord: string): number {
 
 /** Pairs each term with its closest unused word of the area's name or locality. */
 function matchTerms(terms: SearchTerm[], area: AreaCandidate): TermMatch {
-  const nameWords = splitWords(area.name);
-  const storedWords = [...nameWords, ...splitWords(area.locality)];
+  const { nameWords, localityWords } = area;
+  const storedWords = [...nameWords, ...localityWords];
   const usedIndexes = new Set<number>();
   const unmatchedWords: string[] = [];
   let cost = area.isInAuckland ? 0 : COSTS.outsideAuckland;
@@ -112,7 +113,10 @@ function rankSuburb(
     const isWholeQuery = termIndex === 0;
     // After a street's name, `st` and `west` belong to it: they do not start Stonefields or Westmere.
     const isPrefix = term.isPrefix && (isWholeQuery || term.synonyms.length === 1);
-    const match = matchTerms([{ ...term, isPrefix }, ...terms.slice(termIndex + 1)], area);
+    const firstTerm = { ...term, isPrefix };
+    if (area.nameWords.every(word => calculateWordCost(firstTerm, word) === Infinity)) continue;
+
+    const match = matchTerms([firstTerm, ...terms.slice(termIndex + 1)], area);
     if (
       match.unmatchedWords.length === 0 &&
       (isWholeQuery || match.omittedNameWords.length === 0)

@@ -51,6 +51,13 @@ const SYNONYM_GROUPS = [
   ['ninth', '9th'],
 ];
 
+const SYNONYMS_BY_WORD = new Map(
+  SYNONYM_GROUPS.flat().map(word => [
+    word,
+    [...new Set(SYNONYM_GROUPS.filter(group => group.includes(word)).flat())],
+  ]),
+);
+
 /** Lower-cases `text` and removes macrons and apostrophes. */
 export function foldText(text: string): string {
   return text
@@ -70,7 +77,7 @@ export function splitWords(text: string): string[] {
 
 /** Returns `word` and its abbreviations or full forms. */
 export function listSynonyms(word: string): string[] {
-  return [...new Set([word, ...SYNONYM_GROUPS.filter(group => group.includes(word)).flat()])];
+  return SYNONYMS_BY_WORD.get(word) ?? [word];
 }
 
 /**

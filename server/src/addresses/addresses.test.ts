@@ -19,6 +19,7 @@ const ADDRESSES = [
   ['7A Kauri Road, Mount Eden, Auckland'],
   ['2/7 Kauri Road, Mount Eden, Auckland'],
   ['3 Quarry Lane, Stonefields, Auckland', -36.887, 174.84],
+  ['20 Green Lane West, Epsom, Auckland'],
   ['5 Mill Road, Waiuku', -37.25, 174.73],
 ];
 
@@ -54,6 +55,7 @@ describe('POST /addresses/search', () => {
     ['Saint for St', '20 saint heliers bay rd', '20-30 St Heliers Bay Road'],
     ['a number inside a range', '24 st heliers bay rd st heliers', '20-30 St Heliers Bay Road'],
     ['a suffix', '7a kauri rd mt eden', '7A Kauri Road'],
+    ['a name written as one word', '20 greenlane west', '20 Green Lane West'],
     ['a named unit', 'Flat 2, 7 Kauri Road', '2/7 Kauri Road'],
     ['an unlisted unit', '9/7 Kauri Road', '7 Kauri Road'],
     ['a building that lists only units', '175 queen st', '175 Queen Street'],
