@@ -4,10 +4,11 @@ import { useWindowDimensions, View } from 'react-native';
 import { Icon, showToast, Text, Touchable, type IconName } from '../../components';
 import type { Trip } from '../../domain/journey';
 import type { TabParamList } from '../../navigation/types';
-import { createThemedStyles, radii, spacing } from '../../theme';
+import { createThemedStyles, radii, spacing, useIsCompactLayout } from '../../theme';
 import { useOpenTrip } from './useOpenTrip';
 
-const TILE_SIZE = 56;
+const TILE_SIZE = 54;
+const COMPACT_TILE_SIZE = 48;
 
 interface ShortcutProps {
   label: string;
@@ -17,13 +18,14 @@ interface ShortcutProps {
 
 function Shortcut({ label, icon, onPress }: ShortcutProps) {
   const styles = useStyles();
+  const isCompact = useIsCompactLayout();
   const { fontScale } = useWindowDimensions();
   return (
     <Touchable
       aria-label={label}
       onPress={() => onPress()}
       style={[styles.shortcut, { minWidth: TILE_SIZE * fontScale }]}>
-      <View style={styles.tile}>
+      <View style={[styles.tile, isCompact && styles.compactTile]}>
         <Icon name={icon} size={24} color="primary" />
       </View>
       <Text variant="captionStrong">{label}</Text>
@@ -71,12 +73,13 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   },
   shortcut: { alignItems: 'center', gap: spacing.xs + spacing.xxs },
   tile: {
-    width: TILE_SIZE - spacing.xxs,
-    height: TILE_SIZE - spacing.xxs,
+    width: TILE_SIZE,
+    height: TILE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.banner + spacing.xxs,
     backgroundColor: colors.surface,
     boxShadow: shadows.card,
   },
+  compactTile: { width: COMPACT_TILE_SIZE, height: COMPACT_TILE_SIZE },
 }));

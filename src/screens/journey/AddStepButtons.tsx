@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Text } from '../../components';
-import { canAddStep, type Journey } from '../../domain/journey';
+import { canAddStep, findStepByType, type Journey } from '../../domain/journey';
 import { spacing } from '../../theme';
 
 export type AddStepKind = 'parking' | 'outlet' | 'custom';
@@ -20,7 +20,11 @@ export function AddStepButtons({ journey, onAdd }: AddStepButtonsProps) {
     );
   }
 
-  const hasParking = journey.timeline.some(step => step.type === 'parking');
+  const { itinerary, timeline } = journey;
+  const canAddParking =
+    itinerary.mode === 'drive' &&
+    !findStepByType(timeline, 'parking') &&
+    !findStepByType(itinerary.steps, 'parking')?.completedAt;
   const renderButton = (kind: AddStepKind, label: string, accessibleName: string) => (
     <Button
       variant="tonal"
@@ -35,9 +39,7 @@ export function AddStepButtons({ journey, onAdd }: AddStepButtonsProps) {
 
   return (
     <View style={styles.row}>
-      {journey.itinerary.mode === 'drive' &&
-        !hasParking &&
-        renderButton('parking', 'Parking', 'Add parking')}
+      {canAddParking && renderButton('parking', 'Parking', 'Add parking')}
       {renderButton('outlet', 'Shop or eat', 'Add a place to shop or eat')}
       {renderButton('custom', 'Other', 'Add other step')}
     </View>

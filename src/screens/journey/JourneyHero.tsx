@@ -22,7 +22,7 @@ function getProgressSummary({
   if (kind === 'pickup') return `They should be out at about ${formatTime(targetTime)}`;
   return progress?.currentStep
     ? `Be at ${formatGate(flight)} by ${formatTime(targetTime)}`
-    : 'Listen for the boarding call. Have a good flight.';
+    : `Listen for boarding at ${formatGate(flight)}. Have a good flight.`;
 }
 
 function getSummary(journey: Journey): string {

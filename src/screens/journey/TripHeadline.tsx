@@ -10,7 +10,7 @@ import { formatDate, formatDayPrefix, formatDuration, formatTime } from '../../l
 import { Countdown } from './Countdown';
 import { HeroFigure } from './HeroFigure';
 import { useToday } from './journeyHooks';
-import { formatGate, getLeaveByLabel, getStepAppearance } from './journeyText';
+import { getLeaveByLabel, getStepAppearance } from './journeyText';
 
 interface ProgressFigureProps {
   journey: Journey;
@@ -34,8 +34,8 @@ function getMarginFigure({ status, shortening, behindMinutes, spareMinutes }: Jo
 
 function ProgressFigure({ journey, progress, tag }: ProgressFigureProps) {
   if (!progress.currentStep) {
-    const value =
-      journey.kind === 'pickup' ? 'You’re at arrivals' : `You’re at ${formatGate(journey.flight)}`;
+    // No gate number here: the gate can change after the user has marked their arrival.
+    const value = journey.kind === 'pickup' ? 'You’re at arrivals' : 'You’re at the gate';
     return <HeroFigure isWords label="all steps done" value={value} tag={tag} />;
   }
 

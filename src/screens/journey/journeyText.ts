@@ -88,7 +88,7 @@ export function getStepAppearance(step: TimelineStep, journey: Journey): StepApp
       const icon = step.type === 'shop' ? 'shopping-outline' : 'silverware-fork-knife';
       return isOutletStep(step)
         ? { title: label, icon, doneLabel: `I’ve finished at ${label}` }
-        : { title: 'Shopping and dining', icon, doneLabel: 'I’m heading to the gate' };
+        : { title: 'Shopping and dining', icon, doneLabel: 'I’m off to the gate' };
     }
     case 'walk':
       return { title: `Walk to ${formatGate(flight)}`, icon: 'walk', doneLabel: 'I’m at the gate' };

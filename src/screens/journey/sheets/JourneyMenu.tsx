@@ -53,7 +53,7 @@ export function JourneyMenu({ journey, isOpen, onClose }: Omit<EditSheetProps, '
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
         title="Delete this journey?"
-        message={`You’ll lose its steps and leave reminders.${bookingNote}`}
+        message={`Its steps and reminders will be removed.${bookingNote}`}
         confirmLabel="Delete journey"
         cancelLabel="Keep journey"
         isDestructive
