@@ -3,10 +3,13 @@ import { expect, test } from './fixtures';
 const NZ101_ID = 'NZ101-2027-01-12-departure';
 const FLIGHT_ROW_NAME = /^\w+\d (to|from) .+, scheduled /;
 
-async function searchFlights(app, text) {
+/** Searches for `text`, and returns the one row that matches. */
+async function findFlightRow(app, text) {
   await app.openTab('Flights');
   await app.page.getByRole('searchbox', { name: 'Search flights' }).fill(text);
-  return app.page.getByRole('button', { name: FLIGHT_ROW_NAME });
+  const row = app.page.getByRole('button', { name: FLIGHT_ROW_NAME });
+  await expect(row).toHaveCount(1);
+  return row;
 }
 
 test('acceptance check 2: a searched and followed flight appears on Home', async ({
@@ -14,10 +17,10 @@ test('acceptance check 2: a searched and followed flight appears on Home', async
   page,
 }) => {
   await app.open();
-  const rows = await searchFlights(app, 'nz 0101');
-  await expect(rows).toHaveText([/NZ101/]);
+  const row = await findFlightRow(app, 'nz 0101');
+  await expect(row).toContainText('NZ101');
 
-  await rows.click();
+  await row.click();
   await page.getByRole('switch', { name: 'Follow this flight' }).click();
   await page.getByRole('button', { name: 'Back', exact: true }).click();
   await app.openTab('Home');
@@ -30,7 +33,7 @@ test('acceptance check 5: an offline launch shows cached flights with the banner
   page,
 }) => {
   await app.open();
-  await expect(await searchFlights(app, 'NZ101')).toHaveCount(1);
+  await findFlightRow(app, 'NZ101');
   await app.goOffline();
 
   await app.restart();
@@ -45,9 +48,9 @@ test('a dead feed keeps its flights and shows the banner', async ({ app, page, s
   await app.open();
   await app.setTime('2027-01-12T09:55:00+13:00');
 
-  const rows = await searchFlights(app, 'NZ101');
+  const row = await findFlightRow(app, 'NZ101');
 
-  await expect(rows).toHaveCount(1);
+  await expect(row).toContainText('NZ101');
   await expect(page.getByText(/^Times may have changed\. Last updated 09:4\d$/)).toBeVisible();
 });
 
@@ -59,13 +62,13 @@ test('a change in the feed reaches the board through the event stream', async ({
   const streamResponse = page.waitForResponse('**/events');
   await app.open();
   await streamResponse;
-  const rows = await searchFlights(app, 'NZ101');
-  await expect(rows).toContainText('On time');
+  const row = await findFlightRow(app, 'NZ101');
+  await expect(row).toContainText('On time');
   await page.route('**/flights**', route => route.abort());
 
   await server.api.patch(`/dev/flights/${NZ101_ID}`, { delayMinutes: 30, gate: '15' });
 
-  await expect(rows).toHaveAccessibleName(/estimated 14:30, Delayed, .+ Gate 15$/);
+  await expect(row).toHaveAccessibleName(/estimated 14:30, Delayed, .+ Gate 15$/);
 });
 
 test.describe('on a device in Los Angeles', () => {
@@ -74,9 +77,9 @@ test.describe('on a device in Los Angeles', () => {
   test('a codeshare number finds its flight in Auckland time', async ({ app, page }) => {
     await app.open();
 
-    const rows = await searchFlights(app, 'sq4281');
+    const row = await findFlightRow(app, 'sq4281');
 
-    await expect(rows).toHaveAccessibleName(
+    await expect(row).toHaveAccessibleName(
       /^NZ101 to Sydney, .+ scheduled 14:00, .+ Also sold as SQ4281$/,
     );
     await expect(page.getByText('Auckland time', { exact: true })).toBeVisible();
