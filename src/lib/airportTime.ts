@@ -19,14 +19,11 @@ export interface WallTime {
   minute: number;
 }
 
-const wallTimeFormat = new Intl.DateTimeFormat('en-US', {
+const STANDARD_OFFSET_HOURS = 12;
+
+const hourFormat = new Intl.DateTimeFormat('en-US', {
   timeZone: AIRPORT_TIME_ZONE,
-  hourCycle: 'h23',
-  year: 'numeric',
-  month: 'numeric',
-  day: 'numeric',
   hour: 'numeric',
-  minute: 'numeric',
 });
 
 // On Hermes each Intl call crosses into native code. Auckland's offset changes only on a UTC hour
@@ -37,17 +34,11 @@ export function toEpochMs(instant: Instant): number {
   return new Date(instant).getTime();
 }
 
-function convertWallTimeToUtcMs({ year, month, day, hour, minute }: WallTime): number {
-  return Date.UTC(year, month - 1, day, hour, minute);
-}
-
+/** Compares hours modulo 12, so the result holds whichever hour cycle the platform applies. */
 function readOffsetMinutes(epochMs: number): number {
-  const [month = NaN, day = NaN, year = NaN, hour = NaN, minute = NaN] = wallTimeFormat
-    .format(epochMs)
-    .split(/\D+/)
-    .map(Number);
-  const wallTimeMs = convertWallTimeToUtcMs({ year, month, day, hour, minute });
-  return (wallTimeMs - epochMs) / MILLISECONDS_PER_MINUTE;
+  const airportHour = parseInt(hourFormat.format(epochMs), 10);
+  const daylightSavingHours = (airportHour - new Date(epochMs).getUTCHours() + 24) % 12;
+  return (STANDARD_OFFSET_HOURS + daylightSavingHours) * 60;
 }
 
 /** Returns Auckland's offset east of UTC at `instant`: 720, or 780 during daylight saving. */
@@ -80,11 +71,11 @@ export function getWallTime(instant: Instant): WallTime & { weekday: number } {
 }
 
 /**
- * Returns the instant at which Auckland's clocks read `wallTime`: the earlier one if daylight
+ * Returns the instant at which Auckland's clocks show a wall time: the earlier one if daylight
  * saving repeats that reading, and `null` if it skips it.
  */
-export function resolveWallTime(wallTime: WallTime): Date | null {
-  const wallTimeMs = convertWallTimeToUtcMs(wallTime);
+export function resolveWallTime({ year, month, day, hour, minute }: WallTime): Date | null {
+  const wallTimeMs = Date.UTC(year, month - 1, day, hour, minute);
   // The offset before a transition comes first, which selects the earlier of two repeated readings.
   for (const probeMs of [wallTimeMs - MILLISECONDS_PER_DAY, wallTimeMs + MILLISECONDS_PER_DAY]) {
     const offsetMinutes = getAirportOffsetMinutes(probeMs);

@@ -26,10 +26,7 @@ const TEXT_PAIRS = [
     ['textPrimary', 'textSecondary', 'primary', 'warning', 'error', 'info'],
     ['background', 'surface'],
   ),
-  ...listPairs(
-    ['onHero', 'onHeroSecondary', 'heroAccent'],
-    ['hero', 'heroPlum', 'heroNavy', 'heroBronze'],
-  ),
+  ...listPairs(['onHero', 'onHeroSecondary', 'heroAccent'], ['hero']),
   ...Object.values(tones).map(({ foreground, background }) => [foreground, background]),
   ['textPrimary', 'surfaceMuted'],
   ['onError', 'error'],

@@ -1,7 +1,7 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
-import { useTheme } from '../../theme';
+import { createThemedStyles, useTheme } from '../../theme';
 
 interface DividerProps {
   isDashed?: boolean;
@@ -9,9 +9,10 @@ interface DividerProps {
 }
 
 export function Divider({ isDashed = false, style }: DividerProps) {
+  const styles = useStyles();
   const { colors } = useTheme();
   if (!isDashed) {
-    return <View style={[styles.line, { backgroundColor: colors.border }, style]} />;
+    return <View style={[styles.line, styles.solid, style]} />;
   }
   // iOS draws a dashed border only when all four sides have one.
   return (
@@ -23,6 +24,7 @@ export function Divider({ isDashed = false, style }: DividerProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
+  solid: { backgroundColor: colors.border },
   line: { height: 1, alignSelf: 'stretch' },
-});
+}));

@@ -8,21 +8,14 @@ const ARC_RADII = [56, 91, 126, 161];
 const ARCS_SIZE = 164;
 
 interface HeroCardProps extends Omit<CardProps, 'isSelected'> {
-  color?: 'hero' | 'heroPlum' | 'heroNavy' | 'heroBronze';
   hasArcs?: boolean;
 }
 
 /** The dark card for a screen's main figure. Components inside it take the hero palette. */
-export function HeroCard({
-  color = 'hero',
-  hasArcs = true,
-  style,
-  children,
-  ...props
-}: HeroCardProps) {
+export function HeroCard({ hasArcs = true, style, children, ...props }: HeroCardProps) {
   const { colors } = useTheme();
   return (
-    <Card style={[styles.card, { backgroundColor: colors[color] }, style]} {...props}>
+    <Card style={[styles.card, { backgroundColor: colors.hero }, style]} {...props}>
       {hasArcs && (
         <View aria-hidden style={styles.arcs}>
           <Svg width={ARCS_SIZE} height={ARCS_SIZE}>

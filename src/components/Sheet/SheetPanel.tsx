@@ -122,6 +122,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
   closing: { pointerEvents: 'none' },
   scrim: { backgroundColor: colors.scrim },
   background: {
+    marginHorizontal: -1,
+    marginBottom: -1,
+    borderWidth: 1,
+    borderColor: colors.border,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.background,

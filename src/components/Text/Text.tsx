@@ -1,9 +1,9 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import {
+  createThemedStyles,
   getMaximumFontScale,
   typography,
-  useTheme,
   type ColorName,
   type TextVariant,
 } from '../../theme';
@@ -15,18 +15,32 @@ export interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = 'body', color, align, style, ...props }: TextProps) {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   const defaultColor =
     variant === 'caption' || variant === 'metadata' ? 'textSecondary' : 'textPrimary';
   return (
     <NativeText
       maxFontSizeMultiplier={getMaximumFontScale(variant)}
       style={[
-        typography[variant],
-        { color: colors[color ?? defaultColor], textAlign: align },
+        variantStyles[variant],
+        colorStyles[color ?? defaultColor],
+        align && alignStyles[align],
         style,
       ]}
       {...props}
     />
   );
 }
+
+// Lists render this component hundreds of times, so it allocates no style object.
+const variantStyles = StyleSheet.create(typography);
+
+const alignStyles = StyleSheet.create({
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
+
+const useColorStyles = createThemedStyles(({ colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);

@@ -46,18 +46,33 @@ export function searchFlights(flights: Flight[], query: string): Flight[] {
   return [...new Set([...exactMatches, ...phraseMatches])];
 }
 
-/** Returns the codeshare number through which `query` found `flight`, else `null`. */
-export function findMatchedCodeshare(flight: Flight, query: string): string | null {
-  // One letter is more likely the start of a city than of an airline code.
-  const prefixes = [normalizeQuery(query), ...splitQuery(query)].filter(prefix =>
-    /\d|../.test(prefix),
-  );
-  const numbers = [flight.flightIata, ...flight.codeshareIatas];
+function findMatchedNumber({ flightIata, codeshareIatas }: Flight, prefixes: string[]) {
+  const numbers = [flightIata, ...codeshareIatas];
   for (const prefix of prefixes) {
     const matchedNumber =
       numbers.find(number => getNumberTerms(number).includes(prefix)) ??
       numbers.find(number => hasTermWithPrefix(getNumberTerms(number), prefix));
-    if (matchedNumber) return matchedNumber === flight.flightIata ? null : matchedNumber;
+    if (matchedNumber) return matchedNumber;
   }
   return null;
+}
+
+/** Returns, by flight id, the codeshare number through which `query` found each of `flights`. */
+export function findMatchedCodeshares(flights: Flight[], query: string): Record<string, string> {
+  // One letter is more likely the start of a city than of an airline code.
+  const prefixes = [...new Set([normalizeQuery(query), ...splitQuery(query)])].filter(prefix =>
+    /\d|../.test(prefix),
+  );
+  const codesharesById: Record<string, string> = {};
+  for (const flight of flights) {
+    const matchedNumber = findMatchedNumber(flight, prefixes);
+    if (matchedNumber !== null && matchedNumber !== flight.flightIata) {
+      codesharesById[flight.id] = matchedNumber;
+    }
+  }
+  return codesharesById;
+}
+
+export function findMatchedCodeshare(flight: Flight, query: string): string | undefined {
+  return findMatchedCodeshares([flight], query)[flight.id];
 }

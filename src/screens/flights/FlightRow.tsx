@@ -22,7 +22,7 @@ interface FlightRowProps {
   hasDirection?: boolean;
   isFollowed?: boolean;
   /** The codeshare number that a search matched. */
-  matchedCodeshare?: string | null;
+  matchedCodeshare?: string;
 }
 
 function FlightTimes({ flight, referenceTime }: Pick<FlightRowProps, 'flight' | 'referenceTime'>) {

@@ -152,6 +152,16 @@ describe('search', () => {
     expect(screen.getByText('Also sold as SQ4281')).toBeVisible();
   });
 
+  it('re-renders no row for a keystroke that keeps the result', async () => {
+    const { user } = await renderFlights();
+    await search(user, 'syd');
+    describeLocation.mockClear();
+
+    await search(user, 'sydn');
+
+    expect(describeLocation).not.toHaveBeenCalled();
+  });
+
   it('leads to the board that has a match', async () => {
     const { user } = await renderFlights();
     await search(user, 'nadi');

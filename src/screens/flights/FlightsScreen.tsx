@@ -1,8 +1,8 @@
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useCallback, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { FlightDirection } from '../../api/generated';
-import { Screen, SearchField, SegmentedControl, type Segment } from '../../components';
+import { Screen, SegmentedControl, type Segment } from '../../components';
 import { listAlternativeBoards, type BoardQuery } from '../../domain/flights';
 import { useNow } from '../../hooks/useNow';
 import { getDateKey, MILLISECONDS_PER_HOUR } from '../../lib';
@@ -12,7 +12,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { spacing } from '../../theme';
 import { BoardHeader } from './board/BoardHeader';
 import { DIRECTIONS } from './board/boardText';
-import { FlightBoard } from './board/FlightBoard';
+import { SearchableBoard } from './board/SearchableBoard';
 import { StaleFlightsBanner } from './StaleFlightsBanner';
 import { useLiveRefresh } from './useLiveRefresh';
 
@@ -25,10 +25,6 @@ export function FlightsScreen() {
   const dispatch = useAppDispatch();
   const today = getDateKey(useNow(MILLISECONDS_PER_HOUR));
   const [selection, setSelection] = useState<BoardQuery>({ direction: 'departure', date: today });
-  const [typedText, setTypedText] = useState('');
-  // The field echoes each key before the list renders its result.
-  const searchText = useDeferredValue(typedText.trim());
-  const clearSearch = useCallback(() => setTypedText(''), []);
 
   // After midnight, a board that was showing today moves on to the new day.
   const date = selection.date < today ? today : selection.date;
@@ -49,27 +45,18 @@ export function FlightsScreen() {
 
   return (
     <Screen isScrollable={false} header={<BoardHeader feedUpdatedAt={feedUpdatedAt} />}>
-      <View style={styles.controls}>
-        <SegmentedControl
-          label="Departures or arrivals"
-          options={DIRECTION_SEGMENTS}
-          value={direction}
-          onChange={nextDirection => setSelection({ direction: nextDirection, date })}
-        />
-        <SearchField
-          label="Search flights"
-          placeholder="Flight number, airline or city"
-          value={typedText}
-          onChangeText={setTypedText}
-        />
-        <StaleFlightsBanner feedUpdatedAt={feedUpdatedAt} onRetry={refresh} />
-      </View>
-      <FlightBoard
+      <SegmentedControl
+        label="Departures or arrivals"
+        options={DIRECTION_SEGMENTS}
+        value={direction}
+        onChange={nextDirection => setSelection({ direction: nextDirection, date })}
+        style={styles.directions}
+      />
+      <SearchableBoard
+        banner={<StaleFlightsBanner feedUpdatedAt={feedUpdatedAt} onRetry={refresh} />}
         boardQuery={boardQuery}
         today={today}
-        searchText={searchText}
         onSelectBoard={setSelection}
-        onClearSearch={clearSearch}
         onRefresh={refresh}
       />
     </Screen>
@@ -77,5 +64,5 @@ export function FlightsScreen() {
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: spacing.md, paddingBottom: spacing.sm, paddingHorizontal: spacing.gutter },
+  directions: { marginBottom: spacing.md, marginHorizontal: spacing.gutter },
 });

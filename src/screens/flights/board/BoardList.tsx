@@ -1,26 +1,30 @@
-import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef, type ReactElement } from 'react';
+import { memo, useCallback, type ReactElement, type Ref } from 'react';
 
 import type { Flight } from '../../../api/generated';
-import { ListCardItem, useBottomClearance, useRefreshControl } from '../../../components';
-import { findMatchedCodeshare, type BoardQuery } from '../../../domain/flights';
-import { getStartOfDate } from '../../../lib';
+import { Button, ListCardItem, useBottomClearance, useRefreshControl } from '../../../components';
+import type { BoardQuery } from '../../../domain/flights';
+import { addDaysToDateKey, getStartOfDate, type DateKey } from '../../../lib';
 import { useAppSelector } from '../../../store/hooks';
 import { selectFollows } from '../../../store/trips/tripsSelectors';
 import { spacing } from '../../../theme';
 import { FlightRow } from '../FlightRow';
+import { BoardListHeader } from './BoardListHeader';
+import type { BoardListing } from './useListedFlights';
 
 // Each search and board starts from its first row.
 const SCROLL_ANCHORING = { disabled: true };
 
-interface BoardListProps {
-  flights: Flight[];
+/** Points rendered beyond the viewport. Every extra row is also paid for on each keystroke. */
+const DRAW_DISTANCE = 140;
+
+interface BoardListProps extends BoardListing {
+  listRef: Ref<FlashListRef<Flight>>;
   boardQuery: BoardQuery;
-  searchText: string;
-  header: ReactElement;
-  footer: ReactElement | null;
-  emptyState: ReactElement;
+  today: DateKey;
+  emptyState: ReactElement | null;
+  onSelectBoard: (query: BoardQuery) => void;
   onRefresh: () => Promise<void>;
 }
 
@@ -28,31 +32,27 @@ function getFlightKey(flight: Flight): string {
   return flight.id;
 }
 
-export function BoardList({
+export const BoardList = memo(function BoardList({
+  listRef,
   flights,
+  matchedCodeshares,
   boardQuery,
-  searchText,
-  header,
-  footer,
+  today,
   emptyState,
+  onSelectBoard,
+  onShowEarlier,
   onRefresh,
 }: BoardListProps) {
   const navigation = useNavigation();
   const follows = useAppSelector(selectFollows);
   const bottomClearance = useBottomClearance();
   const refreshControl = useRefreshControl(onRefresh);
-  const listRef = useRef<FlashListRef<Flight>>(null);
-  useScrollToTop(listRef);
-
-  useEffect(() => {
-    listRef.current?.scrollToTop();
-  }, [boardQuery, searchText]);
-
   const openFlight = useCallback(
     (flightId: string) => navigation.navigate('FlightDetail', { flightId }),
     [navigation],
   );
-  const referenceTime = getStartOfDate(boardQuery.date).getTime();
+  const { direction, date } = boardQuery;
+  const referenceTime = getStartOfDate(date).getTime();
 
   function renderFlight({ item: flight, index }: ListRenderItemInfo<Flight>) {
     return (
@@ -61,7 +61,7 @@ export function BoardList({
           flight={flight}
           referenceTime={referenceTime}
           isFollowed={flight.id in follows}
-          matchedCodeshare={findMatchedCodeshare(flight, searchText)}
+          matchedCodeshare={matchedCodeshares[flight.id]}
           onPress={openFlight}
         />
       </ListCardItem>
@@ -74,14 +74,32 @@ export function BoardList({
       data={flights}
       keyExtractor={getFlightKey}
       renderItem={renderFlight}
-      ListHeaderComponent={header}
-      ListFooterComponent={footer}
+      ListHeaderComponent={
+        <BoardListHeader
+          boardQuery={boardQuery}
+          today={today}
+          onSelectBoard={onSelectBoard}
+          onShowEarlier={onShowEarlier}
+        />
+      }
+      ListFooterComponent={
+        date === today && flights.length > 0 ? (
+          <Button
+            variant="text"
+            size="medium"
+            icon="arrow-down"
+            label={`Tomorrow’s ${direction}s`}
+            onPress={() => onSelectBoard({ direction, date: addDaysToDateKey(today, 1) })}
+          />
+        ) : null
+      }
       ListEmptyComponent={emptyState}
       contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom: bottomClearance }}
+      drawDistance={DRAW_DISTANCE}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       refreshControl={refreshControl}
     />
   );
-}
+});

@@ -1,15 +1,14 @@
+import { api } from '../../../api/generated';
 import { EmptyState, ErrorState, SkeletonRows } from '../../../components';
 import type { BoardQuery } from '../../../domain/flights';
 import { addDaysToDateKey, type DateKey } from '../../../lib';
-import type { CachedBoard } from '../../../store/flights/flightCache';
-import { useFailureMessage } from '../useFailureMessage';
+import { selectBoard } from '../../../store/flights/flightsSelectors';
+import { useAppSelector } from '../../../store/hooks';
+import { selectSettledError, useFailureMessage } from '../useFailureMessage';
 import { describeBoardDate, DIRECTIONS } from './boardText';
 import { NoSearchResults } from './NoSearchResults';
 
 interface EmptyBoardProps {
-  board: CachedBoard | undefined;
-  /** The failure of the latest request for the board, if it failed. */
-  error: unknown;
   boardQuery: BoardQuery;
   today: DateKey;
   searchText: string;
@@ -19,9 +18,13 @@ interface EmptyBoardProps {
 }
 
 /** Explains why the board lists no flight. */
-export function EmptyBoard({ board, error, onRetry, ...props }: EmptyBoardProps) {
+export function EmptyBoard({ onRetry, ...props }: EmptyBoardProps) {
   const { boardQuery, today, searchText, onSelectBoard } = props;
   const { direction, date } = boardQuery;
+  const board = useAppSelector(state => selectBoard(state, boardQuery));
+  const { error } = api.endpoints.listFlights.useQueryState(boardQuery, {
+    selectFromResult: selectSettledError,
+  });
   const failureMessage = useFailureMessage(error);
 
   if (!board) {

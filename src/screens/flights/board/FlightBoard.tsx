@@ -1,20 +1,15 @@
-import { memo, useCallback } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { memo, useEffect, useRef } from 'react';
 
-import { api } from '../../../api/generated';
-import { Banner, Button } from '../../../components';
+import type { Flight } from '../../../api/generated';
 import type { BoardQuery } from '../../../domain/flights';
-import { addDaysToDateKey, type DateKey } from '../../../lib';
-import { selectBoard } from '../../../store/flights/flightsSelectors';
-import { useAppSelector } from '../../../store/hooks';
-import { spacing } from '../../../theme';
-import { selectSettledError } from '../useFailureMessage';
-import { BoardDates } from './BoardDates';
+import type { DateKey } from '../../../lib';
 import { BoardList } from './BoardList';
 import { EmptyBoard } from './EmptyBoard';
 import { useListedFlights } from './useListedFlights';
 
-interface FlightBoardProps {
+export interface FlightBoardProps {
   boardQuery: BoardQuery;
   today: DateKey;
   searchText: string;
@@ -23,67 +18,30 @@ interface FlightBoardProps {
   onRefresh: () => Promise<void>;
 }
 
-/** The scrolling part of the Flights screen: dates, flights, and the state shown without any. */
+/** The scrolling part of the Flights screen. A search with the same result leaves it untouched. */
 export const FlightBoard = memo(function FlightBoard({ onRefresh, ...props }: FlightBoardProps) {
   const { boardQuery, today, searchText, onSelectBoard } = props;
-  const { direction, date } = boardQuery;
-  const board = useAppSelector(state => selectBoard(state, boardQuery));
-  const { error } = api.endpoints.listFlights.useQueryState(boardQuery, {
-    selectFromResult: selectSettledError,
-  });
-  const { flights, showEarlierFlights } = useListedFlights(boardQuery, searchText);
-  const selectDate = useCallback(
-    (nextDate: DateKey) => onSelectBoard({ direction, date: nextDate }),
-    [direction, onSelectBoard],
-  );
+  const listing = useListedFlights(boardQuery, searchText);
+  const listRef = useRef<FlashListRef<Flight>>(null);
+  useScrollToTop(listRef);
 
-  const header = (
-    <View style={styles.header}>
-      <BoardDates today={today} selectedDate={date} onSelect={selectDate} />
-      {board && !board.isScheduleAvailable && board.flightIds.length > 0 && (
-        <Banner tone="info" message="The full schedule for this day isn’t available yet." />
-      )}
-      {showEarlierFlights && (
-        <Button
-          variant="text"
-          size="medium"
-          icon="arrow-up"
-          label="Earlier flights"
-          onPress={showEarlierFlights}
-          style={styles.earlierButton}
-        />
-      )}
-    </View>
-  );
-  const footer =
-    date === today && flights.length > 0 ? (
-      <Button
-        variant="text"
-        size="medium"
-        icon="arrow-down"
-        label={`Tomorrow’s ${direction}s`}
-        onPress={() => selectDate(addDaysToDateKey(today, 1))}
-        style={styles.footer}
-      />
-    ) : null;
+  useEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [boardQuery, searchText]);
 
   return (
     <BoardList
-      flights={flights}
+      {...listing}
+      listRef={listRef}
       boardQuery={boardQuery}
-      searchText={searchText}
-      header={header}
-      footer={footer}
+      today={today}
       emptyState={
-        <EmptyBoard board={board} error={error} onRetry={() => void onRefresh()} {...props} />
+        listing.flights.length === 0 ? (
+          <EmptyBoard onRetry={() => void onRefresh()} {...props} />
+        ) : null
       }
+      onSelectBoard={onSelectBoard}
       onRefresh={onRefresh}
     />
   );
-});
-
-const styles = StyleSheet.create({
-  header: { gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.md },
-  earlierButton: { marginVertical: -spacing.sm - spacing.xxs },
-  footer: { marginTop: spacing.xs },
 });

@@ -1,6 +1,9 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
+import { shallowEqual } from 'react-redux';
 
+import type { Flight } from '../../../api/generated';
 import {
+  findMatchedCodeshares,
   getBoardStartMs,
   searchFlights,
   splitBoard,
@@ -15,41 +18,67 @@ import { useIsScreenVisible } from '../useLiveRefresh';
 /** After an absence this long, the board reopens at the current time. */
 const REOPEN_AFTER_MS = 15 * MILLISECONDS_PER_MINUTE;
 
-/**
- * Returns the flights to list: the matches for `searchText`, or without one those from the time at
- * which the board was opened. That time stays fixed, so that rows do not shift while being read.
- * `boardQuery` must keep its identity until the user selects another board.
- */
-export function useListedFlights(boardQuery: BoardQuery, searchText: string) {
+export interface BoardListing {
+  flights: Flight[];
+  /** By flight id, the codeshare number that the search matched. */
+  matchedCodeshares: Record<string, string>;
+  /** Null while searching, and when no earlier flight is hidden. */
+  onShowEarlier: (() => void) | null;
+}
+
+/** Returns the previous `value` for as long as the new one is shallowly equal to it. */
+function useStableValue<Value>(value: Value): Value {
+  const [stableValue, setStableValue] = useState(value);
+  if (shallowEqual(stableValue, value)) return stableValue;
+  setStableValue(value);
+  return value;
+}
+
+/** The start stays fixed while the board is in view, so that rows do not shift as they are read. */
+function useBoardStart(boardQuery: BoardQuery) {
   const nowMs = useNow(MILLISECONDS_PER_MINUTE).getTime();
   const isVisible = useIsScreenVisible();
-  const flights = useAppSelector(state => selectBoardFlights(state, boardQuery));
+  const currentStartMs = getBoardStartMs(boardQuery.direction, nowMs);
+  const [startMs, setStartMs] = useState(currentStartMs);
+  const [lastView, setLastView] = useState({ boardQuery, timeMs: nowMs });
 
-  const currentView = {
-    boardQuery,
-    seenAtMs: nowMs,
-    startMs: getBoardStartMs(boardQuery.direction, nowMs),
-  };
-  const [view, setView] = useState(currentView);
-  if (view.boardQuery !== boardQuery || Math.abs(nowMs - view.seenAtMs) > REOPEN_AFTER_MS) {
-    setView(currentView);
-  } else if (isVisible && view.seenAtMs !== nowMs) {
-    setView({ ...view, seenAtMs: nowMs });
+  const shouldReopen =
+    lastView.boardQuery !== boardQuery || Math.abs(nowMs - lastView.timeMs) > REOPEN_AFTER_MS;
+  if (shouldReopen) setStartMs(currentStartMs);
+  if (shouldReopen || (isVisible && lastView.timeMs !== nowMs)) {
+    setLastView({ boardQuery, timeMs: nowMs });
   }
+  return { startMs, setStartMs };
+}
 
-  const split = useMemo(() => splitBoard(flights, view.startMs), [flights, view.startMs]);
-  const matches = useMemo(
-    () => (searchText === '' ? null : searchFlights(flights, searchText)),
-    [flights, searchText],
-  );
-  const { earlierStartMs } = split;
+/**
+ * Lists the matches for `searchText`, or without one the flights from the time at which the board
+ * was opened. `boardQuery` must keep its identity until the user selects another board.
+ */
+export function useListedFlights(boardQuery: BoardQuery, searchText: string): BoardListing {
+  const boardFlights = useAppSelector(state => selectBoardFlights(state, boardQuery));
+  const { startMs, setStartMs } = useBoardStart(boardQuery);
+
+  const { flights, earlierStartMs, matchedCodeshares } = useMemo(() => {
+    if (searchText === '') {
+      const { listedFlights, ...split } = splitBoard(boardFlights, startMs);
+      return { ...split, flights: listedFlights, matchedCodeshares: {} };
+    }
+    const matches = searchFlights(boardFlights, searchText);
+    return {
+      flights: matches,
+      earlierStartMs: null,
+      matchedCodeshares: findMatchedCodeshares(matches, searchText),
+    };
+  }, [boardFlights, searchText, startMs]);
+
+  const showEarlier = useCallback(() => {
+    if (earlierStartMs !== null) setStartMs(earlierStartMs);
+  }, [earlierStartMs, setStartMs]);
 
   return {
-    flights: matches ?? split.listedFlights,
-    /** Null while searching, and when no earlier flight is hidden. */
-    showEarlierFlights:
-      matches === null && earlierStartMs !== null
-        ? () => setView({ ...view, startMs: earlierStartMs })
-        : null,
+    flights: useStableValue(flights),
+    matchedCodeshares: useStableValue(matchedCodeshares),
+    onShowEarlier: earlierStartMs === null ? null : showEarlier,
   };
 }

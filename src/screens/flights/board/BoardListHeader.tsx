@@ -1,0 +1,58 @@
+import { memo, useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner, Button } from '../../../components';
+import type { BoardQuery } from '../../../domain/flights';
+import type { DateKey } from '../../../lib';
+import { selectBoard } from '../../../store/flights/flightsSelectors';
+import { useAppSelector } from '../../../store/hooks';
+import { spacing } from '../../../theme';
+import { BoardDates } from './BoardDates';
+
+interface BoardListHeaderProps {
+  boardQuery: BoardQuery;
+  today: DateKey;
+  onSelectBoard: (query: BoardQuery) => void;
+  onShowEarlier: (() => void) | null;
+}
+
+export const BoardListHeader = memo(function BoardListHeader({
+  boardQuery,
+  today,
+  onSelectBoard,
+  onShowEarlier,
+}: BoardListHeaderProps) {
+  const { direction } = boardQuery;
+  const isSchedulePartial = useAppSelector(state => {
+    const board = selectBoard(state, boardQuery);
+    return board !== undefined && !board.isScheduleAvailable && board.flightIds.length > 0;
+  });
+  const selectDate = useCallback(
+    (date: DateKey) => onSelectBoard({ direction, date }),
+    [direction, onSelectBoard],
+  );
+
+  return (
+    <View style={styles.header}>
+      <BoardDates today={today} selectedDate={boardQuery.date} onSelect={selectDate} />
+      {isSchedulePartial && (
+        <Banner tone="info" message="The full schedule for this day isn’t available yet." />
+      )}
+      {onShowEarlier && (
+        <Button
+          variant="text"
+          size="medium"
+          icon="arrow-up"
+          label="Earlier flights"
+          onPress={onShowEarlier}
+          style={styles.earlierButton}
+        />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.md },
+  earlierButton: { marginVertical: -(spacing.sm + spacing.xxs) },
+});
