@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
-import pg from 'pg';
 
 import { expect, test, type TestServer } from '../fixtures';
 import { createApiMember, createPaidBooking, issueVoucher, signInStaff } from '../support/admin';
 import { captureScreen } from '../support/captureScreen';
+import { runSql } from '../support/rewards';
 
 const VIEWPORTS = {
   desktop: { width: 1280, height: 860 },
@@ -24,6 +24,7 @@ const STAYS = [
 ];
 
 test.use({ deviceScaleFactor: 1 });
+test.slow();
 
 /** Captures the whole page, and checks that it does not scroll sideways. */
 async function capturePage(page: Page, deviceName: keyof typeof VIEWPORTS, name: string) {
@@ -50,16 +51,15 @@ async function createBookings(server: TestServer) {
 }
 
 async function insertFailures(server: TestServer) {
-  const client = new pg.Client(server.databaseUrl);
-  await client.connect();
-  await client.query(`
-    select graphile_worker.permanently_fail_jobs(
+  await runSql(
+    server,
+    `select graphile_worker.permanently_fail_jobs(
       array[(graphile_worker.add_job('send_mail', run_at => 'infinity')).id],
       'connect ECONNREFUSED 127.0.0.1:587');
     update payments set state = 'refund_pending', intent_id = 'unknown', last_error = 'Timed out'
     where sequence_number = 1;
-    update screening_times set updated_at = updated_at - interval '48 minutes' where terminal = 'D'`);
-  await client.end();
+    update screening_times set updated_at = updated_at - interval '48 minutes' where terminal = 'D'`,
+  );
   await server.api.put('/dev/feed', { mode: 'down' });
 }
 

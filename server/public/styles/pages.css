@@ -92,9 +92,14 @@
   min-height: 52px;
   padding: 0;
   border-radius: var(--radius-control);
-  color: var(--text-primary);
   font-family: var(--monospace);
   font-size: 1.125rem;
+}
+
+.keypad .chip:not(:has(:checked)) {
+  border-color: transparent;
+  background: light-dark(var(--background), var(--surface-muted));
+  color: var(--text-primary);
 }
 
 .publish-row {

@@ -45,15 +45,20 @@ export function createVersionConflictError({ id, version }: RecordVersion): Prob
   return new ProblemError(409, 'version_conflict', `Record ${id} changed after version ${version}`);
 }
 
-/** Implements the operator's reads and writes for a table that has `operatorManagedColumns`. */
+/**
+ * Implements the operator's reads and writes for a table that has `operatorManagedColumns`.
+ * Lists are sorted by `groupColumn`, if given, and then by `nameColumn`.
+ */
 export function createRecordStore<Table extends ManagedTable>(
   managedTable: Table,
   nameColumn: PgColumn,
+  groupColumn?: PgColumn,
 ): RecordStore<Table['$inferSelect'], Partial<Table['$inferInsert']>> {
   // Drizzle cannot infer the row type of a generic table, so each result is asserted.
   type Row = Table['$inferSelect'];
   const table: ManagedTable = managedTable;
-  const sortKey = sql`lower(unaccent(${nameColumn})), ${table.id}`;
+  const nameKey = sql`lower(unaccent(${nameColumn})), ${table.id}`;
+  const sortKey = groupColumn ? sql`${groupColumn}, ${nameKey}` : nameKey;
   // Compared as text, so that an id that is not a UUID matches nothing instead of failing.
   const hasId = (id: string) => sql`${table.id}::text = ${id}`;
 

@@ -5,4 +5,8 @@ export type OfferRow = typeof offers.$inferSelect;
 export type TierBenefitRow = typeof tierBenefits.$inferSelect;
 
 export const offerStore = createRecordStore(offers, offers.title);
-export const tierBenefitStore = createRecordStore(tierBenefits, tierBenefits.title);
+export const tierBenefitStore = createRecordStore(
+  tierBenefits,
+  tierBenefits.title,
+  tierBenefits.tier,
+);

@@ -32,7 +32,7 @@ const outletFields: Fields<OutletValues> = {
   description: createParagraphField({ label: 'Description', maxLength: 400 }),
   visitMinutes: createIntegerField({
     label: 'Typical visit',
-    hint: 'Suggested only to travellers with this much time.',
+    hint: 'Suggested when this much time is free.',
     unit: 'min',
     min: 5,
     max: 120,
