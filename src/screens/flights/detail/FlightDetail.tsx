@@ -41,6 +41,7 @@ export function FlightDetail({ flight, hasFailed, onBack, onRefresh }: FlightDet
   const now = useNow(MILLISECONDS_PER_MINUTE);
   const feedUpdatedAt = useAppSelector(state => selectFeedUpdatedAt(state, flight.id));
   const mainAction = useMainAction(flight);
+  const nonBreakingDate = formatDate(flight.scheduled).replace(/ /g, '\u00a0');
   const advice = getDisruptionAdvice(flight);
 
   function shareFlight() {
@@ -54,7 +55,7 @@ export function FlightDetail({ flight, hasFailed, onBack, onRefresh }: FlightDet
       header={
         <ScreenHeader
           title={flight.flightIata}
-          subtitle={joinDetails(flight.airlineName, formatDate(flight.scheduled))}
+          subtitle={joinDetails(flight.airlineName, nonBreakingDate)}
           onBack={onBack}
           trailing={
             <IconButton icon="share-variant-outline" label="Share flight" onPress={shareFlight} />
