@@ -77,6 +77,15 @@ describe('POST /follows/merge', () => {
     expect(body.itineraries).toMatchObject([{ startLabel: expectedLabel }]);
   });
 
+  it("keeps the account's saved journey over a later draft", async () => {
+    const { client } = await setUpMerge();
+    await client.saveItinerary(buildItinerary({ updatedAt: atTime('08:00') }));
+
+    const { body } = await client.mergeTrips({ itineraries: [buildItinerary({ state: 'draft' })] });
+
+    expect(body.itineraries).toMatchObject([{ state: 'active' }]);
+  });
+
   it("keeps the account's booked itinerary over a later edit", async () => {
     const { client, bookingClient } = await setUpMerge();
     const bookedItinerary = buildItinerary({ updatedAt: atTime('08:00') });

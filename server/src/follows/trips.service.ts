@@ -140,7 +140,7 @@ async function applyItinerary(
 
   // An edit to a journey that was deleted by an unfollow must not restore the follow.
   if (follow?.deletedAt && stored?.itineraryId === itineraryId) return;
-  if (stored && !(await supersedesStored(transaction, stored, itineraryId, editedAt))) return;
+  if (stored && !(await supersedesStored(transaction, stored, itinerary, editedAt))) return;
 
   await writeItineraryRow(transaction, {
     userId,
@@ -154,17 +154,21 @@ async function applyItinerary(
   }
 }
 
-/** Of two itineraries for one flight, the one with a booking wins, and otherwise the later edit. */
+/**
+ * Of two itineraries for one flight, the one with a booking wins, and otherwise the later edit. A
+ * draft does not replace a saved journey, because a draft has no reminders.
+ */
 async function supersedesStored(
   executor: Executor,
   stored: ItineraryRow,
-  itineraryId: string,
+  itinerary: Itinerary,
   editedAt: Date,
 ): Promise<boolean> {
-  if (stored.document && stored.document.id !== itineraryId) {
+  if (stored.document && stored.document.id !== itinerary.id) {
     const bookedIds = await listBookedItineraryIds(executor, stored.userId);
-    const hasBooking = bookedIds.includes(itineraryId);
+    const hasBooking = bookedIds.includes(itinerary.id);
     if (hasBooking !== bookedIds.includes(stored.document.id)) return hasBooking;
+    if (itinerary.state === 'draft' && stored.document.state !== 'draft') return false;
   }
   return editedAt >= stored.editedAt;
 }
