@@ -58,6 +58,7 @@ thead th {
 .row-time {
   flex: none;
   width: 52px;
+  white-space: nowrap;
   font-size: 1rem;
 }
 
@@ -116,6 +117,11 @@ thead th {
   border-top: 1px solid var(--border);
 }
 
+.audit-entry .link {
+  display: inline-block;
+  max-width: 100%;
+}
+
 .audit-entry summary {
   width: fit-content;
   padding-block: 4px;
@@ -146,6 +152,12 @@ thead th {
     padding: 12px 16px 12px 68px;
   }
 
+  .list tbody tr::after {
+    content: '';
+    flex-basis: 100%;
+    order: 1;
+  }
+
   .list tbody tr:first-child {
     border-top: 0;
   }
@@ -158,7 +170,7 @@ thead th {
   }
 
   .list tbody tr > :first-child {
-    flex: 1 1 calc(100% - 92px);
+    flex: 1 1 0;
     order: 0;
     margin-left: -52px;
     padding: 0;
@@ -185,5 +197,19 @@ thead th {
   .row-time {
     width: 40px;
     font-size: 0.84375rem;
+  }
+}
+
+@media (width < 360px) {
+  .list tbody tr:has(.icon-tile) {
+    padding-left: 16px;
+  }
+
+  .list tbody tr:has(.icon-tile) > :first-child {
+    margin-left: 0;
+  }
+
+  .list .icon-tile {
+    display: none;
   }
 }

@@ -84,8 +84,11 @@
 .sidebar-account {
   display: flex;
   align-items: center;
-  margin-top: auto;
-  padding: 12px 0 0 4px;
+  position: sticky;
+  bottom: -12px;
+  margin-block: auto -12px;
+  padding: 12px 0 12px 4px;
+  background: var(--surface);
   border-top: 1px solid var(--border);
 }
 
@@ -159,5 +162,11 @@
   .sidebar {
     inset: 12px;
     width: auto;
+  }
+}
+
+@media (width < 360px) {
+  .tab-bar span {
+    display: none;
   }
 }

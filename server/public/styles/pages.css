@@ -42,6 +42,10 @@
   align-content: start;
 }
 
+.stats .display {
+  font-size: clamp(1.75rem, 9.5vw, 3rem);
+}
+
 .stats a:hover .display {
   color: var(--primary);
 }
@@ -67,7 +71,15 @@
   border-top: 1px solid var(--border);
 }
 
+/* The page returns to the terminal that was updated, which on a phone can be below the notice. */
+.page:has(.screening-card) > .banner {
+  position: sticky;
+  z-index: 1;
+  top: 8px;
+}
+
 .card.screening-card {
+  scroll-margin-top: 160px;
   padding: 6px;
   border-radius: var(--radius-hero);
 }
@@ -161,6 +173,16 @@
   gap: 6px;
   padding-top: 8px;
   text-align: center;
+}
+
+.reward.is-void {
+  --primary-container: var(--error-container);
+  --on-primary-container: var(--error);
+}
+
+.reward.is-void h2 {
+  color: var(--text-secondary);
+  text-decoration: line-through;
 }
 
 .reward h2 {

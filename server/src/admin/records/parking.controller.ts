@@ -12,7 +12,6 @@ import {
   createTextField,
   toLabelledOptions,
 } from '../forms/fields.js';
-import { formatCount } from '../web/formats.js';
 import { PRODUCT_KINDS } from '../web/labels.js';
 import { ARCHIVE_WORDING, createCollectionRoutes } from './record-collection.js';
 
@@ -37,7 +36,7 @@ const productRoutes = createCollectionRoutes<ProductRow, EditableValues<ProductR
   title: 'Parking products',
   noun: 'parking product',
   icon: 'parking',
-  description: 'Car parks and valet that members can book',
+  description: 'What members can book',
   auditArea: 'parking',
   store: parkingProductStore,
   getName: product => product.name,
@@ -70,8 +69,8 @@ const productRoutes = createCollectionRoutes<ProductRow, EditableValues<ProductR
       subtitle: product.description,
       cells: [
         `${formatCents(product.ratePerDayCents)} a day`,
-        formatCount(product.minHours, 'hour'),
-        `${product.transferMinutes} min`,
+        `${product.minHours} h minimum`,
+        `${product.transferMinutes} min away`,
       ],
       tag: { label: 'On sale', tone: 'primary' },
     })),
