@@ -86,6 +86,7 @@ test('booking and paying', async ({ app, page, server, captureScreen }) => {
   await page.getByRole('radiogroup', { name: 'Car park' }).scrollIntoViewIfNeeded();
   await captureScreen('parking-form');
 
+  await pickTime(page, 'entry', 'Tue 12 Jan', '12:00');
   await pickTime(page, 'exit', 'Thu 14 Jan', '15:00');
   await pressButton(page, /Add your return flight/);
   await page.getByLabel('Search arrivals').fill('sydney');
@@ -156,6 +157,7 @@ test('managing bookings', async ({ app, page, server, captureScreen }) => {
   await captureScreen('parking-plate');
   await page.getByRole('button', { name: 'Dismiss' }).click({ position: { x: 9, y: 90 } });
   await pressButton(page, 'Cancel booking');
+  await expect(page.getByRole('button', { name: 'Keep booking' })).toBeInViewport();
   await captureScreen('parking-cancel');
   await pressButton(page, /^Cancel and refund/);
   await expectText(page, '$296.00 refunded');

@@ -102,7 +102,7 @@ function PaymentView(props: PaymentViewProps) {
         <Banner
           tone="neutral"
           icon="shield-check-outline"
-          message={`If the ${formatMoney(payment.amountCents)} arrives after that, we’ll refund it in full.`}
+          message={`If the ${formatMoney(payment.amountCents)} arrives after that, we’ll refund it.`}
         />
       </Screen>
     );

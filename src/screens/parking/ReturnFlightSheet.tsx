@@ -81,11 +81,15 @@ function ArrivalResults({
   const candidates = flights.filter(
     flight => getMovementTime(flight).getTime() > toEpochMs(entryAt),
   );
-  // Followed flights come first, then those that land nearest the exit time.
+  // Prefers followed flights, then those that land nearest the exit time.
   const getDistance = (flight: Flight) =>
     follows[flight.id] ? -1 : Math.abs(toEpochMs(flight.scheduled) - toEpochMs(exitAt));
   candidates.sort((first, second) => getDistance(first) - getDistance(second));
   const matches = query.trim() ? searchFlights(candidates, query) : candidates;
+
+  const shownFlights = matches
+    .slice(0, MAX_RESULT_COUNT)
+    .sort((first, second) => toEpochMs(first.scheduled) - toEpochMs(second.scheduled));
 
   if (matches.length === 0) {
     return <Banner tone="neutral" message="No arrival matches on that day." />;
@@ -93,7 +97,7 @@ function ArrivalResults({
   return (
     <>
       <ListCard>
-        {matches.slice(0, MAX_RESULT_COUNT).map(flight => (
+        {shownFlights.map(flight => (
           <FlightRow
             key={flight.id}
             flight={flight}

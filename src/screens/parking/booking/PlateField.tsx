@@ -40,7 +40,7 @@ export function PlateField({
     <>
       {savedPlates.length > 0 && (
         <>
-          <Overline>licence plate</Overline>
+          <Overline>your car</Overline>
           <ChipRow>
             {savedPlates.map(savedPlate => {
               const isSelected = !isTyping && savedPlate === plate;
@@ -79,8 +79,8 @@ export function PlateField({
             plate.trim() !== '' && (
               <Chip
                 role="checkbox"
-                label="Save"
-                aria-label="Save this plate to my profile"
+                label="Remember"
+                aria-label="Remember this plate"
                 icon={shouldSave ? 'check' : 'plus'}
                 isSelected={shouldSave}
                 onPress={() => onShouldSaveChange(!shouldSave)}
