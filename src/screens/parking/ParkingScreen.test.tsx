@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildBooking, buildPendingBooking } from '../../../test/builders/parking';
+import { createTestServices } from '../../../test/createTestServices';
 import { NETWORK_ERROR } from '../../../test/FakeHttpServer';
 import { renderParking } from '../../../test/renderParking';
 
@@ -37,4 +38,14 @@ it('offers a retry when the prices cannot load', async () => {
   await renderParking({ tab: 'Parking', responses: { 'GET /parking/products': NETWORK_ERROR } });
 
   expect(await screen.findByText('We couldn’t load the car parks')).toBeOnTheScreen();
+});
+
+it('stops loading when the device is offline with nothing saved', async () => {
+  const services = createTestServices();
+  services.connectivity.isOnline.set(false);
+
+  await renderParking({ tab: 'Parking', services });
+
+  expect(await screen.findByText('We couldn’t load the car parks')).toBeOnTheScreen();
+  expect(screen.queryByRole('progressbar')).not.toBeOnTheScreen();
 });

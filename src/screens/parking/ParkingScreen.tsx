@@ -47,7 +47,10 @@ export function ParkingScreen() {
 
   const listHeader = (
     <View style={styles.header}>
-      <StaleBookingsBanner hasFailed={status === 'failed'} onRetry={() => void refresh()} />
+      <StaleBookingsBanner
+        hasFailed={isSignedIn && status === 'failed'}
+        onRetry={() => void refresh()}
+      />
       {past.length > 0 && (
         <SegmentedControl
           label="My bookings"

@@ -1,12 +1,14 @@
 import { useCallback, useState } from 'react';
 
-import { useAppDispatch } from '../../store/hooks';
+import { selectIsOnline } from '../../store/device/deviceSelectors';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { refreshBookings } from '../../store/parking/parkingThunks';
 import { useLiveRefresh } from '../flights/useLiveRefresh';
 
 /** Keeps the member's bookings current while the screen is visible. */
 export function useBookingsRefresh() {
   const dispatch = useAppDispatch();
+  const isOnline = useAppSelector(selectIsOnline);
   const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
 
   const refresh = useLiveRefresh(
@@ -16,5 +18,6 @@ export function useBookingsRefresh() {
       return result;
     }, [dispatch]),
   );
-  return { status, refresh };
+  // No request starts while the device is offline.
+  return { status: isOnline ? status : 'failed', refresh };
 }

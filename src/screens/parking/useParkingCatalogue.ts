@@ -1,6 +1,7 @@
 import { useCallback, useState } from 'react';
 
 import { useServices } from '../../hooks/useServices';
+import { selectIsOnline } from '../../store/device/deviceSelectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectParkingCatalogue } from '../../store/parking/parkingSelectors';
 import { refreshParkingCatalogue } from '../../store/parking/parkingThunks';
@@ -11,6 +12,7 @@ export function useParkingCatalogue() {
   const dispatch = useAppDispatch();
   const { createPaymentService } = useServices();
   const catalogue = useAppSelector(selectParkingCatalogue);
+  const isOnline = useAppSelector(selectIsOnline);
   const [hasFailed, setHasFailed] = useState(false);
 
   const refresh = useLiveRefresh(
@@ -23,5 +25,5 @@ export function useParkingCatalogue() {
   );
 
   const canPay = createPaymentService !== null && catalogue?.isPaymentAvailable !== false;
-  return { catalogue, canPay, hasFailed, refresh };
+  return { catalogue, canPay, hasFailed: hasFailed || !isOnline, refresh };
 }
