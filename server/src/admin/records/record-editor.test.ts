@@ -6,8 +6,8 @@ import {
   getPageText,
   signInStaff,
 } from '../../../test/admin-client.js';
-import { createParkingContext } from '../../../test/parking-context.js';
 import { createOutlet } from '../../../test/rewards-builders.js';
+import { groomingPackages } from '../../parking/parking.table.js';
 
 const WASH_PATH = '/grooming-packages/exterior-wash';
 const WASH = {
@@ -18,7 +18,10 @@ const WASH = {
 };
 
 async function createCatalogueContext() {
-  const testContext = await createAdminContext(createParkingContext);
+  const testContext = await createAdminContext();
+  await testContext.context.database
+    .insert(groomingPackages)
+    .values({ ...WASH, id: 'exterior-wash', priceCents: 2500 });
   const listPackages = async () =>
     (await testContext.api.get('/parking/products')).body.groomingPackages;
   const findWash = async () => (await listPackages()).find(({ id }) => id === 'exterior-wash');
