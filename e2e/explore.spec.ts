@@ -33,7 +33,7 @@ test.describe('6 hours and 1 minute before a followed departure', () => {
     const assistantHeading = page.getByRole('heading', { name: 'On your way to gate 12' });
 
     await app.setTime('2027-01-12T07:59:00+13:00');
-    await expect(page.locator('#system-bars')).toContainText('07:59');
+    await expect(page.getByText('in 6 h 1 min')).toBeVisible();
     await expect(assistantHeading).toBeHidden();
 
     await app.setTime('2027-01-12T08:00:00+13:00');
