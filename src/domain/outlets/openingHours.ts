@@ -45,10 +45,13 @@ function resolveClockTime(dateKey: DateKey, clockTime: string): Date {
   );
 }
 
-/** Returns the periods that open from yesterday to a week from `instant`, with adjoining ones merged. */
-function listOpenPeriods(hours: OpeningInterval[], instant: Date): OpenPeriod[] {
+/**
+ * Returns the current or next period within a week of `instant`, with adjoining intervals merged. It
+ * stops merging once the period ends over a day after `instant`.
+ */
+function findOpenPeriod(hours: OpeningInterval[], instant: Date): OpenPeriod | undefined {
   const today = getDateKey(instant);
-  const periods: OpenPeriod[] = [];
+  let period: OpenPeriod | undefined;
 
   for (let dayOffset = -1; dayOffset <= DAYS_PER_WEEK; dayOffset += 1) {
     const dateKey = addDaysToDateKey(today, dayOffset);
@@ -56,23 +59,23 @@ function listOpenPeriods(hours: OpeningInterval[], instant: Date): OpenPeriod[] 
 
     for (const { opens, closes } of listDayIntervals(hours, weekday)) {
       const opensAt = resolveClockTime(dateKey, opens);
+      if (period && opensAt > period.closesAt) return period;
+
       const closingDateKey = closes > opens ? dateKey : addDaysToDateKey(dateKey, 1);
       const closesAt = resolveClockTime(closingDateKey, closes);
+      if (closesAt <= (period?.closesAt ?? instant)) continue;
 
-      const previous = periods.at(-1);
-      if (!previous || opensAt > previous.closesAt) periods.push({ opensAt, closesAt });
-      else if (closesAt > previous.closesAt) previous.closesAt = closesAt;
+      period = { opensAt: period?.opensAt ?? opensAt, closesAt };
+      if (closesAt.getTime() - instant.getTime() >= MILLISECONDS_PER_DAY) return period;
     }
   }
-  return periods;
+  return period;
 }
 
 export function getOpeningStatus(schedule: Schedule, instant: Date): OpeningStatus {
   if (schedule.isTemporarilyClosed) return { kind: 'temporarilyClosed', isOpen: false };
 
-  const period = listOpenPeriods(schedule.hours, instant).find(
-    ({ closesAt }) => closesAt > instant,
-  );
+  const period = findOpenPeriod(schedule.hours, instant);
   if (!period) return { kind: 'noHours', isOpen: false };
 
   const { opensAt, closesAt } = period;

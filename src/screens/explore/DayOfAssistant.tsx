@@ -3,7 +3,11 @@ import { useMemo } from 'react';
 
 import { Button, IconButton, ListCard, ListRow, SectionHeader } from '../../components';
 import { removeStep, type Journey } from '../../domain/journey';
-import { calculateAssistantAdvice, type AssistantAdvice } from '../../domain/outlets';
+import {
+  calculateAssistantAdvice,
+  type AssistantAdvice,
+  type OutletSuggestion,
+} from '../../domain/outlets';
 import { useNow } from '../../hooks/useNow';
 import { formatDuration, joinDetails, MILLISECONDS_PER_MINUTE } from '../../lib';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -11,6 +15,7 @@ import { selectOutlets } from '../../store/outlets/outletsSelectors';
 import { selectItinerary } from '../../store/trips/tripsSelectors';
 import { selectSavedOrTypicalInputs } from '../../store/trips/journeySelectors';
 import { editItinerary } from '../../store/trips/tripsThunks';
+import { useIsCompactLayout } from '../../theme';
 import { OutletTile } from './artwork/OutletTile';
 import { describePosition } from './outletText';
 import { useAddVisit } from './visit/useAddVisit';
@@ -18,6 +23,28 @@ import { useAddVisit } from './visit/useAddVisit';
 function describeHeading({ kind, flight }: Journey): string {
   if (kind === 'pickup') return 'While you wait';
   return flight.gate ? `On your way to gate ${flight.gate}` : 'On your way to the gate';
+}
+
+function describeSuggestion({ outlet, earlierByMinutes }: OutletSuggestion): string {
+  if (earlierByMinutes > 0) return `If you leave ${formatDuration(earlierByMinutes)} earlier`;
+  const summary = outlet.nearestGate === null ? outlet.specialty : describePosition(outlet);
+  return joinDetails(summary, `${outlet.visitMinutes} min`);
+}
+
+function AddButton({ outletName, onPress }: { outletName: string; onPress: () => void }) {
+  const name = `Add ${outletName}`;
+  return useIsCompactLayout() ? (
+    <IconButton variant="tonal" icon="plus" label={name} onPress={onPress} />
+  ) : (
+    <Button
+      variant="tonal"
+      size="small"
+      icon="plus"
+      label="Add"
+      aria-label={name}
+      onPress={onPress}
+    />
+  );
 }
 
 function NoSuggestionsRow({ advice }: { advice: AssistantAdvice }) {
@@ -88,7 +115,7 @@ export function DayOfAssistant({ flightId }: { flightId: string }) {
             key={outlet.id}
             leading={<OutletTile outlet={outlet} />}
             title={outlet.name}
-            subtitle={joinDetails('In your journey', `${step.minutes} min`)}
+            subtitle={joinDetails('Added', `${step.minutes} min`)}
             subtitleColor="primary"
             onPress={() => openOutlet(outlet.id)}
             action={
@@ -108,23 +135,10 @@ export function DayOfAssistant({ flightId }: { flightId: string }) {
             key={outlet.id}
             leading={<OutletTile outlet={outlet} />}
             title={outlet.name}
-            subtitle={
-              earlierByMinutes > 0
-                ? `If you leave ${formatDuration(earlierByMinutes)} earlier`
-                : joinDetails(describePosition(outlet), `${outlet.visitMinutes} min`)
-            }
+            subtitle={describeSuggestion({ outlet, earlierByMinutes })}
             subtitleColor={earlierByMinutes > 0 ? 'warning' : undefined}
             onPress={() => openOutlet(outlet.id)}
-            action={
-              <Button
-                variant="tonal"
-                size="small"
-                icon="plus"
-                label="Add"
-                aria-label={`Add ${outlet.name}`}
-                onPress={() => addVisit(outlet)}
-              />
-            }
+            action={<AddButton outletName={outlet.name} onPress={() => addVisit(outlet)} />}
           />
         ))}
         {suggestions.length === 0 && plannedVisits.length === 0 && (

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildFlightDetail } from '../../../test/builders/flight';
+import { buildItinerary } from '../../../test/builders/journey';
 import { buildOutlet } from '../../../test/builders/outlet';
 import { createJourneyServices } from '../../../test/createJourneyServices';
 import { renderJourney } from '../../../test/renderJourney';
@@ -56,6 +57,12 @@ describe('the day-of assistant', () => {
     await renderTrip();
 
     expect(screen.getByText('If you leave 15 min earlier')).toBeOnTheScreen();
+  });
+
+  it('offers to make time when none was set aside and there is still time to leave earlier', async () => {
+    await renderTrip({ itinerary: buildItinerary({ state: 'draft', shoppingDiningMin: 0 }) });
+
+    expect(screen.getByText('No time set aside for a stop')).toBeOnTheScreen();
   });
 
   it('says when no time is left', async () => {

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { ListRow, Tag } from '../../../components';
 import type { OutletListing } from '../../../domain/outlets';
 import { joinDetails } from '../../../lib';
+import { useIsCompactLayout } from '../../../theme';
 import { OutletTile } from '../artwork/OutletTile';
 import { describePosition, describeStatus, TERMINAL_NAMES } from '../outletText';
 
@@ -24,6 +25,7 @@ export const OutletRow = memo(function OutletRow({
   onPress,
 }: OutletRowProps) {
   const { label, tone } = describeStatus(status, now);
+  const isCompact = useIsCompactLayout();
   const position = describePosition(outlet).toLowerCase();
   const terminalName = TERMINAL_NAMES[outlet.terminal];
   return (
@@ -32,7 +34,7 @@ export const OutletRow = memo(function OutletRow({
       title={outlet.name}
       subtitle={joinDetails(
         outlet.specialty,
-        hasTerminal ? TERMINAL_ABBREVIATIONS[outlet.terminal] : position,
+        hasTerminal ? TERMINAL_ABBREVIATIONS[outlet.terminal] : !isCompact && position,
       )}
       trailing={<Tag label={label} tone={tone} />}
       aria-label={`${outlet.name}, ${outlet.specialty}, ${terminalName}, ${position}, ${label}`}
