@@ -23,7 +23,7 @@ export async function startServer(
 ): Promise<RunningServer> {
   const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
   await once(httpServer.listen(context.config.PORT, context.config.HOST), 'listening');
-  const jobRunner = await startJobRunner(context, jobs);
+  const jobRunner = startJobRunner(context, jobs);
   const { port } = httpServer.address() as AddressInfo;
 
   return {

@@ -1,4 +1,4 @@
-import { Logger as WorkerLogger, run, runMigrations, runOnce } from 'graphile-worker';
+import { Logger as WorkerLogger, runMigrations, runOnce } from 'graphile-worker';
 import type { RunnerOptions, Task } from 'graphile-worker';
 import type { Logger } from 'pino';
 import type { ServerContext } from '../context.js';
@@ -6,8 +6,8 @@ import type { Database } from '../database/database.js';
 import { describeError } from '../lib/errors.js';
 import type { Job } from './job.js';
 import { startRecurringJob } from './recurring-jobs.js';
+import { superviseWorkers } from './worker-supervisor.js';
 
-const JOB_CONCURRENCY = 4;
 const QUEUE_POLL_INTERVAL_MS = 1000;
 
 export interface JobRunner {
@@ -18,13 +18,19 @@ export async function migrateJobQueue(database: Database, logger: Logger): Promi
   await runMigrations({ pgPool: database.$client, logger: createWorkerLogger(logger) });
 }
 
-export async function startJobRunner(context: ServerContext, jobs: Job[]): Promise<JobRunner> {
-  const runner = await run({ ...createRunnerOptions(context, jobs), concurrency: JOB_CONCURRENCY });
+export function startJobRunner(context: ServerContext, jobs: Job[]): JobRunner {
+  const stopController = new AbortController();
+  const workers = superviseWorkers(
+    context,
+    createRunnerOptions(context, jobs),
+    stopController.signal,
+  );
   const timers = jobs.map(job => startRecurringJob(context, job));
   return {
     async stop() {
       timers.forEach(clearInterval);
-      await runner.stop();
+      stopController.abort();
+      await workers;
     },
   };
 }

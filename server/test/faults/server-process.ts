@@ -33,12 +33,14 @@ export async function startServerProcess(entryPath, environment) {
   };
   onTestFinished(() => sendSignal('SIGKILL'));
 
+  const logLines = [];
   const baseUrl = await new Promise((resolve, reject) => {
     createInterface(child.stdout).on('line', line => {
+      logLines.push(line);
       const match = URL_PATTERN.exec(line);
       if (match) resolve(match[1]);
     });
     void exit.then(([exitCode]) => reject(new Error(`${entryPath} exited with code ${exitCode}`)));
   });
-  return { baseUrl, api: supertest(baseUrl), sendSignal };
+  return { baseUrl, api: supertest(baseUrl), logLines, sendSignal };
 }

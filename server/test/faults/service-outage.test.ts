@@ -1,6 +1,7 @@
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createMember } from '../create-member.js';
 import { disconnectDatabase, reconnectDatabase } from '../test-database.js';
+import { enqueueMail } from '../../src/mail/mail.service.js';
 import { publishScreeningTime } from '../../src/screening/screening.service.js';
 import { countBoardFlights, createReleaseCluster, openEventStream } from './release-cluster.js';
 
@@ -71,6 +72,25 @@ describe('when PostgreSQL restarts under load', () => {
     const initialPollCount = countFeedPolls();
 
     await expect.poll(countFeedPolls).toBeGreaterThan(initialPollCount + 1);
+  });
+});
+
+describe('when PostgreSQL restarts while a job fails', () => {
+  it('the job is retried', async () => {
+    const { context, databaseUrl, smtpInbox, startProcess } = await createReleaseCluster();
+    const { logLines } = await startProcess();
+    smtpInbox.isAvailable = false;
+    smtpInbox.beforeGreeting = vi
+      .fn()
+      .mockImplementationOnce(() => disconnectDatabase(databaseUrl));
+
+    const mail = { to: 'sam@example.com', subject: 'Hi', heading: 'Hi', paragraphs: [] };
+    await enqueueMail(context.database, mail);
+    await expect.poll(() => logLines.join()).toContain('Failed to fail jobs');
+    smtpInbox.isAvailable = true;
+    await reconnectDatabase(databaseUrl);
+
+    await expect.poll(() => smtpInbox.recipients).toEqual(['sam@example.com']);
   });
 });
 

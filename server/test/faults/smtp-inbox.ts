@@ -9,7 +9,8 @@ export async function startSmtpInbox() {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 1,
-    onConnect(_session, callback) {
+    async onConnect(_session, callback) {
+      await inbox.beforeGreeting?.();
       if (inbox.isAvailable) return callback();
       inbox.refusedConnectionCount += 1;
       callback(Object.assign(new Error('Service not available'), { responseCode: 421 }));
