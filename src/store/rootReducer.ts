@@ -11,6 +11,7 @@ import { createOutletsReducer } from './outlets/outletsSlice';
 import { createParkingReducer } from './parking/parkingSlice';
 import { createRewardsReducer } from './rewards/rewardsSlice';
 import { createSessionReducer } from './session/sessionSlice';
+import * as filters from './storage/sliceFilters';
 import { createSyncReducer } from './sync/syncSlice';
 import { createTravelTimesReducer } from './travelTimes/travelTimesSlice';
 import { createTripsReducer } from './trips/tripsSlice';
@@ -19,16 +20,16 @@ export function createRootReducer(storage: KeyValueStorage) {
   return combineReducers({
     [baseApi.reducerPath]: baseApi.reducer,
     device: deviceReducer,
-    settings: createSettingsReducer(storage),
-    airport: createAirportReducer(storage),
-    flights: createFlightsReducer(storage),
-    notifications: createNotificationsReducer(storage),
-    outlets: createOutletsReducer(storage),
-    parking: createParkingReducer(storage),
-    rewards: createRewardsReducer(storage),
-    session: createSessionReducer(storage),
-    sync: createSyncReducer(storage),
-    travelTimes: createTravelTimesReducer(storage),
-    trips: createTripsReducer(storage),
+    settings: createSettingsReducer(storage, filters.settingsFilters),
+    airport: createAirportReducer(storage, filters.airportFilters),
+    flights: createFlightsReducer(storage, filters.flightsFilters),
+    notifications: createNotificationsReducer(storage, filters.notificationsFilters),
+    outlets: createOutletsReducer(storage, filters.outletsFilters),
+    parking: createParkingReducer(storage, filters.parkingFilters),
+    rewards: createRewardsReducer(storage, filters.rewardsFilters),
+    session: createSessionReducer(storage, filters.sessionFilters),
+    sync: createSyncReducer(storage, filters.syncFilters),
+    travelTimes: createTravelTimesReducer(storage, filters.travelTimesFilters),
+    trips: createTripsReducer(storage, filters.tripsFilters),
   });
 }
