@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { AccessibilityInfo, Pressable, View } from 'react-native';
 import FlashMessage, {
   hideMessage,
@@ -50,9 +51,16 @@ function ToastIcon({ type }: { type: string | undefined }) {
   }
 }
 
-function ToastMessage({ message: { message, description, type } }: MessageComponentProps) {
+function ToastMessage({ message: toast }: MessageComponentProps) {
+  const { message, description, type } = toast;
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+
+  // The library's own `autoHide` timer is not cleared when the host unmounts.
+  useEffect(() => {
+    const timer = setTimeout(() => hideMessage(), toast.duration);
+    return () => clearTimeout(timer);
+  }, [toast]);
   return (
     <Pressable
       role="alert"
@@ -71,6 +79,7 @@ export function ToastHost() {
   return (
     <FlashMessage
       position="top"
+      autoHide={false}
       animationDuration={durations.normal}
       MessageComponent={ToastMessage}
     />

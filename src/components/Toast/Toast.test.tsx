@@ -1,0 +1,37 @@
+import { act, render, screen } from '@testing-library/react-native';
+
+import { showToast, ToastHost } from './Toast';
+
+function advanceTime(durationMs) {
+  act(() => jest.advanceTimersByTime(durationMs));
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  render(<ToastHost />);
+  act(() => showToast({ message: 'Saved' }));
+});
+
+it('hides a toast after its duration', () => {
+  advanceTime(5_000);
+
+  expect(screen.queryByText('Saved')).toBeNull();
+});
+
+it('gives a second toast its whole duration', () => {
+  advanceTime(3_000);
+  act(() => showToast({ message: 'Deleted' }));
+
+  advanceTime(3_000);
+
+  expect(screen.getByText('Deleted')).toBeOnTheScreen();
+});
+
+it('leaves no timer running after the host unmounts', () => {
+  advanceTime(1_000);
+
+  screen.unmount();
+  advanceTime(1_000);
+
+  expect(jest.getTimerCount()).toBe(0);
+});
