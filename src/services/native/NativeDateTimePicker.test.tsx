@@ -54,3 +54,11 @@ it('rejects a skipped time with the reason', () => {
   expect(onConfirm).not.toHaveBeenCalled();
   expect(showToast.mock.lastCall[0].description).toContain('daylight saving');
 });
+
+it('does not mount the library’s picker while closed', () => {
+  DatePicker.mockClear();
+
+  render(<NativeDateTimePicker isOpen={false} title="Entry" value={new Date(0)} />);
+
+  expect(DatePicker).not.toHaveBeenCalled();
+});

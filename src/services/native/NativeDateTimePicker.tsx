@@ -45,11 +45,14 @@ export function NativeDateTimePicker({
     onCancel();
   }
 
+  // Each render of a mounted picker removes the Android listeners of every other one.
+  if (!isOpen) return null;
+
   return (
     <DatePicker
       modal
       mode="datetime"
-      open={isOpen}
+      open
       title={title}
       date={toPickerDate(value)}
       minimumDate={minimumDate && toPickerDate(minimumDate)}
