@@ -14,6 +14,7 @@ export class FakeNotificationService implements NotificationService {
   readonly permissions = new Observable<NotificationPermissions>({
     status: 'granted',
     canScheduleExactAlarms: true,
+    isReminderChannelBlocked: false,
   });
   /** The user's answer to the system prompt, which appears only while `undetermined`. */
   readonly promptAnswer = new Observable<'granted' | 'denied'>('granted');

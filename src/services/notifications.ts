@@ -22,6 +22,8 @@ export interface NotificationPermissions {
   status: 'granted' | 'denied' | 'undetermined';
   /** When false, Android may deliver a scheduled notification late. Always true on iOS. */
   canScheduleExactAlarms: boolean;
+  /** Android lets the user turn off the `reminders` channel alone. Always false on iOS. */
+  isReminderChannelBlocked: boolean;
 }
 
 export interface NotificationService {

@@ -66,9 +66,10 @@ export function findOverdueReminder(
     const isPending = pendingReminders.some(({ id }) => id === ids.leave);
     return isPending ? createLeaveMessage(source, now) : null;
   }
-  // An early reminder that a change has moved into the past is skipped, like any past trigger.
-  const isEarlyOverdue = pendingReminders.some(
-    ({ id, triggerAt }) => id === ids.early && toEpochMs(triggerAt) === earlyTime.getTime(),
-  );
-  return isEarlyOverdue && !canSchedule(earlyTime, now) ? createEarlyMessage(source, now) : null;
+  // A user who edited the journey after `earlyTime` has already seen how little time is left.
+  const isEarlyOverdue =
+    !canSchedule(earlyTime, now) &&
+    pendingReminders.some(({ id }) => id === ids.early) &&
+    toEpochMs(journey.itinerary.updatedAt) < earlyTime.getTime();
+  return isEarlyOverdue ? createEarlyMessage(source, now) : null;
 }

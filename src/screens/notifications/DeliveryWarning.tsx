@@ -5,6 +5,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
   selectCanScheduleExactAlarms,
   selectHasDeviceError,
+  selectIsReminderChannelBlocked,
   selectPermissionState,
 } from '../../store/notifications/notificationsSelectors';
 import type { NotificationPurpose } from '../../store/notifications/notificationsSlice';
@@ -22,7 +23,8 @@ export function DeliveryWarning({ purpose, style }: DeliveryWarningProps) {
   const permissionState = useAppSelector(selectPermissionState);
   const canScheduleExactAlarms = useAppSelector(selectCanScheduleExactAlarms);
   const hasDeviceError = useAppSelector(selectHasDeviceError);
-  const { enable, openExactAlarmSettings } = useNotificationActions();
+  const isReminderChannelBlocked = useAppSelector(selectIsReminderChannelBlocked);
+  const { enable, openNotificationSettings, openExactAlarmSettings } = useNotificationActions();
 
   if (permissionState === 'requestable' || permissionState === 'refused') {
     return (
@@ -35,6 +37,16 @@ export function DeliveryWarning({ purpose, style }: DeliveryWarningProps) {
     );
   }
   if (purpose === 'alerts') return null;
+  if (isReminderChannelBlocked) {
+    return (
+      <Banner
+        icon="bell-off-outline"
+        message="Leave reminders are off in your phone’s settings."
+        action={{ label: 'Turn on', onPress: openNotificationSettings }}
+        style={style}
+      />
+    );
+  }
   if (hasDeviceError) {
     return (
       <Banner

@@ -58,6 +58,15 @@ describe('the reminder toggle on Journey', () => {
 
     expect(notifications.openedSettings.get()).toEqual(['exactAlarms']);
   });
+
+  it('offers system settings when the reminder channel is turned off', async () => {
+    const permissions = { isReminderChannelBlocked: true };
+    const { user, notifications } = await openScreen('Journey', { permissions });
+
+    await user.press(await screen.findByRole('button', { name: 'Turn on' }));
+
+    expect(notifications.openedSettings.get()).toEqual(['notifications']);
+  });
 });
 
 describe('the permission request', () => {

@@ -15,6 +15,7 @@ jest.mock('@notifee/react-native', () => {
     createChannel: jest.fn(),
     createTriggerNotification: jest.fn(),
     displayNotification: jest.fn(),
+    getChannel: jest.fn(),
     getInitialNotification: jest.fn(),
     getNotificationSettings: jest.fn(),
     getTriggerNotifications: jest.fn(),
@@ -56,6 +57,7 @@ beforeEach(() => {
   nativeModule.createChannel.mockResolvedValue();
   nativeModule.createTriggerNotification.mockResolvedValue();
   nativeModule.displayNotification.mockResolvedValue();
+  nativeModule.getChannel.mockResolvedValue(null);
   nativeModule.getInitialNotification.mockResolvedValue(null);
   setNativeSettings({});
 });
@@ -172,4 +174,12 @@ it('returns the link of the notification that launched the app', async () => {
   expect(await createNotificationService().getInitialUrl()).toBe(
     'godwit://journey/NZ101-2027-01-12-departure',
   );
+});
+
+it('reports that the user has turned off the reminder channel', async () => {
+  nativeModule.getChannel.mockResolvedValue({ id: 'reminders', blocked: true });
+
+  const permissions = await createNotificationService().getPermissions();
+
+  expect(permissions.isReminderChannelBlocked).toBe(true);
 });

@@ -28,10 +28,13 @@ function toPermissionStatus(status: AuthorizationStatus): NotificationPermission
   return status === AuthorizationStatus.DENIED ? 'denied' : 'granted';
 }
 
-function toPermissions(settings: NotificationSettings): NotificationPermissions {
+async function toPermissions(settings: NotificationSettings): Promise<NotificationPermissions> {
+  // Null on iOS, and until the first reminder has created the channel.
+  const reminderChannel = await notifee.getChannel('reminders' satisfies NotificationChannel);
   return {
     status: toPermissionStatus(settings.authorizationStatus),
     canScheduleExactAlarms: settings.android.alarm !== AndroidNotificationSetting.DISABLED,
+    isReminderChannelBlocked: reminderChannel?.blocked ?? false,
   };
 }
 

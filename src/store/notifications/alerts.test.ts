@@ -39,6 +39,16 @@ describe('flight alerts', () => {
     expect(app.getDisplayedTitles()).toEqual(['NZ101 to Sydney is cancelled']);
   });
 
+  it('show on the next pass after the device has rejected one', async () => {
+    const app = await startNotificationRuntime();
+    jest.spyOn(app.services.notifications, 'display').mockRejectedValueOnce(new Error('Rejected'));
+    await app.changeFlight({ status: 'cancelled' });
+
+    await app.dispatch(reconcileNotifications());
+
+    expect(app.getDisplayedTitles()).toEqual(['NZ101 to Sydney is cancelled']);
+  });
+
   it('still show when the device rejects a reminder', async () => {
     const app = await startNotificationRuntime();
     jest.spyOn(app.services.notifications, 'schedule').mockRejectedValue(new Error('Rejected'));

@@ -19,6 +19,10 @@ export function selectCanScheduleExactAlarms(state: RootState): boolean {
   return state.notifications.permissions?.canScheduleExactAlarms ?? true;
 }
 
+export function selectIsReminderChannelBlocked(state: RootState): boolean {
+  return state.notifications.permissions?.isReminderChannelBlocked ?? false;
+}
+
 export function selectShouldExplainPermission(state: RootState, purpose: NotificationPurpose) {
   return (
     selectPermissionState(state) === 'requestable' &&

@@ -54,7 +54,6 @@ function runPass(): AppThunk<Promise<boolean>> {
       { trips, onceOnlyAlerts, pendingReminders, history },
       now,
     );
-    if (!isDeepEqual(plan.history, history)) dispatch(notificationHistoryChanged(plan.history));
 
     const isGranted = permissions.status === 'granted';
     const expected = isGranted ? listDeviceReminders(state, pendingReminders, now) : [];
@@ -68,20 +67,29 @@ function runPass(): AppThunk<Promise<boolean>> {
     ];
 
     // Cancel first: it frees pending slots, and a due trigger shares its id with its replacement.
-    const results = [
-      ...(await Promise.allSettled(obsolete.map(({ id }) => notifications.cancelScheduled(id)))),
-      ...(await Promise.allSettled([
-        ...(isGranted ? immediate : []).map(item => notifications.display(item)),
-        ...outdated.map(reminder => notifications.schedule(reminder)),
-      ])),
-    ];
+    const hasCancelled = await settleAll(
+      obsolete.map(({ id }) => notifications.cancelScheduled(id)),
+    );
+    const [hasDisplayed, hasScheduled] = await Promise.all([
+      settleAll((isGranted ? immediate : []).map(item => notifications.display(item))),
+      settleAll(outdated.map(reminder => notifications.schedule(reminder))),
+    ]);
+    // After a rejected alert the history stays as it was, so that the next pass shows it again.
+    if (hasDisplayed && !isDeepEqual(plan.history, history)) {
+      dispatch(notificationHistoryChanged(plan.history));
+    }
 
     const scheduledReminders = await getPendingReminders(notifications);
     if (!isDeepEqual(scheduledReminders, state.notifications.scheduledReminders)) {
       dispatch(scheduledRemindersChanged(scheduledReminders));
     }
-    return results.every(({ status }) => status === 'fulfilled');
+    return hasCancelled && hasDisplayed && hasScheduled;
   };
+}
+
+/** Waits for every call, and resolves to whether all of them succeeded. */
+async function settleAll(calls: Promise<void>[]): Promise<boolean> {
+  return (await Promise.allSettled(calls)).every(({ status }) => status === 'fulfilled');
 }
 
 async function getPendingReminders(notifications: NotificationService) {

@@ -202,6 +202,26 @@ describe('a move of leave-by', () => {
   });
 });
 
+describe('the early reminder', () => {
+  it('shows at once when a small change moves it into the past', async () => {
+    const app = await startNotificationRuntime();
+    app.setTime(atTime('11:18'));
+
+    await app.changeFlight(estimateAt('13:55'));
+
+    expect(app.getDisplayedTitles()).toEqual(['Leave in 12 minutes for NZ101']);
+  });
+
+  it('is skipped when the user’s own edit moves it into the past', async () => {
+    const app = await startNotificationRuntime();
+    app.setTime(atTime('11:18'));
+
+    await app.dispatch(editWith({ bufferMin: 20 }));
+
+    expect(app.getDisplayedTitles()).toEqual([]);
+  });
+});
+
 describe('"Leave now"', () => {
   it('shows once when a delay is withdrawn after leave-by has passed', async () => {
     const app = await startNotificationRuntime();
