@@ -43,16 +43,22 @@ test('acceptance check 5: an offline launch shows cached flights with the banner
   await expect(page.getByText(/^You’re offline\. Last updated 09:4\d$/)).toBeVisible();
 });
 
-test('a dead feed keeps its flights and shows the banner', async ({ app, page, server }) => {
-  await server.api.put('/dev/feed', { mode: 'down' });
-  await app.open();
-  await app.setTime('2027-01-12T09:55:00+13:00');
+for (const mode of ['down', 'slow']) {
+  test(`a feed that is ${mode} keeps its flights and shows the banner`, async ({
+    app,
+    page,
+    server,
+  }) => {
+    await server.api.put('/dev/feed', { mode });
+    await app.open();
+    await app.setTime('2027-01-12T09:55:00+13:00');
 
-  const row = await findFlightRow(app, 'NZ101');
+    const row = await findFlightRow(app, 'NZ101');
 
-  await expect(row).toContainText('NZ101');
-  await expect(page.getByText(/^Times may have changed\. Last updated 09:4\d$/)).toBeVisible();
-});
+    await expect(row).toContainText('NZ101');
+    await expect(page.getByText(/^Times may have changed\. Last updated 09:4\d$/)).toBeVisible();
+  });
+}
 
 test('a change in the feed reaches the board through the event stream', async ({
   app,

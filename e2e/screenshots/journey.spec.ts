@@ -175,3 +175,35 @@ test('pick-ups, drafts and offline', async ({ app, page, server, captureScreen }
   await expect(page.getByText('We couldn’t load this flight')).toBeVisible();
   await captureScreen('setup-error');
 });
+
+test('loading, and a start that is too far', async ({ app, page, captureScreen }) => {
+  await app.open();
+  await page.route(`**/flights/${NZ101_ID}`, () => {});
+  await app.navigate('JourneySetup', { flightId: NZ101_ID });
+  await expect(page.getByRole('progressbar', { name: 'Loading journey' })).toBeVisible();
+  await captureScreen('journey-loading');
+
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await app.restart();
+  await page.evaluate(() =>
+    window.godwitPreview.device.location.result.set({
+      status: 'found',
+      coordinates: { lat: 34.05, lng: -118.24 },
+    }),
+  );
+  await app.navigate('JourneySetup', { flightId: NZ101_ID });
+  await page.getByRole('button', { name: 'Use current location' }).click();
+  await expect(page.getByText(/more than 400 km/)).toBeVisible();
+  await captureScreen('setup-too-far');
+});
+
+test('an early flight by public transport', async ({ app, page, captureScreen }) => {
+  await app.open();
+  await app.navigate('JourneySetup', { flightId: 'QF140-2027-01-13-departure' });
+  await chooseStartAddress(page);
+  await page.getByRole('radio', { name: 'Public transport' }).click();
+  await page.getByRole('radio', { name: 'Yes', exact: true }).click();
+  await page.getByRole('button', { name: 'Save journey' }).click();
+  await expect(page.getByText(/Few buses and trains/)).toBeVisible();
+  await captureScreen('journey-overnight-transit');
+});

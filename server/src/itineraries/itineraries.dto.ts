@@ -7,16 +7,9 @@ const MAX_BUFFER_MINUTES = 60;
 
 const minutesSchema = z.int().min(0).max(MAX_STEP_MINUTES);
 
-/** PostgreSQL rejects NUL and unpaired surrogates in text and jsonb values. */
-const createTextSchema = (maxLength: number) =>
-  z
-    .string()
-    .max(maxLength)
-    .refine(text => !/[\0\p{Surrogate}]/u.test(text), 'must be valid Unicode text without NUL');
-
 export const itineraryStepSchema = z
   .object({
-    id: createTextSchema(100).min(1).describe('Unique within the itinerary.'),
+    id: z.string().min(1).max(100).describe('Unique within the itinerary.'),
     type: z
       .enum([
         'travel',
@@ -33,8 +26,8 @@ export const itineraryStepSchema = z
     minutes: minutesSchema.describe(
       "The user's value if `source` is `user`; otherwise the value at the last edit.",
     ),
-    refId: createTextSchema(80).nullable().describe('An outlet id or a parking booking id.'),
-    label: createTextSchema(120).nullable().describe('The name of an outlet or custom step.'),
+    refId: z.string().max(80).nullable().describe('An outlet id or a parking booking id.'),
+    label: z.string().max(120).nullable().describe('The name of an outlet or custom step.'),
     order: z.int().min(0).max(MAX_STEP_COUNT),
     source: z.enum(['live', 'estimate', 'user']),
     completedAt: instantSchema.nullable().describe('When the user marked the step as done.'),
@@ -44,10 +37,10 @@ export const itineraryStepSchema = z
 export const itinerarySchema = z
   .object({
     id: z.uuid(),
-    flightId: createTextSchema(64).min(1).describe('An arrival makes the itinerary a pick-up.'),
+    flightId: z.string().min(1).max(64).describe('An arrival makes the itinerary a pick-up.'),
     startLat: latitudeSchema.nullable(),
     startLng: longitudeSchema.nullable(),
-    startLabel: createTextSchema(200),
+    startLabel: z.string().max(200),
     startPrecision: z
       .enum(['position', 'address', 'street', 'suburb', 'none'])
       .describe('`position` is a device location. `none` has no coordinates.'),

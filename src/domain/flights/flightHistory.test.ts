@@ -1,5 +1,5 @@
 import { buildFlight } from '../../../test/builders/flight';
-import { describeHistory } from './flightHistory';
+import { describeHistory, describeOriginalSchedule } from './flightHistory';
 
 const AT_1350 = '2027-01-12T13:50:00+13:00';
 const AT_1430 = '2027-01-12T14:30:00+13:00';
@@ -54,4 +54,17 @@ it('lists the newest change first', () => {
       ['status', 'scheduled', 'cancelled'],
     ]),
   ).toEqual(['Cancelled', 'Gate changed to 12']);
+});
+
+it('describes the time and gate from before the first changes', () => {
+  const events = [
+    { field: 'gate', previousValue: '8', value: '10' },
+    { field: 'scheduled', previousValue: AT_1350, value: '2027-01-12T14:00:00+13:00' },
+    { field: 'gate', previousValue: '10', value: '12' },
+  ];
+
+  expect(describeOriginalSchedule(buildFlight(), events)).toEqual({
+    title: 'Scheduled for 13:50',
+    subtitle: 'Gate 8',
+  });
 });

@@ -1,5 +1,5 @@
 import type { Flight, FlightChangeEvent, FlightStatus } from '../../api/generated';
-import { formatTimeWithDay, toEpochMs } from '../../lib';
+import { formatTime, formatTimeWithDay, toEpochMs } from '../../lib';
 import type { FlightTone } from './flightStatus';
 import { getTerminalName, HOME_AIRPORT } from './flightText';
 
@@ -103,4 +103,13 @@ export function describeHistory(flight: Flight, events: FlightChangeEvent[]): Hi
       ...describeChange(event, flight),
     }))
     .reverse();
+}
+
+/** Describes the time and gate that the flight had before the first of `events` (oldest first). */
+export function describeOriginalSchedule(flight: Flight, events: FlightChangeEvent[]) {
+  const firstTimeChange = events.find(event => event.field === 'scheduled');
+  const firstGateChange = events.find(event => event.field === 'gate');
+  const time = firstTimeChange?.previousValue ?? flight.scheduled;
+  const gate = firstGateChange ? firstGateChange.previousValue : flight.gate;
+  return { title: `Scheduled for ${formatTime(time)}`, subtitle: gate && `Gate ${gate}` };
 }

@@ -43,7 +43,7 @@ it.each([
   ['arrival', 'active', true],
   ['arrival', 'diverted', false],
 ])('for a %s with status %s, planning is possible: %s', (direction, status, expected) => {
-  expect(canPlanJourney(buildFlight({ direction, status }))).toBe(expected);
+  expect(canPlanJourney(buildFlight({ direction, status }), new Date(NOW))).toBe(expected);
 });
 
 it.each([

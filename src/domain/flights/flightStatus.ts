@@ -7,6 +7,7 @@ import {
   type Instant,
 } from '../../lib';
 import { getMovementTime } from '../journey/flightTimes';
+import { calculateItineraryState } from '../journey/itineraryState';
 
 const LATE_THRESHOLD_MINUTES = 15;
 const STALE_AFTER_MS = 5 * MILLISECONDS_PER_MINUTE;
@@ -88,9 +89,8 @@ export function getDisruptionAdvice({ status, airlineName }: Flight): string | n
 }
 
 /** Returns whether it is still useful to plan a trip to the airport for `flight`. */
-export function canPlanJourney(flight: Flight): boolean {
-  const isArrivalInAir = flight.direction === 'arrival' && flight.status === 'active';
-  return isArrivalInAir || ['scheduled', 'delayed'].includes(flight.status);
+export function canPlanJourney(flight: Flight, now: Date): boolean {
+  return calculateItineraryState(flight, 'active', now) === 'active';
 }
 
 /** Returns whether the feed's last successful poll is more than five minutes before `now`. */

@@ -76,7 +76,7 @@ export function calculateJourney(inputs: JourneyInputs, now: Date): Journey {
       : planDeparture(inputs, steps);
   const { leaveBy, targetTime, bagDropCutoff } = plan;
 
-  const state = calculateItineraryState(flight, itinerary.state, now);
+  const state = calculateItineraryState(flight, itinerary.state, now, sumMinutes(passengerSteps));
   const leftAt = state === 'active' ? itinerary.leftAt : null;
   const timeline = leftAt
     ? buildProjectedTimeline(steps, leftAt, now)

@@ -5,6 +5,7 @@ export * from './freeTime';
 export * from './itineraryEdits';
 export * from './itineraryState';
 export * from './liveTimings';
+export * from './overnightTransit';
 export { isLeaveByNear } from './progress';
 export * from './progressEdits';
 export * from './refreshCadence';

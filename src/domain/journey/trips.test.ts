@@ -1,5 +1,10 @@
 import { buildFlight } from '../../../test/builders/flight';
-import { atTime, buildArrival, buildJourneyInputs } from '../../../test/builders/journey';
+import {
+  atTime,
+  buildArrival,
+  buildItinerary,
+  buildJourneyInputs,
+} from '../../../test/builders/journey';
 import { calculateJourney } from './calculateJourney';
 import { findNextTrip, hasFollowEnded } from './trips';
 
@@ -40,6 +45,15 @@ describe('findNextTrip', () => {
     const pickup = { flight, journey: calculateJourney(buildJourneyInputs({ flight }), NOW) };
 
     expect(findNextFlightId(buildTrip('departure', '18:00'), pickup)).toBe('pickup');
+  });
+
+  it('keeps a pick-up whose passenger needs four hours to reach the hall', () => {
+    const landedAt = atTime('05:30').toISOString();
+    const flight = buildArrival({ id: 'pickup', status: 'landed', actual: landedAt });
+    const itinerary = buildItinerary({ flight, stepMinutes: { arrival: 240 } });
+    const journey = calculateJourney(buildJourneyInputs({ flight, itinerary }), NOW);
+
+    expect(findNextFlightId({ flight, journey })).toBe('pickup');
   });
 });
 

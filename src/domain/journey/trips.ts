@@ -16,7 +16,8 @@ const ITINERARY_RETENTION_HOURS = 7 * 24;
 const OVERDUE_HOURS = 3;
 
 function isTripOver({ flight, journey }: Trip, now: Date): boolean {
-  if (now > addHours(getMovementTime(flight), OVERDUE_HOURS)) return true;
+  const expectedTime = journey?.kind === 'pickup' ? journey.targetTime : getMovementTime(flight);
+  if (now > addHours(expectedTime, OVERDUE_HOURS)) return true;
   if (journey) return journey.state === 'departed';
   return hasFlightDeparted(flight) || flight.status === 'landed';
 }

@@ -17,6 +17,14 @@ const PLANNED_TRIPS = {
   recentStartPoints: [],
 };
 
+const GATE_CHANGE = {
+  id: 1,
+  occurredAt: '2027-01-12T08:05:00+13:00',
+  field: 'gate',
+  previousValue: '8',
+  value: '12',
+};
+
 async function renderDetail(overrides, preloadedState) {
   const detail = buildFlightDetail(overrides);
   const services = createTestServices();
@@ -60,6 +68,7 @@ it('unfollows a planned flight once confirmed', async () => {
 it.each([
   ['Plan journey', {}],
   ['Plan pick-up', { direction: 'arrival' }],
+  ['Plan pick-up', { direction: 'arrival', status: 'landed', actual: '2027-01-12T09:35:00+13:00' }],
   ['Find another flight', { status: 'cancelled' }],
 ])('offers "%s" for %j', async (name, overrides) => {
   await renderDetail(overrides);
@@ -74,19 +83,15 @@ it('offers no plan for a flight that has departed', async () => {
 });
 
 it('lists the status history', async () => {
-  await renderDetail({
-    statusHistory: [
-      {
-        id: 1,
-        occurredAt: '2027-01-12T08:05:00+13:00',
-        field: 'gate',
-        previousValue: '8',
-        value: '12',
-      },
-    ],
-  });
+  await renderDetail({ statusHistory: [GATE_CHANGE] });
 
   expect(screen.getByText('Gate changed to 12')).toBeVisible();
+});
+
+it('ends the status history with the original schedule', async () => {
+  await renderDetail({ statusHistory: [GATE_CHANGE] });
+
+  expect(screen.getByText('Scheduled for 14:00')).toBeVisible();
 });
 
 it('shares the flight through the system sheet', async () => {

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, ListCard, SectionHeader } from '../../components';
 import type { Trip } from '../../domain/journey';
+import { isLeavePending } from '../../domain/reminders';
 import { formatTimeWithDay } from '../../lib';
 import { spacing } from '../../theme';
 import { FlightRow } from '../flights/FlightRow';
@@ -31,9 +32,9 @@ export function FollowedFlights({ title, trips }: { title: string; trips: Trip[]
                 size="small"
                 icon="map-marker-path"
                 label={
-                  journey.progress
-                    ? 'View journey'
-                    : `Leave by ${formatTimeWithDay(journey.leaveBy, today)}`
+                  isLeavePending(journey)
+                    ? `Leave by ${formatTimeWithDay(journey.leaveBy, today)}`
+                    : 'View journey'
                 }
                 onPress={() => navigation.navigate('Journey', { flightId: flight.id })}
                 style={styles.journeyLink}

@@ -1,12 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildFlightDetail } from '../../../test/builders/flight';
-import { atTime, buildArrival } from '../../../test/builders/journey';
+import { atTime, buildArrival, buildItinerary } from '../../../test/builders/journey';
 import { buildSignedInState } from '../../../test/builders/user';
 import { createJourneyServices } from '../../../test/createJourneyServices';
 import { renderApp } from '../../../test/renderApp';
 import { renderJourney } from '../../../test/renderJourney';
-import { followFlight } from '../../store/trips/tripsThunks';
+import { resetStepMinutes } from '../../domain/journey';
+import { followFlight, saveItinerary } from '../../store/trips/tripsThunks';
 import * as journeyText from '../journey/journeyText';
 
 afterEach(() => jest.restoreAllMocks());
@@ -72,4 +73,15 @@ it('says "Leave now" at leave-by', async () => {
   await renderJourney({ route: null, clockTime: '11:20' });
 
   expect(screen.getByText('Leave now')).toBeOnTheScreen();
+});
+
+it('shows no leave-by time for another follow whose travel time is unknown', async () => {
+  const arrival = buildFlightDetail(buildArrival());
+  const services = createJourneyServices([buildFlightDetail(), arrival]);
+  const { store } = await renderJourney({ services, route: null });
+  const pickup = buildItinerary({ flight: arrival, startLat: null, startLng: null });
+
+  await act(async () => store.dispatch(saveItinerary(resetStepMinutes(pickup, 'travel'))));
+
+  expect(await screen.findByRole('button', { name: 'View journey' })).toBeOnTheScreen();
 });

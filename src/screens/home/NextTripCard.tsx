@@ -22,7 +22,9 @@ function TripStats({ flight, journey }: Trip) {
   if (flight.direction === 'arrival') {
     return (
       <StatRow>
-        {isActive && <Stat label="lands" value={movementTime} />}
+        {isActive && (
+          <Stat label={flight.status === 'landed' ? 'landed' : 'lands'} value={movementTime} />
+        )}
         {terminalStat}
         {isActive ? (
           <Stat label="meet at" value={formatTimeWithDay(journey.targetTime, today)} />

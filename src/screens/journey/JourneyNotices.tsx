@@ -1,7 +1,13 @@
 import { Banner } from '../../components';
 import { getDelayMinutes, getDisruptionAdvice } from '../../domain/flights';
-import { shortenShoppingDining, type Journey, type JourneyProgress } from '../../domain/journey';
-import { formatDuration, formatTime } from '../../lib';
+import {
+  getMovementTime,
+  isOvernightTransit,
+  shortenShoppingDining,
+  type Journey,
+  type JourneyProgress,
+} from '../../domain/journey';
+import { formatDuration, formatTimeWithDay } from '../../lib';
 import { useAppDispatch } from '../../store/hooks';
 import { saveItinerary } from '../../store/trips/tripsThunks';
 
@@ -60,7 +66,13 @@ export function JourneyNotices({ journey }: { journey: Journey }) {
         <Banner
           tone="info"
           icon="bag-suitcase-outline"
-          message={`Your flight is running late, but bag drop still closes at ${formatTime(bagDropCutoff)}.`}
+          message={`Your flight is running late, but bag drop still closes at ${formatTimeWithDay(bagDropCutoff, getMovementTime(flight))}.`}
+        />
+      )}
+      {!progress && isOvernightTransit(journey) && (
+        <Banner
+          icon="bus-alert"
+          message="Few buses and trains run at this hour. Check the timetable, or plan a ride instead."
         />
       )}
       {!progress && journey.isHeavyTraffic && (

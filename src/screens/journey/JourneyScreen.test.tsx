@@ -42,6 +42,26 @@ describe('the timeline', () => {
     expect(screen.getByText('Titirangi · approximate')).toBeOnTheScreen();
   });
 
+  it('gives a draft no leave-by time, because its bag question is unanswered', async () => {
+    await renderJourney({ itinerary: buildItinerary({ state: 'draft', hasCheckedBag: null }) });
+
+    expect(getButton('Leave home, 12 Queen Street')).toBeOnTheScreen();
+  });
+
+  it('warns that public transport may not run overnight', async () => {
+    const flight = buildFlightDetail({ scheduled: '2027-01-13T06:10:00+13:00' });
+
+    await renderJourney({ flight, itinerary: buildItinerary({ flight, mode: 'transit' }) });
+
+    expect(screen.getByText(/Few buses and trains run at this hour/)).toBeOnTheScreen();
+  });
+
+  it('has no overnight warning for public transport by day', async () => {
+    await renderJourney({ itinerary: buildItinerary({ mode: 'transit' }) });
+
+    expect(screen.queryByText(/Few buses and trains/)).toBeNull();
+  });
+
   it('names bag drop as the deadline of a delayed flight', async () => {
     const flight = buildFlightDetail({ estimated: atTime('15:00').toISOString() });
 

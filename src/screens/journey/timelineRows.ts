@@ -30,6 +30,11 @@ export interface TimelineRowModel {
   isEditable: boolean;
 }
 
+/** A draft's times are withheld: its bag question can be unanswered, which makes them too late. */
+function hasPlannedTimes(journey: Journey): boolean {
+  return journey.hasTravelTime && journey.itinerary.state !== 'draft';
+}
+
 function buildStartRow(journey: Journey): TimelineRowModel {
   const { itinerary, progress } = journey;
   const isPosition = itinerary.startPrecision === 'position';
@@ -40,7 +45,7 @@ function buildStartRow(journey: Journey): TimelineRowModel {
 
   return {
     id: START_ROW_ID,
-    time: journey.hasTravelTime ? (journey.timeline[0]?.startTime ?? null) : null,
+    time: hasPlannedTimes(journey) ? (journey.timeline[0]?.startTime ?? null) : null,
     icon: progress ? 'check' : 'home-variant',
     tone: 'solid',
     title: `${progress ? 'Left' : 'Leave'}${isPosition ? '' : ' home'}`,
@@ -55,12 +60,11 @@ function buildStepRow(step: TimelineStep, journey: Journey, today: Date): Timeli
   const detail = getStepDetail(step, journey, today);
   const isDone = journey.progress !== null && step.completedAt !== null;
   const isCurrent = journey.progress?.currentStep?.id === step.id;
-  const isTimeKnown = journey.hasTravelTime || step.startTime >= journey.airportArrivalTime;
   const isUnknown = step.basis === 'unknown';
 
   return {
     id: step.id,
-    time: isTimeKnown && !isUnknown ? step.startTime : null,
+    time: hasPlannedTimes(journey) ? step.startTime : null,
     icon: isDone ? 'check' : icon,
     tone: isDone ? 'solid' : isCurrent ? 'inverse' : undefined,
     title,
@@ -78,7 +82,7 @@ function buildBufferRows(journey: Journey): TimelineRowModel[] {
 
   const bufferRow: TimelineRowModel = {
     id: BUFFER_ROW_ID,
-    time: finishTime,
+    time: hasPlannedTimes(journey) ? finishTime : null,
     icon: 'timer-sand',
     title: 'Buffer',
     subtitle: 'For the unexpected',
@@ -94,7 +98,7 @@ function buildBufferRows(journey: Journey): TimelineRowModel[] {
     duration: formatDuration(slackMinutes),
     isEditable: false,
   };
-  return slackMinutes > 0 ? [bufferRow, slackRow] : [bufferRow];
+  return slackMinutes > 0 && hasPlannedTimes(journey) ? [bufferRow, slackRow] : [bufferRow];
 }
 
 function buildTargetRow({ kind, flight, targetTime }: Journey): TimelineRowModel {

@@ -5,8 +5,8 @@ import { flightDirectionSchema } from '../flights.dto.js';
 import { FeedError, fetchLiveRecords } from './feed-client.js';
 import { getFeedHealth, updateFeedHealth } from './feed-health.js';
 import { acquireFeedLock, tryAcquireFeedLock } from './feed-locks.js';
-import { parseLiveRecords } from './feed-parser.js';
-import { storeFlightReports } from './flight-store.js';
+import { parseLiveRecords, type FlightReport } from './feed-parser.js';
+import { hasUpcomingLiveFlight, storeFlightReports } from './flight-store.js';
 
 const MAX_BACKOFF_SECONDS = 15 * 60;
 
@@ -34,6 +34,7 @@ async function runPoll(context: ServerContext, transaction: Transaction): Promis
   try {
     const { reports, ...recordCounts } = await fetchLiveReports(context);
     await storeFlightReports(transaction, reports, context.clock.now());
+    await assertDirectionsReported(transaction, reports, startedAt);
     await updateFeedHealth(transaction, {
       ...recordCounts,
       lastSuccessAt: startedAt,
@@ -61,6 +62,24 @@ async function fetchLiveReports({ config }: ServerContext) {
     throw new FeedError(`/flights returned no usable flight in ${recordCount} records`);
   }
   return { reports, recordCount, skippedRecordCount };
+}
+
+/**
+ * Each direction is a separate request, so one can be empty while the other works.
+ *
+ * @throws FeedError if `reports` lacks a direction whose live flights are still to move at `now`.
+ */
+async function assertDirectionsReported(
+  transaction: Transaction,
+  reports: FlightReport[],
+  now: Date,
+): Promise<void> {
+  for (const direction of flightDirectionSchema.options) {
+    const isReported = reports.some(report => report.direction === direction);
+    if (!isReported && (await hasUpcomingLiveFlight(transaction, direction, now))) {
+      throw new FeedError(`/flights returned no usable ${direction}`);
+    }
+  }
 }
 
 /** Skips 0, 1, 3, 7… intervals after consecutive failures, because requests are metered. */

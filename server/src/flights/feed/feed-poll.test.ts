@@ -98,6 +98,31 @@ describe('a failed poll', () => {
     },
   );
 
+  it('keeps the flights and their age when the feed is slow', async () => {
+    const { poll, context, feed, clock, getBoard } = await createFeedTestContext();
+    await poll(buildLiveRecord());
+
+    feed.mode = 'slow';
+    clock.advanceMinutes(10);
+    await pollFeedNow({ ...context, config: { ...context.config, requestTimeoutMs: 100 } });
+
+    expect(await getBoard()).toMatchObject({
+      flights: [{ flightIata: 'NZ101' }],
+      feedUpdatedAt: '2027-01-11T20:41:00.000Z',
+    });
+  });
+
+  it('keeps the age of departures when the feed returns only arrivals', async () => {
+    const { poll, clock, getBoard } = await createFeedTestContext();
+    const arrival = buildLiveRecord({ direction: 'arrival', flightIata: 'NZ102' });
+    await poll(buildLiveRecord(), arrival);
+
+    clock.advanceMinutes(10);
+    await poll(arrival);
+
+    expect((await getBoard()).feedUpdatedAt).toBe('2027-01-11T20:41:00.000Z');
+  });
+
   it('records the cause for operators', async () => {
     const { poll, context } = await createFeedTestContext();
 

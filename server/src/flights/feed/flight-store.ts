@@ -1,9 +1,10 @@
-import { getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { Transaction } from '../../database/database.js';
 import { enqueueFlightChangeEmails } from '../../follows/follow-alerts.service.js';
 import { buildFlightId } from '../flight-id.js';
 import { notifyFlightsChanged } from '../flight-notifications.js';
+import type { FlightDirection } from '../flights.dto.js';
 import { flightChangeEvents, flights, type FlightRow } from '../flights.table.js';
 import { acquireFeedLock } from './feed-locks.js';
 import type { FlightReport } from './feed-parser.js';
@@ -42,6 +43,18 @@ export async function storeFlightReports(
   // A new flight has no followers yet, and reaches devices with the next board.
   const updatedIds = changedRows.map(row => row.id).filter(id => storedRows.has(id));
   await notifyFlightsChanged(transaction, updatedIds);
+}
+
+export async function hasUpcomingLiveFlight(
+  transaction: Transaction,
+  direction: FlightDirection,
+  now: Date,
+): Promise<boolean> {
+  const flightCount = await transaction.$count(
+    flights,
+    and(eq(flights.direction, direction), eq(flights.isLive, true), gt(flights.scheduled, now)),
+  );
+  return flightCount > 0;
 }
 
 /**

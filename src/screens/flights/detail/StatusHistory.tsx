@@ -1,6 +1,10 @@
 import type { Flight } from '../../../api/generated';
 import { ListCard, ListRow, SkeletonRows, TimelineRow, type IconName } from '../../../components';
-import { describeHistory, type HistoryKind } from '../../../domain/flights';
+import {
+  describeHistory,
+  describeOriginalSchedule,
+  type HistoryKind,
+} from '../../../domain/flights';
 import { useNow } from '../../../hooks/useNow';
 import { formatDayPrefix, formatTime, MILLISECONDS_PER_HOUR } from '../../../lib';
 import {
@@ -44,13 +48,14 @@ export function StatusHistory({ flight, hasFailed }: { flight: Flight; hasFailed
   }
 
   const entries = describeHistory(flight, events);
+  const originalSchedule = describeOriginalSchedule(flight, events);
   if (entries.length === 0) {
     return (
       <ListCard>
         <ListRow
           icon="calendar-check-outline"
           title="No changes recorded"
-          subtitle={`Scheduled for ${formatTime(flight.scheduled)}`}
+          subtitle={originalSchedule.title}
         />
       </ListCard>
     );
@@ -67,9 +72,9 @@ export function StatusHistory({ flight, hasFailed }: { flight: Flight; hasFailed
           title={entry.title}
           subtitle={entry.subtitle}
           isFirst={index === 0}
-          isLast={index === entries.length - 1}
         />
       ))}
+      <TimelineRow isLast time="First" icon={HISTORY_ICONS.scheduled} {...originalSchedule} />
     </ListCard>
   );
 }

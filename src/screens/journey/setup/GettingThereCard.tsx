@@ -3,11 +3,12 @@ import {
   calculateBagDropCutoff,
   findFlightTerminal,
   findStepByType,
+  getMovementTime,
   type Journey,
   type JourneySettings,
   type TravelMode,
 } from '../../../domain/journey';
-import { formatDuration, formatTime, joinDetails } from '../../../lib';
+import { formatDuration, formatTimeWithDay, joinDetails } from '../../../lib';
 import { selectTerminals } from '../../../store/airport/airportSelectors';
 import { useAppSelector } from '../../../store/hooks';
 import { useToday } from '../journeyHooks';
@@ -103,7 +104,7 @@ export function GettingThereCard({
         )}
         {journey.kind === 'departure' && terminal && (
           <BagQuestionRow
-            subtitle={`Closes at ${formatTime(calculateBagDropCutoff(terminal, flight))}`}
+            subtitle={`Closes at ${formatTimeWithDay(calculateBagDropCutoff(terminal, flight), getMovementTime(flight))}`}
             value={itinerary.hasCheckedBag}
             onChange={hasCheckedBag => onChange({ hasCheckedBag })}
           />

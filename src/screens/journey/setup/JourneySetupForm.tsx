@@ -30,6 +30,7 @@ import { useJourneySetup, type SetupProblem } from './useJourneySetup';
 
 const START_ERRORS: Partial<Record<SetupProblem, string>> = {
   startMissing: 'Enter your start address.',
+  startNotFound: 'We couldn’t find that address.',
   startAmbiguous: 'Choose your address from the list.',
   startTooFar: 'That’s more than 400 km from the airport. Choose where you’ll start on the day.',
 };

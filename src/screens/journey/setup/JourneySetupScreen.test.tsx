@@ -68,6 +68,42 @@ it('does not guess between addresses in two suburbs', async () => {
   expect(screen.getByText('Choose your address from the list.')).toBeOnTheScreen();
 });
 
+it('does not prefer an address in another town to the typed street', async () => {
+  const { user, services } = await renderSetup();
+  const street = { ...QUEEN_STREET, label: 'Queen Street, Waiuku', matchPrecision: 'street' };
+  services.http.on('POST /addresses/search', { addresses: [street, QUEEN_STREET] });
+
+  await typeAddress(user, '12 Queen Street Waiuku');
+  await user.press(getButton('Save journey'));
+
+  expect(screen.getByText('Choose your address from the list.')).toBeOnTheScreen();
+});
+
+it('does not accept the only match when it lacks the typed town', async () => {
+  const { user } = await renderSetup();
+
+  await typeAddress(user, '12 Queen Street, Hamilton');
+  await user.press(getButton('Save journey'));
+
+  expect(screen.getByText('Choose your address from the list.')).toBeOnTheScreen();
+});
+
+it('says so when no address matches the typed text', async () => {
+  const { user, services } = await renderSetup();
+  services.http.on('POST /addresses/search', { addresses: [] });
+
+  await typeAddress(user, '12 Nowhere Lane');
+  await user.press(getButton('Save journey'));
+
+  expect(screen.getByText('We couldn’t find that address.')).toBeOnTheScreen();
+});
+
+it('names the day of a bag-drop cut-off before a flight after midnight', async () => {
+  await renderSetup({ flight: buildFlightDetail({ scheduled: '2027-01-13T00:30:00+13:00' }) });
+
+  expect(screen.getByText('Closes at Tue 23:00')).toBeOnTheScreen();
+});
+
 it('refuses a start more than 400 km away', async () => {
   const { user, services, getItinerary } = await renderSetup();
   services.http.on('POST /travel-times', buildProblem(422, 'start_too_far'));

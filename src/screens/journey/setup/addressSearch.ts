@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 
 import { api, useSearchAddressesQuery, type AddressMatch } from '../../../api/generated';
 import { EMPTY_START_POINT, type StartPoint } from '../../../domain/journey';
+import { foldText } from '../../../lib';
 import type { AppThunk } from '../../../store/types';
 
 const DEBOUNCE_MS = 200;
@@ -47,11 +48,19 @@ export function useAddressSearch(query: string) {
   return { status, matches };
 }
 
+/** Returns whether `label` has every word of `query` that is too long to be an abbreviation. */
+function containsTypedWords(label: string, query: string): boolean {
+  const typedWords = foldText(query).match(/[a-z]{4,}/g) ?? [];
+  return typedWords.every(word => foldText(label).includes(word));
+}
+
 /**
- * Resolves typed text that the user did not pick from the suggestions. Returns null unless exactly
- * one place matches: the same street name exists in many suburbs.
+ * Resolves typed text that the user did not pick from the suggestions. The search is fuzzy and one
+ * street name exists in many towns, so only a sole match with the typed words is accepted unseen.
  */
-export function resolveTypedAddress(query: string): AppThunk<Promise<StartPoint | null>> {
+export function resolveTypedAddress(
+  query: string,
+): AppThunk<Promise<StartPoint | 'startAmbiguous' | 'startNotFound'>> {
   return async dispatch => {
     const { data, isError } = await dispatch(
       api.endpoints.searchAddresses.initiate(
@@ -61,8 +70,9 @@ export function resolveTypedAddress(query: string): AppThunk<Promise<StartPoint 
     );
     if (isError || !data) return createUnlocatedStartPoint(query);
 
-    const exactMatches = data.addresses.filter(match => match.matchPrecision === 'address');
-    const [match, ...otherMatches] = exactMatches.length > 0 ? exactMatches : data.addresses;
-    return match && otherMatches.length === 0 ? convertMatchToStartPoint(match) : null;
+    const [match, ...otherMatches] = data.addresses;
+    if (!match) return 'startNotFound';
+    const isCertain = otherMatches.length === 0 && containsTypedWords(match.label, query);
+    return isCertain ? convertMatchToStartPoint(match) : 'startAmbiguous';
   };
 }

@@ -19,7 +19,8 @@ import { useTravelLookup } from './useTravelLookup';
 export type SetupEdit = (itinerary: Itinerary) => Itinerary;
 
 /** What stopped a save, and so what the form must ask for next. */
-export type SetupProblem = 'startMissing' | 'startAmbiguous' | 'startTooFar' | 'travel' | 'bag';
+export type SetupProblem =
+  'startMissing' | 'startNotFound' | 'startAmbiguous' | 'startTooFar' | 'travel' | 'bag';
 
 /** Waits for the server only when no travel minutes are known for the route. */
 function findTravelProblem(itinerary: Itinerary): AppThunk<Promise<SetupProblem | null>> {
@@ -68,10 +69,10 @@ export function useJourneySetup(baseJourney: Journey, onSaved: () => void) {
   async function trySave(edited: Itinerary): Promise<SetupProblem | null> {
     let candidate = edited;
     if (query?.trim()) {
-      const startPoint = await dispatch(resolveTypedAddress(query));
-      if (!startPoint) return 'startAmbiguous';
-      selectStartPoint(startPoint);
-      candidate = applySettings(candidate, startPoint);
+      const startOrProblem = await dispatch(resolveTypedAddress(query));
+      if (typeof startOrProblem === 'string') return startOrProblem;
+      selectStartPoint(startOrProblem);
+      candidate = applySettings(candidate, startOrProblem);
     } else if (query !== null) {
       return 'startMissing';
     }
