@@ -14,5 +14,5 @@ export interface SessionIdentity {
 /** Every slice that holds member data resets on this action. */
 export const signedOut = createAction('session/signedOut');
 
-/** Follows `signedOut` when the server, rather than the user, ended the session. */
+/** Precedes `signedOut` when the server, rather than the user, ended the session. */
 export const sessionRevoked = createAction('session/revoked');

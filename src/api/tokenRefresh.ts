@@ -83,8 +83,8 @@ async function refreshTokens(
   if (!session.isCurrent()) return { error: SESSION_ENDED_ERROR };
 
   if (!result || result.error?.status === 401) {
-    session.dispatch(signedOut());
     session.dispatch(sessionRevoked());
+    session.dispatch(signedOut());
     await tokenStorage.clear();
     return { error: SESSION_ENDED_ERROR };
   }

@@ -28,7 +28,10 @@ const sessionSlice = createSlice({
         user,
         generation: state.generation + 1,
       }))
-      .addCase(signedOut, state => ({ ...initialState, generation: state.generation + 1 }))
+      .addCase(signedOut, state => {
+        state.user = null;
+        state.generation += 1;
+      })
       .addCase(sessionRevoked, state => {
         state.hasRevocationNotice = true;
       })

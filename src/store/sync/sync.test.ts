@@ -5,6 +5,7 @@ import { signInTestUser } from '../../../test/builders/user';
 import { createDeferred } from '../../../test/createDeferred';
 import { buildProblem, NETWORK_ERROR } from '../../../test/FakeHttpServer';
 import { startTestRuntime } from '../../../test/startTestRuntime';
+import { selectIsSignedIn } from '../session/sessionSelectors';
 import { signOut } from '../session/sessionThunks';
 import { selectFollows } from '../trips/tripsSelectors';
 import { itinerarySaved } from '../trips/tripsSlice';
@@ -181,6 +182,69 @@ describe('the edit queue', () => {
     expect(http.getRequests(`DELETE /follows/${SYDNEY_ID}`)).toMatchObject([
       { params: { deletedAt: '2027-01-11T21:00:00.000Z' } },
     ]);
+  });
+});
+
+describe('a revoked session', () => {
+  /** Answers `route` and the refresh with 401, syncs, and returns once the member is signed out. */
+  async function revokeSessionDuring(route, { store, http }) {
+    http
+      .on(route, buildProblem(401, 'unauthenticated'))
+      .on('POST /auth/refresh', buildProblem(401, 'invalid_refresh_token'));
+    await store.dispatch(syncTrips());
+    await waitFor(() => expect(selectIsSignedIn(store.getState())).toBe(false));
+    http.requests.length = 0;
+  }
+
+  async function startRevokedWithQueuedFollow() {
+    const member = await startSyncedMember();
+    member.isOnline.set(false);
+    member.store.dispatch(followFlight(SYDNEY_ID));
+    member.isOnline.set(true);
+    await revokeSessionDuring(`PUT /follows/${SYDNEY_ID}`, member);
+    member.http.on(`PUT /follows/${SYDNEY_ID}`, null);
+    return member;
+  }
+
+  it("shows none of the member's trips", async () => {
+    const { store } = await startRevokedWithQueuedFollow();
+
+    expect(listFollowedIds(store)).toEqual([]);
+  });
+
+  it('uploads its queued edits when the same member signs in again', async () => {
+    const { store, http } = await startRevokedWithQueuedFollow();
+
+    await signInTestUser(store);
+    await store.dispatch(syncTrips());
+
+    expect(listUploads(http)).toEqual([`PUT /follows/${SYDNEY_ID}`]);
+  });
+
+  it("uploads none of its edits to another member's account", async () => {
+    const { store, http } = await startRevokedWithQueuedFollow();
+
+    await signInTestUser(store, { id: '00000000-0000-4000-8000-000000000002' });
+    await store.dispatch(syncTrips());
+
+    expect(listUploads(http)).toEqual([]);
+  });
+
+  it('uploads guest trips whose merge was never acknowledged', async () => {
+    const { services, store } = await startTestRuntime();
+    const { http } = services;
+    store.dispatch(itinerarySaved(buildItinerary()));
+    http.on('POST /follows/merge', NETWORK_ERROR);
+    await signInTestUser(store);
+    await store.dispatch(syncTrips());
+    await revokeSessionDuring('POST /follows/merge', { store, http });
+    serveFollows(http, []);
+    http.on(`PUT /itineraries/${SYDNEY_ID}`, null);
+
+    await signInTestUser(store);
+    await store.dispatch(syncTrips());
+
+    expect(listUploads(http)).toEqual([`PUT /itineraries/${SYDNEY_ID}`]);
   });
 });
 

@@ -3,10 +3,11 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { MILLISECONDS_PER_MINUTE } from '../../lib';
 import { selectIsForeground, selectIsOnline } from '../device/deviceSelectors';
 import { appForegrounded, appStarted, connectionRestored } from '../device/deviceSlice';
-import { signedIn } from '../session/sessionActions';
-import { selectIsSignedIn } from '../session/sessionSelectors';
+import { sessionRevoked, signedIn } from '../session/sessionActions';
+import { selectCurrentUser, selectIsSignedIn } from '../session/sessionSelectors';
 import type { AppStartListening, RootState } from '../types';
-import { editQueued } from './syncSlice';
+import { listUnsyncedEdits } from './syncSelectors';
+import { editQueued, editsRetained } from './syncSlice';
 import { syncTrips } from './syncThunks';
 import { createTripEdit } from './tripEdits';
 
@@ -23,6 +24,15 @@ export function registerSyncListeners(startListening: AppStartListening): void {
     effect(action, { dispatch, getOriginalState, extra }) {
       const edit = createTripEdit(action, getOriginalState(), extra.clock.now());
       if (edit) dispatch(editQueued(edit));
+    },
+  });
+
+  // Unlike a sign-out, a revocation gives the member no chance to sync first.
+  startListening({
+    actionCreator: sessionRevoked,
+    effect(_action, { dispatch, getState }) {
+      const user = selectCurrentUser(getState());
+      if (user) dispatch(editsRetained({ userId: user.id, edits: listUnsyncedEdits(getState()) }));
     },
   });
 

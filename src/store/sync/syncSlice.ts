@@ -11,6 +11,11 @@ export type TripEdit = { flightId: string } & (
   | { kind: 'deleteFollow' | 'deleteItinerary'; deletedAt: string }
 );
 
+export interface RetainedEdits {
+  userId: string;
+  edits: TripEdit[];
+}
+
 export interface SyncState {
   /** False until the server acknowledges the trips that were on the device at sign-in. */
   hasMerged: boolean;
@@ -18,6 +23,8 @@ export interface SyncState {
   queue: { id: number; edit: TripEdit }[];
   nextEditId: number;
   hasLastSyncFailed: boolean;
+  /** What a revoked session had not uploaded. Only that member's next sign-in queues it again. */
+  retained: RetainedEdits | null;
 }
 
 const initialState: SyncState = {
@@ -25,6 +32,7 @@ const initialState: SyncState = {
   queue: [],
   nextEditId: 1,
   hasLastSyncFailed: false,
+  retained: null,
 };
 
 const syncSlice = createSlice({
@@ -49,13 +57,23 @@ const syncSlice = createSlice({
     mergeAcknowledged(state) {
       state.hasMerged = true;
     },
+    editsRetained(state, action: PayloadAction<RetainedEdits>) {
+      state.retained = action.payload;
+    },
   },
   extraReducers: builder => {
-    builder.addCase(signedIn, () => initialState).addCase(signedOut, () => initialState);
+    builder
+      .addCase(signedIn, ({ retained }, { payload: user }) => {
+        const edits = retained?.userId === user.id ? retained.edits : [];
+        const queue = edits.map((edit, index) => ({ id: index + 1, edit }));
+        return { ...initialState, queue, nextEditId: queue.length + 1 };
+      })
+      .addCase(signedOut, ({ retained }) => ({ ...initialState, retained }));
   },
 });
 
-export const { editQueued, editAcknowledged, mergeAcknowledged, syncFinished } = syncSlice.actions;
+export const { editQueued, editAcknowledged, editsRetained, mergeAcknowledged, syncFinished } =
+  syncSlice.actions;
 export const createSyncReducer = persistSlice(syncSlice, {
   version: 1,
   transientKeys: ['hasLastSyncFailed'],
