@@ -7,13 +7,13 @@ const CODE_MAIL_TEXT = {
     subject: 'Your Godwit sign-up code',
     heading: 'Confirm your email',
     instruction: 'Enter this code in Godwit to finish creating your account.',
-    footnote: "If you didn't sign up, ignore this email. No account has been created.",
+    footnote: 'If you didn’t sign up, ignore this email. No account has been created.',
   },
   password_reset: {
     subject: 'Your Godwit password reset code',
     heading: 'Reset your password',
     instruction: 'Enter this code in Godwit to choose a new password.',
-    footnote: "If you didn't ask for this, ignore this email. Your password hasn't changed.",
+    footnote: 'If you didn’t ask for this, ignore this email. Your password hasn’t changed.',
   },
 };
 
@@ -31,12 +31,12 @@ export function buildExistingAccountMail(email: string): Mail {
   return {
     to: email,
     subject: 'You already have a Godwit account',
-    heading: "You're already a member",
+    heading: 'You’re already a member',
     paragraphs: [
       'Someone tried to create a Godwit account with this email address, but it already has one.',
-      'If that was you, sign in with your existing password, or choose "Forgot password?" in the app.',
+      'If that was you, sign in with your existing password, or choose “Forgot password?” in the app.',
     ],
-    footnote: "If it wasn't you, ignore this email. Your account hasn't changed.",
+    footnote: 'If it wasn’t you, ignore this email. Your account hasn’t changed.',
   };
 }
 
@@ -47,6 +47,6 @@ export function buildPasswordChangedMail(email: string): Mail {
     heading: 'Password changed',
     paragraphs: ['Your password was changed, and your other devices were signed out.'],
     footnote:
-      'If this wasn\'t you, choose "Forgot password?" in the app now to secure your account.',
+      'If this wasn’t you, choose “Forgot password?” in the app now to secure your account.',
   };
 }
