@@ -20,6 +20,9 @@ const SIGN_INS_PER_IP_ADDRESS: RateLimit = {
 // The redirect prefixes `/admin`, so a path that starts with a word cannot leave this origin.
 const RETURN_PATH_PATTERN = /^\/\w/;
 
+const UNSAVED_FORM_MESSAGE =
+  'You had been signed out, so that change was not saved. Sign in, then make it again.';
+
 const signInFields = {
   email: createEmailField('username'),
   password: createCurrentPasswordField('Password'),
@@ -30,9 +33,10 @@ export function createSignInRouter(context: ServerContext): Router {
   const router = Router();
 
   router.get('/sign-in', async (request, response) => {
+    const refusal = readQuery(request).unsaved && UNSAVED_FORM_MESSAGE;
     const result = (await findSignedInStaff(context, request))
       ? { redirectPath: getReturnPath(request) }
-      : { view: 'sign-in', data: { form: createForm(signInFields) } };
+      : { view: 'sign-in', data: { form: { ...createForm(signInFields), refusal } } };
     await sendResponse(context, response, result);
   });
 

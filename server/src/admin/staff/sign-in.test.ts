@@ -114,6 +114,15 @@ describe('a session', () => {
 
     await operator.get('/overview').expect(303);
   });
+
+  it('says that a form sent after it ended was not saved', async () => {
+    const { operator, clock } = await createAdminContext();
+    clock.advanceMinutes(12 * 60);
+
+    const response = await operator.post('/screening', { terminal: 'I', waitMin: 20 }).redirects(1);
+
+    expect(getPageText(response)).toContain('that change was not saved');
+  });
 });
 
 describe('with the release dependencies', () => {

@@ -17,8 +17,8 @@ export function createSignInGuard(context: ServerContext): RequestHandler {
     response.locals.staff = await findSignedInStaff(context, request);
     if (response.locals.staff) return next();
 
-    const hasReturnPath = request.method === 'GET' && request.path !== '/';
-    const query = hasReturnPath ? `?${new URLSearchParams({ next: request.url })}` : '';
+    if (request.method === 'POST') return response.redirect(303, '/admin/sign-in?unsaved=1');
+    const query = request.path === '/' ? '' : `?${new URLSearchParams({ next: request.url })}`;
     response.redirect(303, `/admin/sign-in${query}`);
   };
 }
