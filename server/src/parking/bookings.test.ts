@@ -119,6 +119,25 @@ describe('PATCH /bookings/{id}', () => {
 });
 
 describe("another member's booking", () => {
+  it('is not listed', async () => {
+    const testContext = await createParkingContext();
+    await testContext.bookAndPay();
+    const otherClient = createBookingClient(testContext, await createMember(testContext.context));
+
+    expect(await otherClient.listBookings()).toEqual([]);
+  });
+
+  it('is not returned for its idempotency key', async () => {
+    const testContext = await createParkingContext();
+    const key = randomUUID();
+    const { body: booking } = await testContext.createBooking({}, key).expect(201);
+    const otherClient = createBookingClient(testContext, await createMember(testContext.context));
+
+    const response = await otherClient.createBooking({}, key).expect(201);
+
+    expect(response.body.id).not.toBe(booking.id);
+  });
+
   it('is 404 on every route', async () => {
     const testContext = await createParkingContext();
     const { id } = await testContext.bookAndPay();

@@ -117,6 +117,15 @@ describe('GET /rewards/transactions', () => {
     expect(secondPage).toMatchObject({ transactions: [{ delta: 1 }], nextCursor: null });
   });
 
+  it('omits another member’s transactions', async () => {
+    const { testContext, member } = await setUpMember({ pointsBalance: 100 });
+    await createRewardsMember(testContext, { pointsBalance: 7 });
+
+    const { body } = await member.sendGet('/rewards/transactions');
+
+    expect(body.transactions).toMatchObject([{ delta: 100 }]);
+  });
+
   it.each(['cursor=abc', 'cursor=1e30', 'limit=0', 'limit=101'])(
     'answers 400 for %s',
     async query => {
