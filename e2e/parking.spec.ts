@@ -157,8 +157,8 @@ test.describe('a payment that times out', () => {
     await expectHeading(page, 'Time ran out');
 
     await page.evaluate(() => window.godwitPreview.payments.resolveTimeout('captured'));
-    await server.runJob('reconcile_payments');
-    await server.runJob('retry_refunds');
+    await server.runJob('reconcile-payments');
+    await server.runJob('retry-refunds');
 
     expect(await listGatewayIntents(server)).toMatchObject([{ refundedCents: 6000 }]);
   });

@@ -54,7 +54,7 @@ async function insertFailures(server: TestServer) {
   await runSql(
     server,
     `select graphile_worker.permanently_fail_jobs(
-      array[(graphile_worker.add_job('send_mail', run_at => 'infinity')).id],
+      array[(graphile_worker.add_job('send-mail', run_at => 'infinity')).id],
       'connect ECONNREFUSED 127.0.0.1:587');
     update payments set state = 'refund_pending', intent_id = 'unknown', last_error = 'Timed out'
     where sequence_number = 1;

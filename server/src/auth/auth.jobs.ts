@@ -3,7 +3,7 @@ import { deleteExpiredEmailCodes, sendEmailCodeJob } from './email-codes.service
 import { deleteExpiredSessions } from './sessions.service.js';
 
 export const deleteExpiredCredentialsJob = defineRecurringJob({
-  name: 'delete_expired_credentials',
+  name: 'delete-expired-credentials',
   getIntervalSeconds: () => 60 * 60,
   async run(context) {
     await deleteExpiredEmailCodes(context);

@@ -20,7 +20,7 @@ const EXPIRED_CODE_RETENTION_HOURS = 24;
 type CodeOwner = Pick<EmailCodeRow, 'email' | 'purpose'>;
 
 export const sendEmailCodeJob = defineJob({
-  name: 'send_email_code',
+  name: 'send-email-code',
   payloadSchema: z.object({ emailCodeId: z.uuid() }),
   run: (context, { emailCodeId }) => sendEmailCode(context, emailCodeId),
 });

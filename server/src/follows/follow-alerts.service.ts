@@ -12,7 +12,7 @@ import { compareWithBaseline } from './flight-changes.js';
 import { follows } from './follows.table.js';
 
 export const emailFlightFollowersJob = defineJob({
-  name: 'email_flight_followers',
+  name: 'email-flight-followers',
   payloadSchema: z.object({ flightId: z.string() }),
   run: (context, { flightId }) => emailFlightFollowers(context, flightId),
 });

@@ -7,7 +7,7 @@ import { mailSchema, type Mail } from './mail.dto.js';
 export type { Mail };
 
 export const sendMailJob = defineJob({
-  name: 'send_mail',
+  name: 'send-mail',
   payloadSchema: mailSchema,
   run: sendMail,
 });

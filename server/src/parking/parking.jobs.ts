@@ -7,18 +7,18 @@ import { notifyLateReturns } from './return-flights.service.js';
 // Each job finds its work from the state of the rows, so a crash at any point loses none.
 export const parkingJobs: Job[] = [
   defineRecurringJob({
-    name: 'reconcile_payments',
+    name: 'reconcile-payments',
     getIntervalSeconds: () => 15,
     run: reconcilePayments,
   }),
-  defineRecurringJob({ name: 'retry_refunds', getIntervalSeconds: () => 30, run: retryRefunds }),
+  defineRecurringJob({ name: 'retry-refunds', getIntervalSeconds: () => 30, run: retryRefunds }),
   defineRecurringJob({
-    name: 'complete_bookings',
+    name: 'complete-bookings',
     getIntervalSeconds: () => 60,
     run: completeBookings,
   }),
   defineRecurringJob({
-    name: 'notify_late_returns',
+    name: 'notify-late-returns',
     getIntervalSeconds: () => 60,
     run: notifyLateReturns,
   }),

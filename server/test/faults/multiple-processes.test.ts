@@ -12,7 +12,7 @@ async function startTwoProcesses() {
 
 async function countQueuedMails({ database }) {
   const { rowCount } = await database.execute(
-    sql`select from graphile_worker.jobs where task_identifier = 'send_mail'`,
+    sql`select from graphile_worker.jobs where task_identifier = 'send-mail'`,
   );
   return rowCount;
 }

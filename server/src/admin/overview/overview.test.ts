@@ -76,7 +76,7 @@ describe('a failed job', () => {
   it('runs again when retried', async () => {
     const { operator, runDueJobs, sentMails } = await createFailedMailContext();
 
-    await operator.post('/overview/jobs/send_mail/retry');
+    await operator.post('/overview/jobs/send-mail/retry');
     await runDueJobs();
 
     expect(sentMails).toHaveLength(1);
@@ -85,7 +85,7 @@ describe('a failed job', () => {
   it('is not discarded while it has attempts left', async () => {
     const { operator } = await createFailedMailContext();
 
-    await operator.post('/overview/jobs/send_mail/discard');
+    await operator.post('/overview/jobs/send-mail/discard');
 
     expect(await operator.getText('/overview')).toContain('1 retrying');
   });
@@ -95,7 +95,7 @@ describe('a failed job', () => {
     await context.database.execute(sql`
       select graphile_worker.permanently_fail_jobs(array(select id from graphile_worker.jobs))`);
 
-    await operator.post('/overview/jobs/send_mail/discard');
+    await operator.post('/overview/jobs/send-mail/discard');
 
     expect(await operator.getText('/overview')).toContain('No email or scheduled task is stuck.');
   });

@@ -56,7 +56,7 @@ export function formatInitials(name: string): string {
   return initials.slice(0, 2).join('').toUpperCase();
 }
 
-/** Formats `send_mail` as `Send mail`. */
+/** Formats `send-mail` as `Send mail`. */
 export function formatIdentifier(identifier: string): string {
-  return identifier.charAt(0).toUpperCase() + identifier.slice(1).replaceAll('_', ' ');
+  return identifier.charAt(0).toUpperCase() + identifier.slice(1).replace(/[-_]/g, ' ');
 }
