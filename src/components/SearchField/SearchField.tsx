@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles, radii, spacing } from '../../theme';
@@ -13,11 +13,37 @@ interface SearchFieldProps extends Omit<TextFieldProps, 'style' | 'onFocus' | 'o
   label: string;
   value: string;
   onChangeText: (text: string) => void;
+  onFocusChange?: (isFocused: boolean) => void;
 }
 
-export function SearchField({ label, value, onChangeText, ...props }: SearchFieldProps) {
+const ClearButton = memo(function ClearButton({
+  onChangeText,
+}: Pick<SearchFieldProps, 'onChangeText'>) {
+  return (
+    <IconButton
+      variant="plain"
+      icon="close-circle"
+      label="Clear search"
+      onPress={() => onChangeText('')}
+    />
+  );
+});
+
+export const SearchField = memo(function SearchField({
+  label,
+  value,
+  onChangeText,
+  onFocusChange,
+  ...props
+}: SearchFieldProps) {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+
+  function changeFocus(hasFocus: boolean) {
+    setIsFocused(hasFocus);
+    onFocusChange?.(hasFocus);
+  }
+
   return (
     <View style={[styles.frame, isFocused && styles.focused]}>
       <Icon name="magnify" color="textSecondary" />
@@ -31,21 +57,14 @@ export function SearchField({ label, value, onChangeText, ...props }: SearchFiel
         maxLength={MAXIMUM_QUERY_LENGTH}
         value={value}
         onChangeText={onChangeText}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
+        onFocus={() => changeFocus(true)}
+        onBlur={() => changeFocus(false)}
         {...props}
       />
-      {value !== '' && (
-        <IconButton
-          variant="plain"
-          icon="close-circle"
-          label="Clear search"
-          onPress={() => onChangeText('')}
-        />
-      )}
+      {value !== '' && <ClearButton onChangeText={onChangeText} />}
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   frame: {

@@ -33,8 +33,13 @@ function getBoardTimeMs(flight: Flight): number {
  * moves. `earlierStartMs` is the start that reveals the previous two hours of flights, if any.
  */
 export function splitBoard(flights: Flight[], startMs: number) {
-  const listedFlights = flights.filter(flight => getBoardTimeMs(flight) >= startMs);
-  const earlierTimes = flights.map(getBoardTimeMs).filter(timeMs => timeMs < startMs);
+  const listedFlights: Flight[] = [];
+  const earlierTimes: number[] = [];
+  for (const flight of flights) {
+    const timeMs = getBoardTimeMs(flight);
+    if (timeMs >= startMs) listedFlights.push(flight);
+    else earlierTimes.push(timeMs);
+  }
   const earlierStartMs =
     earlierTimes.length > 0 ? Math.max(...earlierTimes) - EARLIER_STEP_MS : null;
   return { listedFlights, earlierStartMs };

@@ -16,13 +16,16 @@ import type { BoardListing } from './useListedFlights';
 // Each search and board starts from its first row.
 const SCROLL_ANCHORING = { disabled: true };
 
-/** Points rendered beyond the viewport. Every extra row is also paid for on each keystroke. */
-const DRAW_DISTANCE = 140;
+// A keystroke re-renders every mounted row, so few are kept outside the viewport while typing.
+// Dragging the list dismisses the keyboard, which restores the distance that scrolling needs.
+const DRAW_DISTANCES = { typing: 0, scrolling: 250 };
+const RECYCLE_POOL_SIZE = 1;
 
 interface BoardListProps extends BoardListing {
   listRef: Ref<FlashListRef<Flight>>;
   boardQuery: BoardQuery;
   today: DateKey;
+  isTyping: boolean;
   emptyState: ReactElement | null;
   onSelectBoard: (query: BoardQuery) => void;
   onRefresh: () => Promise<void>;
@@ -32,12 +35,29 @@ function getFlightKey(flight: Flight): string {
   return flight.id;
 }
 
+const TomorrowButton = memo(function TomorrowButton({
+  direction,
+  today,
+  onSelectBoard,
+}: Pick<BoardQuery, 'direction'> & Pick<BoardListProps, 'today' | 'onSelectBoard'>) {
+  return (
+    <Button
+      variant="text"
+      size="medium"
+      icon="arrow-down"
+      label={`Tomorrow’s ${direction}s`}
+      onPress={() => onSelectBoard({ direction, date: addDaysToDateKey(today, 1) })}
+    />
+  );
+});
+
 export const BoardList = memo(function BoardList({
   listRef,
   flights,
   matchedCodeshares,
   boardQuery,
   today,
+  isTyping,
   emptyState,
   onSelectBoard,
   onShowEarlier,
@@ -84,21 +104,16 @@ export const BoardList = memo(function BoardList({
       }
       ListFooterComponent={
         date === today && flights.length > 0 ? (
-          <Button
-            variant="text"
-            size="medium"
-            icon="arrow-down"
-            label={`Tomorrow’s ${direction}s`}
-            onPress={() => onSelectBoard({ direction, date: addDaysToDateKey(today, 1) })}
-          />
+          <TomorrowButton direction={direction} today={today} onSelectBoard={onSelectBoard} />
         ) : null
       }
       ListEmptyComponent={emptyState}
       contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom: bottomClearance }}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={isTyping ? DRAW_DISTANCES.typing : DRAW_DISTANCES.scrolling}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={SCROLL_ANCHORING}
+      maxItemsInRecyclePool={RECYCLE_POOL_SIZE}
       refreshControl={refreshControl}
     />
   );

@@ -13,13 +13,19 @@ export interface FlightBoardProps {
   boardQuery: BoardQuery;
   today: DateKey;
   searchText: string;
+  /** Whether the search field has focus. */
+  isTyping: boolean;
   onSelectBoard: (query: BoardQuery) => void;
   onClearSearch: () => void;
   onRefresh: () => Promise<void>;
 }
 
 /** The scrolling part of the Flights screen. A search with the same result leaves it untouched. */
-export const FlightBoard = memo(function FlightBoard({ onRefresh, ...props }: FlightBoardProps) {
+export const FlightBoard = memo(function FlightBoard({
+  isTyping,
+  onRefresh,
+  ...props
+}: FlightBoardProps) {
   const { boardQuery, today, searchText, onSelectBoard } = props;
   const listing = useListedFlights(boardQuery, searchText);
   const listRef = useRef<FlashListRef<Flight>>(null);
@@ -35,6 +41,7 @@ export const FlightBoard = memo(function FlightBoard({ onRefresh, ...props }: Fl
       listRef={listRef}
       boardQuery={boardQuery}
       today={today}
+      isTyping={isTyping}
       emptyState={
         listing.flights.length === 0 ? (
           <EmptyBoard onRetry={() => void onRefresh()} {...props} />

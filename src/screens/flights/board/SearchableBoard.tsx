@@ -5,7 +5,10 @@ import { SearchField } from '../../../components';
 import { spacing } from '../../../theme';
 import { FlightBoard, type FlightBoardProps } from './FlightBoard';
 
-interface SearchableBoardProps extends Omit<FlightBoardProps, 'searchText' | 'onClearSearch'> {
+interface SearchableBoardProps extends Omit<
+  FlightBoardProps,
+  'searchText' | 'isTyping' | 'onClearSearch'
+> {
   /** Pinned between the search field and the list. */
   banner: ReactNode;
 }
@@ -15,6 +18,7 @@ export function SearchableBoard({ banner, ...props }: SearchableBoardProps) {
   const [typedText, setTypedText] = useState('');
   // The field echoes each key before the list renders its result.
   const searchText = useDeferredValue(typedText.trim());
+  const [isTyping, setIsTyping] = useState(false);
   const clearSearch = useCallback(() => setTypedText(''), []);
 
   return (
@@ -25,10 +29,16 @@ export function SearchableBoard({ banner, ...props }: SearchableBoardProps) {
           placeholder="Flight number, airline or city"
           value={typedText}
           onChangeText={setTypedText}
+          onFocusChange={setIsTyping}
         />
         {banner}
       </View>
-      <FlightBoard searchText={searchText} onClearSearch={clearSearch} {...props} />
+      <FlightBoard
+        searchText={searchText}
+        isTyping={isTyping}
+        onClearSearch={clearSearch}
+        {...props}
+      />
     </>
   );
 }
