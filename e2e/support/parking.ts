@@ -40,10 +40,14 @@ export async function listGatewayIntents(server: TestServer) {
   return (await server.api.get('/dev/payment-intents')).data.intents;
 }
 
-/** Books and pays through the API: by default 72 hours of long stay from 20 Jan, for $60. */
-export async function createPaidBooking(
+interface Member {
+  headers: Record<string, string>;
+}
+
+/** Books through the API: by default 72 hours of long stay from 20 Jan, for $60. */
+export async function createUnpaidBooking(
   { api }: TestServer,
-  { headers }: { headers: Record<string, string> },
+  { headers }: Member,
   overrides: Partial<CreateBookingRequest> = {},
 ): Promise<Booking> {
   const request = {
@@ -59,6 +63,16 @@ export async function createPaidBooking(
     { ...request, expectedTotalCents: quote.totalCents },
     { headers: { ...headers, 'Idempotency-Key': randomUUID() } },
   );
+  return booking;
+}
+
+export async function createPaidBooking(
+  server: TestServer,
+  { headers }: Member,
+  overrides?: Partial<CreateBookingRequest>,
+): Promise<Booking> {
+  const { api } = server;
+  const booking = await createUnpaidBooking(server, { headers }, overrides);
   const { data: intent } = await api.post(
     `/bookings/${booking.id}/payment-intent`,
     {},
