@@ -43,7 +43,11 @@ export const bookingRoutes = [
     body: createBookingSchema,
     response: bookingSchema,
     successStatus: 201,
-    errors: { 409: '`price_changed`', 422: KEY_REUSED, 503: '`payment_unavailable`' },
+    errors: {
+      409: '`price_changed`. `payment_in_progress`: an earlier booking is still being paid',
+      422: KEY_REUSED,
+      503: '`payment_unavailable`',
+    },
     handle({ context, member, headers, body }) {
       requireGateway(context);
       const userId = member.id;

@@ -44,6 +44,7 @@ export async function createBooking(
   transaction: Transaction,
   { userId, request, now }: { userId: string; request: CreateBookingRequest; now: Date },
 ): Promise<Booking> {
+  await requireNoProcessingPayment(transaction, userId);
   const { product, stay, basis } = await resolveStay(transaction, request, now);
   const plate = request.plate ?? null;
   const plateErrors = findPlateErrors(product.kind, plate);
@@ -108,6 +109,23 @@ export function requireActiveBooking({ id, state, exitAt }: BookingRow, now: Dat
   if (state === 'confirmed' && now < exitAt) return;
   const detail = `Booking ${id} is ${state}, with exitAt ${exitAt.toISOString()}`;
   throw new ProblemError(409, 'booking_not_active', detail);
+}
+
+/** The app checks this too, but another device or a new session does not know of the payment. */
+async function requireNoProcessingPayment(executor: Executor, userId: string): Promise<void> {
+  const [booking] = await executor
+    .select({ id: bookings.id })
+    .from(bookings)
+    .where(
+      and(
+        eq(bookings.userId, userId),
+        eq(bookings.state, 'pending'),
+        eq(bookings.isPaymentProcessing, true),
+      ),
+    );
+  if (!booking) return;
+  const detail = `The payment of booking ${booking.id} has no result yet`;
+  throw new ProblemError(409, 'payment_in_progress', detail);
 }
 
 function validatePlateChange(booking: BookingRow, plate: string | null, now: Date): void {

@@ -3,7 +3,7 @@ import { ProblemError } from '../http/problem.js';
 import { cancelIntent, ensureIntent, fetchIntentStatus } from '../payments/gateway.service.js';
 import { getPayment, listBookingPayments } from '../payments/payments.service.js';
 import { toBooking } from './booking-responses.js';
-import { findBooking, getMemberBooking, type MemberBookingKey } from './booking-rows.js';
+import { getMemberBooking, type MemberBookingKey } from './booking-rows.js';
 import type { Booking } from './bookings.dto.js';
 import { applyIntentStatus } from './reconciliation.service.js';
 
@@ -42,21 +42,23 @@ export async function confirmPayment(
 }
 
 /**
- * Gives up the booking's open payment, which deletes a pending booking or drops an extension.
+ * Gives up the booking's latest payment, which deletes a pending booking or drops an extension.
  *
- * @throws ProblemError with status 409 if the payment was, or may have been, captured.
+ * @throws ProblemError with status 409 if the payment was, or may have been, captured. That includes
+ * a capture that a job has already applied, since the caller would otherwise offer a second charge.
  */
 export async function abandonPayment(context: ServerContext, key: MemberBookingKey): Promise<void> {
-  const { openPaymentId } = await getMemberBooking(context.database, key);
-  if (openPaymentId === null) return;
+  const { database } = context;
+  const booking = await getMemberBooking(database, key);
+  const payment = (await listBookingPayments(database, booking.id)).at(-1);
+  if (!payment) return;
 
-  const payment = await getPayment(context.database, openPaymentId);
-  const status = await cancelIntent(context, payment);
-  await applyIntentStatus(context, payment, status);
-
-  const booking = await findBooking(context.database, key.bookingId);
-  if (status === 'captured' || booking?.openPaymentId === openPaymentId) {
-    const detail = `Payment ${openPaymentId} cannot be abandoned in status ${status ?? 'unknown'}`;
+  if (payment.state === 'open') {
+    await applyIntentStatus(context, payment, await cancelIntent(context, payment));
+  }
+  const { state } = await getPayment(database, payment.id);
+  if (state === 'open' || state === 'captured') {
+    const detail = `Payment ${payment.id} cannot be abandoned in state ${state}`;
     throw new ProblemError(409, 'payment_in_progress', detail);
   }
 }

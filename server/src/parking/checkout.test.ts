@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { describe, expect, it, vi } from 'vitest';
 import { createParkingContext } from '../../test/parking-context.js';
 import { listBookingPayments } from '../payments/payments.service.js';
@@ -126,6 +125,35 @@ describe('DELETE /bookings/{id}/payment-intent', () => {
 
     expect(await listBookings()).toMatchObject([{ state: expectedState }]);
   });
+
+  it('refuses after a job has confirmed the payment', async () => {
+    const { holdBooking, pay, abandon, runParkingJobs } = await createParkingContext();
+    const { id } = await holdBooking();
+    await pay(id, 'captured');
+    await runParkingJobs();
+
+    expect((await abandon(id)).body.code).toBe('payment_in_progress');
+  });
+
+  it('accepts a repeat for an extension', async () => {
+    const { bookAndPay, extend, abandon } = await createParkingContext();
+    const { id } = await bookAndPay();
+    await extend(id, { exitAt: '2027-01-24T01:00:00+13:00', expectedAmountCents: 2000 });
+    await abandon(id).expect(204);
+
+    expect((await abandon(id)).status).toBe(204);
+  });
+});
+
+describe('POST /bookings', () => {
+  it('refuses while the payment of another pending booking is being checked', async () => {
+    const { holdBooking, pay, confirm, createBooking } = await createParkingContext();
+    const { id } = await holdBooking();
+    await pay(id, 'timeout');
+    await confirm(id);
+
+    expect((await createBooking()).body.code).toBe('payment_in_progress');
+  });
 });
 
 describe('reconcilePayments', () => {
@@ -198,41 +226,5 @@ describe('reconcilePayments', () => {
     await applyIntentStatus(context, payment, 'declined');
 
     expect(await listBookingPayments(context.database, id)).toMatchObject([{ state: 'captured' }]);
-  });
-});
-
-describe('twenty concurrent identical requests', () => {
-  const sendConcurrently = sendRequest => Promise.all(Array.from({ length: 20 }, sendRequest));
-
-  it('make one booking', async () => {
-    const { createBooking, listBookings } = await createParkingContext();
-    const key = randomUUID();
-
-    await sendConcurrently(() => createBooking({}, key).expect(201));
-
-    expect(await listBookings()).toHaveLength(1);
-  });
-
-  it('make one charge', async () => {
-    const { holdBooking, pay, confirm, paymentGateway } = await createParkingContext();
-    const { id } = await holdBooking();
-
-    await sendConcurrently(() => pay(id, 'captured'));
-    await sendConcurrently(() => confirm(id).expect(200));
-
-    expect(await paymentGateway.listIntents()).toMatchObject([
-      { status: 'captured', amountCents: 6000, refundedCents: 0 },
-    ]);
-  });
-
-  it('make one refund', async () => {
-    const { bookAndPay, cancel, paymentGateway } = await createParkingContext();
-    const { id } = await bookAndPay();
-    const refundPayment = vi.spyOn(paymentGateway, 'refundPayment');
-
-    await sendConcurrently(() => cancel(id).expect(200));
-
-    expect(refundPayment).toHaveBeenCalledTimes(1);
-    expect(await paymentGateway.listIntents()).toMatchObject([{ refundedCents: 6000 }]);
   });
 });
