@@ -32,6 +32,11 @@ export function getDefaultEntry(arrivalTime: Date | null, earliestEntry: Date): 
   return new Date(Math.max(arrivalMs, earliestEntry.getTime()));
 }
 
+/** Ignores a gap under one picker step, which is finer than the journey's estimates. */
+export function isEntryAfterArrival(entryAt: Date, arrivalTime: Date): boolean {
+  return entryAt.getTime() - arrivalTime.getTime() >= PICKER_STEP_MS;
+}
+
 export function getDefaultExit(entryAt: Date, isPickup: boolean): Date {
   const hours = isPickup ? DEFAULT_PICKUP_HOURS : DEFAULT_TRIP_HOURS;
   return new Date(entryAt.getTime() + hours * MILLISECONDS_PER_HOUR);

@@ -7,6 +7,7 @@ import {
   getEarliestEntry,
   groupBookings,
   isCancellable,
+  isEntryAfterArrival,
 } from '.';
 
 describe('getBookingPhase', () => {
@@ -77,5 +78,16 @@ describe('getDefaultEntry', () => {
 
   it('is 09:00 in two days without a journey', () => {
     expect(getDefaultEntry(null, earliestEntry)).toEqual(new Date('2027-01-14T09:00+13:00'));
+  });
+});
+
+describe('isEntryAfterArrival', () => {
+  it.each([
+    ['11:41', false],
+    ['11:40', true],
+  ])('for an entry at 11:45 and an arrival at %s is %s', (clockTime, expected) => {
+    const arrivalTime = new Date(`2027-01-12T${clockTime}:00+13:00`);
+
+    expect(isEntryAfterArrival(new Date('2027-01-12T11:45:00+13:00'), arrivalTime)).toBe(expected);
   });
 });

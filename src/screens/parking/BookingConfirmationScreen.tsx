@@ -12,7 +12,12 @@ import {
 } from '../../components';
 import { calculateJourney, type JourneyInputs } from '../../domain/journey';
 import { useNow } from '../../hooks/useNow';
-import { formatDuration, formatTimeWithDay, MILLISECONDS_PER_MINUTE } from '../../lib';
+import {
+  formatDuration,
+  formatTimeWithDay,
+  isDeviceZoneDifferent,
+  MILLISECONDS_PER_MINUTE,
+} from '../../lib';
 import type { RootScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectBookingById } from '../../store/parking/parkingSelectors';
@@ -61,6 +66,7 @@ export function BookingConfirmationScreen({
         <Title align="center">You’re booked</Title>
         <Text variant="caption" align="center">
           {describeCodeUse(booking)}
+          {isDeviceZoneDifferent(now) && ' Times are Auckland time.'}
         </Text>
       </View>
       <CodeTicket code={booking.code} details={listTicketDetails(booking)} />

@@ -83,3 +83,11 @@ it('extends without a payment when the paid days cover the new exit', async () =
 
   expect(await screen.findByText('Extended to Sun 24 Jan, 10:00')).toBeOnTheScreen();
 });
+
+it('still shows the code after the exit time', async () => {
+  await renderDetail(
+    buildBooking({ entryAt: '2027-01-09T09:30:00+13:00', exitAt: '2027-01-12T09:30:00+13:00' }),
+  );
+
+  expect(await screen.findByRole('img', { name: 'QR code for K7M2-9QXD' })).toBeOnTheScreen();
+});

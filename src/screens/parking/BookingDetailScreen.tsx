@@ -85,10 +85,11 @@ export function BookingDetailScreen({ navigation, route }: RootScreenProps<'Book
           message="It goes to the card you paid with. Your bank may take a few working days to show it."
         />
       )}
+      {/* A traveller who overstays still needs the code to leave. */}
       <CodeTicket
         code={booking.code}
         details={listTicketDetails(booking)}
-        voidLabel={isCurrent ? null : isCancelled ? 'Cancelled' : 'Stay ended'}
+        voidLabel={isCancelled ? 'Cancelled' : null}
       />
       {isCurrent && <BookingActions booking={booking} hasStarted={phase === 'parked'} />}
       <Receipt booking={booking} />

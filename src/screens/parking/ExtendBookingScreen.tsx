@@ -93,7 +93,7 @@ function ExtensionForm({ booking, navigation }: { booking: Booking; navigation: 
   });
 
   async function submit() {
-    const result = await checkout.start();
+    const result = await checkout.submit();
     if (!result || result.pendingPayment) return;
     showToast({ message: `Extended to ${formatDateTime(result.exitAt)}` });
     navigation.dispatch(finishCheckout('BookingDetail', id));

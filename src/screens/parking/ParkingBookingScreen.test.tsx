@@ -10,6 +10,7 @@ import {
 } from '../../../test/builders/parking';
 import { buildProblem, NETWORK_ERROR } from '../../../test/FakeHttpServer';
 import { renderParking } from '../../../test/renderParking';
+import { selectBookings } from '../../store/parking/parkingSelectors';
 
 const CONTINUE = 'Continue to payment';
 
@@ -102,6 +103,18 @@ it('starts no second booking while an earlier payment is being checked', async (
 
   expect(await screen.findByRole('heading', { name: 'Checking your payment' })).toBeOnTheScreen();
   expect(http.getRequests('POST /bookings')).toEqual([]);
+});
+
+it('loads a payment that another device started, when the server refuses a second', async () => {
+  const { http, store, pressButton } = await renderForm({
+    responses: { 'POST /bookings': buildProblem(409, 'payment_in_progress') },
+  });
+  await screen.findByText('3 days × $20.00');
+  http.on('GET /bookings', { bookings: [buildPendingBooking()] });
+
+  await pressButton(CONTINUE);
+
+  await waitFor(() => expect(selectBookings(store.getState())).toMatchObject([{ id: BOOKING_ID }]));
 });
 
 it('warns about a booking on the same dates', async () => {

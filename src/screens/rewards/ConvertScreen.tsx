@@ -15,6 +15,7 @@ import {
   SectionHeader,
   Tag,
 } from '../../components';
+import { useRequest } from '../../hooks/useRequest';
 import { formatCount, formatNumber } from '../../lib';
 import type { RootScreenProps } from '../../navigation/types';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -23,7 +24,6 @@ import { convertPoints } from '../../store/rewards/rewardsThunks';
 import { VoucherSheet } from './codes/VoucherSheet';
 import { RewardsContent } from './RewardsContent';
 import { formatVoucherName, VOUCHER_ICON } from './rewardsText';
-import { useIdempotentRequest } from '../../hooks/useIdempotentRequest';
 
 function describeFailure(error: unknown): string {
   if (hasErrorCode(error, 'insufficient_points')) {
@@ -70,9 +70,7 @@ function Denominations({ rewards }: { rewards: Rewards }) {
   // The balance is captured with the choice: a refresh after a lost response already has the debit.
   const [choice, setChoice] = useState<(VoucherDenomination & { balance: number }) | null>(null);
   const [newVoucherId, setNewVoucherId] = useState<string | null>(null);
-  const request = useIdempotentRequest((valueCents: number, idempotencyKey) =>
-    dispatch(convertPoints(valueCents, idempotencyKey)),
-  );
+  const request = useRequest((valueCents: number) => dispatch(convertPoints(valueCents)));
   const validity = formatCount(rewards.voucherValidityMonths, 'month');
 
   function closeConfirmation() {

@@ -4,6 +4,11 @@ import { api, type Offer, type Rewards, type TierDetail } from '../../api/genera
 import { persistSlice } from '../persistSlice';
 import { signedOut } from '../session/sessionActions';
 
+interface UnansweredRequest {
+  idempotencyKey: string;
+  sentAt: string;
+}
+
 export interface RewardsState {
   /** Null for a guest, and until the first response. */
   summary: Rewards | null;
@@ -13,6 +18,8 @@ export interface RewardsState {
   offers: Offer[] | null;
   /** Public, so a sign-out keeps it. */
   tiers: TierDetail[];
+  /** Conversions and benefit uses that the server may have applied, by what they ask for. */
+  unansweredRequests: Record<string, UnansweredRequest>;
 }
 
 const initialState: RewardsState = {
@@ -21,6 +28,7 @@ const initialState: RewardsState = {
   hasRefreshFailed: false,
   offers: null,
   tiers: [],
+  unansweredRequests: {},
 };
 
 const rewardsSlice = createSlice({
@@ -35,6 +43,13 @@ const rewardsSlice = createSlice({
     },
     rewardsRequestFailed(state) {
       state.hasRefreshFailed = true;
+    },
+    spendRequested(state, action: PayloadAction<UnansweredRequest & { subject: string }>) {
+      const { subject, ...request } = action.payload;
+      state.unansweredRequests[subject] = request;
+    },
+    spendConfirmed(state, action: PayloadAction<{ subject: string }>) {
+      delete state.unansweredRequests[action.payload.subject];
     },
   },
   extraReducers: builder => {
@@ -52,6 +67,12 @@ const rewardsSlice = createSlice({
         if (!summary || summary.vouchers.some(({ id }) => id === voucher.id)) return;
         summary.vouchers.unshift(voucher);
         summary.pointsBalance -= voucher.pointsCost;
+        for (const denomination of summary.denominations) {
+          denomination.pointsShortfall = Math.max(
+            0,
+            denomination.pointsCost - summary.pointsBalance,
+          );
+        }
       })
       .addMatcher(issueBenefitPass.matchFulfilled, ({ summary }, { payload: pass }) => {
         if (!summary || summary.benefitPasses.some(({ id }) => id === pass.id)) return;
@@ -62,7 +83,13 @@ const rewardsSlice = createSlice({
   },
 });
 
-export const { rewardsRequested, rewardsReceived, rewardsRequestFailed } = rewardsSlice.actions;
+export const {
+  rewardsRequested,
+  rewardsReceived,
+  rewardsRequestFailed,
+  spendRequested,
+  spendConfirmed,
+} = rewardsSlice.actions;
 export const createRewardsReducer = persistSlice(rewardsSlice, {
   version: 1,
   transientKeys: ['hasRefreshFailed'],

@@ -1,7 +1,9 @@
+import { waitFor } from '@testing-library/react-native';
+
 import { buildOffer, buildRewards, buildVoucher } from '../../../test/builders/rewards';
 import { buildSignedInState } from '../../../test/builders/user';
 import { createTestServices } from '../../../test/createTestServices';
-import { NETWORK_ERROR } from '../../../test/FakeHttpServer';
+import { buildProblem, NETWORK_ERROR, TIMEOUT_ERROR } from '../../../test/FakeHttpServer';
 import { startTestRuntime } from '../../../test/startTestRuntime';
 import { signedOut } from '../session/sessionActions';
 import { selectCurrentOffers, selectRewards } from './rewardsSelectors';
@@ -19,7 +21,7 @@ async function startMemberRuntime() {
 it('keeps a new voucher across a restart when the connection drops after the conversion', async () => {
   const { store, services, flushStorage, stop } = await startMemberRuntime();
   services.http.on('POST /vouchers/convert', buildVoucher()).on('GET /rewards', NETWORK_ERROR);
-  await store.dispatch(convertPoints(2000, 'key-1'));
+  await store.dispatch(convertPoints(2000));
   await flushStorage();
   stop();
 
@@ -35,10 +37,85 @@ it('debits the stored balance once when a retry returns a voucher that is alread
   const { store, services } = await startMemberRuntime();
   services.http.on('POST /vouchers/convert', buildVoucher()).on('GET /rewards', NETWORK_ERROR);
 
-  await store.dispatch(convertPoints(2000, 'key-1'));
-  await store.dispatch(convertPoints(2000, 'key-1'));
+  await store.dispatch(convertPoints(2000));
+  await store.dispatch(convertPoints(2000));
 
   expect(selectRewards(store.getState())).toMatchObject({ pointsBalance: 500, vouchers: [{}] });
+});
+
+it('recalculates the shortfalls when the connection drops after the conversion', async () => {
+  const { store, services } = await startMemberRuntime();
+  services.http.on('POST /vouchers/convert', buildVoucher()).on('GET /rewards', NETWORK_ERROR);
+
+  await store.dispatch(convertPoints(2000));
+
+  expect(selectRewards(store.getState()).denominations).toMatchObject([
+    { pointsShortfall: 1500 },
+    { pointsShortfall: 3500 },
+  ]);
+});
+
+it('refreshes again when a refresh from before the conversion arrives after it', async () => {
+  const { store, services } = await startMemberRuntime();
+  let sendStaleRewards;
+  let staleRefresh;
+  services.http
+    .on('GET /rewards', () => new Promise(resolve => (sendStaleRewards = resolve)))
+    .on('POST /vouchers/convert', () => {
+      staleRefresh = store.dispatch(refreshRewards());
+      return buildVoucher();
+    });
+  await store.dispatch(convertPoints(2000));
+  await waitFor(() => expect(sendStaleRewards).toBeDefined());
+  services.http.on('GET /rewards', buildRewards({ pointsBalance: 500 }));
+
+  sendStaleRewards(buildRewards());
+  await staleRefresh;
+
+  await waitFor(() => expect(selectRewards(store.getState()).pointsBalance).toBe(500));
+});
+
+describe('the idempotency key of a conversion that timed out', () => {
+  async function failConversion({ store, services }, failure = TIMEOUT_ERROR) {
+    services.http.on('POST /vouchers/convert', failure);
+    await expect(store.dispatch(convertPoints(2000))).rejects.toBeDefined();
+  }
+
+  function countDistinctKeys({ services }) {
+    const requests = services.http.getRequests('POST /vouchers/convert');
+    return new Set(requests.map(({ headers }) => headers['idempotency-key'])).size;
+  }
+
+  it('is repeated after a restart', async () => {
+    const runtime = await startMemberRuntime();
+    await failConversion(runtime);
+    await runtime.flushStorage();
+    runtime.stop();
+
+    await failConversion(await startTestRuntime({ services: runtime.services }));
+
+    expect(countDistinctKeys(runtime)).toBe(1);
+  });
+
+  it('is repeated after a retry that was rate limited', async () => {
+    const runtime = await startMemberRuntime();
+    await failConversion(runtime);
+    await failConversion(runtime, buildProblem(429, 'rate_limited'));
+
+    await failConversion(runtime);
+
+    expect(countDistinctKeys(runtime)).toBe(1);
+  });
+
+  it('is replaced after an hour', async () => {
+    const runtime = await startMemberRuntime();
+    await failConversion(runtime);
+    runtime.services.clock.set('2027-01-12T10:41:00+13:00');
+
+    await failConversion(runtime);
+
+    expect(countDistinctKeys(runtime)).toBe(2);
+  });
 });
 
 it('discards the rewards, and a response in flight, on sign-out', async () => {

@@ -1,9 +1,21 @@
+import { v4 as createUuid } from 'uuid';
+
 import { api, type BenefitPass, type Voucher } from '../../api/generated';
+import { MILLISECONDS_PER_HOUR, toEpochMs } from '../../lib';
 import { selectIsSignedIn, selectSessionGeneration } from '../session/sessionSelectors';
 import type { AppThunk } from '../types';
-import { rewardsReceived, rewardsRequested, rewardsRequestFailed } from './rewardsSlice';
+import {
+  rewardsReceived,
+  rewardsRequested,
+  rewardsRequestFailed,
+  spendConfirmed,
+  spendRequested,
+} from './rewardsSlice';
 
 const REFETCH_OPTIONS = { forceRefetch: true, subscribe: false };
+const UNTRACKED = { track: false };
+/** After this long, the same choice is a new request and not a retry. */
+const RETRY_WINDOW_MS = MILLISECONDS_PER_HOUR;
 
 /** Does nothing for a guest, and never rejects. */
 export function refreshOffers(): AppThunk<Promise<void>> {
@@ -31,41 +43,60 @@ export function refreshRewards(): AppThunk<Promise<void>> {
   };
 }
 
+/** Returns the stored key of an unanswered request for `subject`, or stores a new one. */
+function acquireIdempotencyKey(subject: string): AppThunk<string> {
+  return (dispatch, getState, { clock }) => {
+    const now = clock.now();
+    const previous = getState().rewards.unansweredRequests[subject];
+    const isRetry = previous && now.getTime() - toEpochMs(previous.sentAt) < RETRY_WINDOW_MS;
+    const idempotencyKey = isRetry ? previous.idempotencyKey : createUuid();
+    dispatch(spendRequested({ subject, idempotencyKey, sentAt: now.toISOString() }));
+    return idempotencyKey;
+  };
+}
+
 /**
- * Refreshes after `request` whether it succeeds or fails, since a lost response may hide a change.
- * A refresh already in flight must end first, or it would overwrite the result with older data.
+ * Sends a request that spends points or a benefit use. Only a success releases the key, since an
+ * error such as 429 says nothing about an earlier attempt whose response was lost.
  */
-function sendAndRefresh<Result>(request: () => Promise<Result>): AppThunk<Promise<Result>> {
+function sendSpendRequest<Result>(
+  subject: string,
+  sendRequest: (idempotencyKey: string) => Promise<Result>,
+): AppThunk<Promise<Result>> {
   return async dispatch => {
-    await dispatch(api.util.getRunningQueryThunk('getRewards', undefined));
+    // A refresh that is already in flight may predate the spend.
+    const waitForRefresh = async () =>
+      dispatch(api.util.getRunningQueryThunk('getRewards', undefined));
+
+    await waitForRefresh();
     try {
-      return await request();
+      const result = await sendRequest(dispatch(acquireIdempotencyKey(subject)));
+      dispatch(spendConfirmed({ subject }));
+      return result;
     } finally {
-      void dispatch(refreshRewards());
+      void waitForRefresh().then(() => dispatch(refreshRewards()));
     }
   };
 }
 
 /** Rejects with an `ApiError`. */
-export function convertPoints(
-  valueCents: number,
-  idempotencyKey: string,
-): AppThunk<Promise<Voucher>> {
-  const request = api.endpoints.convertPoints.initiate(
-    { conversionRequest: { valueCents }, 'idempotency-key': idempotencyKey },
-    { track: false },
-  );
-  return dispatch => dispatch(sendAndRefresh(() => dispatch(request).unwrap()));
+export function convertPoints(valueCents: number): AppThunk<Promise<Voucher>> {
+  return dispatch =>
+    dispatch(
+      sendSpendRequest(`voucher:${valueCents}`, key => {
+        const request = { conversionRequest: { valueCents }, 'idempotency-key': key };
+        return dispatch(api.endpoints.convertPoints.initiate(request, UNTRACKED)).unwrap();
+      }),
+    );
 }
 
 /** Rejects with an `ApiError`. */
-export function issueBenefitPass(
-  benefitId: string,
-  idempotencyKey: string,
-): AppThunk<Promise<BenefitPass>> {
-  const request = api.endpoints.issueBenefitPass.initiate(
-    { id: benefitId, 'idempotency-key': idempotencyKey },
-    { track: false },
-  );
-  return dispatch => dispatch(sendAndRefresh(() => dispatch(request).unwrap()));
+export function issueBenefitPass(benefitId: string): AppThunk<Promise<BenefitPass>> {
+  return dispatch =>
+    dispatch(
+      sendSpendRequest(`benefit:${benefitId}`, key => {
+        const request = { id: benefitId, 'idempotency-key': key };
+        return dispatch(api.endpoints.issueBenefitPass.initiate(request, UNTRACKED)).unwrap();
+      }),
+    );
 }

@@ -1,9 +1,10 @@
 import { useRef, type ReactNode } from 'react';
-import type { ScrollView } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 
 import { Banner, Button, FooterSummary, Screen } from '../../../components';
 import { formatMoney } from '../../../lib';
-import { describeParkingError, hasFieldErrors } from '../bookingDisplay';
+import { spacing } from '../../../theme';
+import { describeParkingError, findFieldError, hasFieldErrors } from '../bookingDisplay';
 import { CancellationBanner, PaymentUnavailableBanner } from '../ParkingBanners';
 import { PriceBreakdown } from '../PriceBreakdown';
 import { GroomingPicker } from './GroomingPicker';
@@ -20,7 +21,10 @@ interface BookingFormViewProps extends BookingFormOptions {
 
 export function BookingFormView({ header, canPay, ...options }: BookingFormViewProps) {
   const scrollRef = useRef<ScrollView>(null);
-  const form = useBookingForm(options, () => scrollRef.current?.scrollTo({ y: 0 }));
+  const plateOffsetRef = useRef(0);
+  const form = useBookingForm(options, error =>
+    scrollRef.current?.scrollTo({ y: findFieldError(error, 'plate') ? plateOffsetRef.current : 0 }),
+  );
   const { values, quote, quoteError } = form;
   const { products, groomingPackages } = options.catalogue;
 
@@ -54,15 +58,19 @@ export function BookingFormView({ header, canPay, ...options }: BookingFormViewP
       />
       <StayFields form={form} />
       {canPay && (
-        <PlateField
-          plate={values.plate}
-          savedPlates={form.savedPlates}
-          isRequired={form.product.kind === 'valet'}
-          shouldSave={values.shouldSavePlate}
-          error={form.getError('plate')}
-          onChange={plate => form.change({ plate })}
-          onShouldSaveChange={shouldSavePlate => form.change({ shouldSavePlate })}
-        />
+        <View
+          style={styles.plate}
+          onLayout={event => (plateOffsetRef.current = event.nativeEvent.layout.y)}>
+          <PlateField
+            plate={values.plate}
+            savedPlates={form.savedPlates}
+            isRequired={form.product.kind === 'valet'}
+            shouldSave={values.shouldSavePlate}
+            error={form.getError('plate')}
+            onChange={plate => form.change({ plate })}
+            onShouldSaveChange={shouldSavePlate => form.change({ shouldSavePlate })}
+          />
+        </View>
       )}
       <GroomingPicker
         packages={groomingPackages}
@@ -75,3 +83,5 @@ export function BookingFormView({ header, canPay, ...options }: BookingFormViewP
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ plate: { gap: spacing.md } });

@@ -2,24 +2,39 @@ import { useState } from 'react';
 
 import { Banner, ListRow } from '../../../components';
 import { getMovementTime } from '../../../domain/journey';
-import { findOverlappingBooking } from '../../../domain/parking';
+import { findOverlappingBooking, isEntryAfterArrival } from '../../../domain/parking';
 import { useServices } from '../../../hooks/useServices';
 import { formatCount, formatDateTime, formatTimeWithDay } from '../../../lib';
 import { ReturnFlightSheet } from '../ReturnFlightSheet';
 import { StayCard } from '../StayCard';
 import type { BookingForm } from './useBookingForm';
 
+function LateEntryWarning({ form }: { form: BookingForm }) {
+  const { values, arrivalTime, earliestEntry } = form;
+  if (!arrivalTime || !isEntryAfterArrival(values.entryAt, arrivalTime)) return null;
+
+  const arrival = `Your journey reaches the car park at ${formatTimeWithDay(arrivalTime, values.entryAt)}`;
+  if (isEntryAfterArrival(earliestEntry, arrivalTime)) {
+    const earliestTime = formatTimeWithDay(earliestEntry, values.entryAt);
+    return (
+      <Banner message={`${arrival}, but it’s too late to book an entry before ${earliestTime}.`} />
+    );
+  }
+  return (
+    <Banner
+      tone="info"
+      message={`${arrival}, before this entry time.`}
+      action={{ label: 'Use that', onPress: () => form.change({ entryAt: undefined }) }}
+    />
+  );
+}
+
 function StayWarnings({ form }: { form: BookingForm }) {
-  const { values, arrivalTime, suggestedExit } = form;
+  const { values, suggestedExit } = form;
   const overlappingBooking = findOverlappingBooking(form.bookings, values);
   return (
     <>
-      {arrivalTime && arrivalTime < values.entryAt && (
-        <Banner
-          tone="info"
-          message={`Your journey reaches the car park at ${formatTimeWithDay(arrivalTime, values.entryAt)}, before this entry time.`}
-        />
-      )}
+      <LateEntryWarning form={form} />
       {suggestedExit && suggestedExit > values.exitAt && (
         <Banner
           message={`You may not reach your car until ${formatDateTime(suggestedExit)}.`}

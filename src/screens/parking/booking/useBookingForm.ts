@@ -16,7 +16,10 @@ import { useBookingValues, type BookingFormOptions, type BookingValues } from '.
 export type BookingForm = ReturnType<typeof useBookingForm>;
 
 /** The server validates and prices the values; this hook only carries them there. */
-export function useBookingForm(options: BookingFormOptions, onSubmitError: () => void) {
+export function useBookingForm(
+  options: BookingFormOptions,
+  onSubmitError: (error: unknown) => void,
+) {
   const { flightId } = options;
   const dispatch = useAppDispatch();
   const requireMember = useRequireMember();
@@ -53,7 +56,7 @@ export function useBookingForm(options: BookingFormOptions, onSubmitError: () =>
     sendRequest: (createBookingRequest, key) =>
       createBooking({ 'idempotency-key': key, createBookingRequest }).unwrap(),
     onError(error) {
-      onSubmitError();
+      onSubmitError(error);
       if (!hasErrorCode(error, 'price_changed')) return;
       void quoteQuery.refetch();
       void dispatch(refreshParkingCatalogue());
@@ -61,7 +64,7 @@ export function useBookingForm(options: BookingFormOptions, onSubmitError: () =>
   });
 
   async function sendBooking() {
-    const booking = await checkout.start();
+    const booking = await checkout.submit();
     if (booking?.plate && values.shouldSavePlate) dispatch(savePlate(booking.plate));
   }
 

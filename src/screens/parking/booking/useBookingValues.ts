@@ -69,7 +69,11 @@ export function useBookingValues({
     returnFlight ? { productId: product.id, returnFlightId: returnFlight.id } : skipToken,
     { refetchOnReconnect: true },
   );
-  const suggestedExit = returnFlight && suggestion.data ? new Date(suggestion.data.exitAt) : null;
+  // After a failure, `data` is still the suggestion for the previous flight or product.
+  const suggestedExit =
+    returnFlight && suggestion.data && !suggestion.isError
+      ? new Date(suggestion.data.exitAt)
+      : null;
 
   const values: BookingValues = {
     productId: product.id,

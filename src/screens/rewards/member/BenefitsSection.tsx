@@ -4,12 +4,12 @@ import { useState } from 'react';
 import { getErrorMessage, hasErrorCode } from '../../../api/apiError';
 import type { BenefitPass, MemberBenefit, Rewards } from '../../../api/generated';
 import { Button, ConfirmSheet, ListCard, ListRow, SectionHeader, Tag } from '../../../components';
+import { useRequest } from '../../../hooks/useRequest';
 import { formatDateWithYear } from '../../../lib';
 import { useAppDispatch } from '../../../store/hooks';
 import { issueBenefitPass } from '../../../store/rewards/rewardsThunks';
 import { BenefitPassSheet } from '../codes/BenefitPassSheet';
 import { getBenefitIcon, getCodeState } from '../rewardsText';
-import { useIdempotentRequest } from '../../../hooks/useIdempotentRequest';
 
 function describeFailure(error: unknown): string {
   if (hasErrorCode(error, 'benefit_used_up')) return 'You’ve used all of these for this year.';
@@ -55,9 +55,7 @@ export function BenefitsSection({ rewards, now }: { rewards: Rewards; now: Date 
   const navigation = useNavigation();
   const [benefitToUse, setBenefitToUse] = useState<MemberBenefit | null>(null);
   const [openPass, setOpenPass] = useState<BenefitPass | null>(null);
-  const request = useIdempotentRequest((benefitId: string, idempotencyKey) =>
-    dispatch(issueBenefitPass(benefitId, idempotencyKey)),
-  );
+  const request = useRequest((benefitId: string) => dispatch(issueBenefitPass(benefitId)));
   const passes = rewards.benefitPasses.filter(pass => getCodeState(pass, now) === 'active');
 
   function closeConfirmation() {
