@@ -17,9 +17,10 @@ export async function renderJourney({
   route = 'Journey',
   clockTime = '09:41',
   services = createJourneyServices([flight]),
+  preloadedState = undefined,
 } = {}) {
   services.clock.set(atTime(clockTime));
-  const app = await renderApp({ services });
+  const app = await renderApp({ services, preloadedState });
 
   await act(async () => {
     app.store.dispatch(followFlight(flight.id));

@@ -1,2 +1,3 @@
+export * from './bookingJourney';
 export * from './bookingPhase';
 export * from './defaultStay';

@@ -111,3 +111,12 @@ it.each([400, 404])('explains a link to a flight that the server answers with %i
 
   expect(await screen.findByRole('heading', { name: 'We can’t find that flight' })).toBeVisible();
 });
+
+it('stops loading when the device is offline with nothing saved', async () => {
+  const services = createTestServices();
+  services.connectivity.isOnline.set(false);
+
+  await renderApp({ services, route: 'FlightDetail', params: { flightId: FLIGHT_ID } });
+
+  expect(await screen.findByText('We couldn’t load this flight')).toBeOnTheScreen();
+});

@@ -222,3 +222,12 @@ describe('updates', () => {
     expect(describeLocation).not.toHaveBeenCalled();
   });
 });
+
+it('stops loading when the device is offline with nothing saved', async () => {
+  const services = createTestServices();
+  services.connectivity.isOnline.set(false);
+
+  await renderApp({ services, tab: 'Flights' });
+
+  expect(await screen.findByText('We couldn’t load flights')).toBeOnTheScreen();
+});

@@ -21,7 +21,7 @@ import {
 import type { RootScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectBookingById } from '../../store/parking/parkingSelectors';
-import { selectJourneyInputs } from '../../store/trips/journeySelectors';
+import { selectInputsForBooking } from '../../store/trips/journeySelectors';
 import { spacing } from '../../theme';
 import { describeCodeUse, listTicketDetails } from './bookingDisplay';
 import { MissingBooking } from './MissingBooking';
@@ -43,18 +43,19 @@ export function BookingConfirmationScreen({
   route,
 }: RootScreenProps<'BookingConfirmation'>) {
   const now = useNow();
-  const booking = useAppSelector(state => selectBookingById(state, route.params.bookingId));
-  const flightId = booking?.flightId;
-  const inputs = useAppSelector(state => (flightId ? selectJourneyInputs(state, flightId) : null));
+  const { bookingId } = route.params;
+  const booking = useAppSelector(state => selectBookingById(state, bookingId));
+  const inputs = useAppSelector(state => selectInputsForBooking(state, bookingId));
   if (!booking) return <MissingBooking />;
 
-  function continueJourney(journeyFlightId: string) {
-    const isSetupOpen = navigation.getState().routes.some(({ name }) => name === 'JourneySetup');
-    navigation.popTo(isSetupOpen ? 'JourneySetup' : 'Journey', { flightId: journeyFlightId });
-  }
-
+  const isSetupOpen = navigation.getState().routes.some(({ name }) => name === 'JourneySetup');
   const footer = inputs ? (
-    <Button label="View journey" onPress={() => continueJourney(inputs.flight.id)} />
+    <Button
+      label={isSetupOpen ? 'Continue planning' : 'View journey'}
+      onPress={() =>
+        navigation.popTo(isSetupOpen ? 'JourneySetup' : 'Journey', { flightId: inputs.flight.id })
+      }
+    />
   ) : (
     <Button label="Done" onPress={() => navigation.goBack()} />
   );

@@ -31,6 +31,7 @@ import {
 import type { RootScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectBookingById } from '../../store/parking/parkingSelectors';
+import { useIsCompactLayout } from '../../theme';
 import { describeParkingError, findFieldError } from './bookingDisplay';
 import { finishCheckout } from './finishCheckout';
 import { MissingBooking } from './MissingBooking';
@@ -70,6 +71,7 @@ function ExtensionForm({ booking, navigation }: { booking: Booking; navigation: 
   const [exitTime, setExitTime] = useState(() => getDefaultExit(booking));
   const [isPicking, setIsPicking] = useState(false);
   const [extendBooking] = useExtendBookingMutation();
+  const isCompact = useIsCompactLayout();
 
   const exitAt = exitTime.toISOString();
   const { data, error, isFetching, refetch } = useQuoteExtensionQuery(
@@ -106,10 +108,12 @@ function ExtensionForm({ booking, navigation }: { booking: Booking; navigation: 
       onBack={() => navigation.goBack()}
     />
   );
+  const buttonLabel = isFree ? 'Extend for free' : 'Continue to payment';
   const footer = (
     <FooterSummary label="to pay, NZD" value={quote ? formatMoney(quote.amountCents) : '—'}>
       <Button
-        label={isFree ? 'Extend for free' : 'Continue to payment'}
+        label={isCompact && !isFree ? 'Continue' : buttonLabel}
+        aria-label={buttonLabel}
         isDisabled={Boolean(quoteError) || (!isFree && !createPaymentService)}
         isLoading={isFetching || checkout.isPending}
         onPress={() => void submit()}

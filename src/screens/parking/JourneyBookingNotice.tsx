@@ -3,12 +3,18 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Booking } from '../../api/generated';
 import { ListCard, ListRow, Text } from '../../components';
-import { getBookingPhase, isBookingCurrent, isCancellable } from '../../domain/parking';
+import {
+  getBookingPhase,
+  isBookingCurrent,
+  isBookingForItinerary,
+  isCancellable,
+} from '../../domain/parking';
 import { useNow } from '../../hooks/useNow';
 import { formatDateTime, formatMoney } from '../../lib';
 import { selectFlightById } from '../../store/flights/flightsSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { selectBookings } from '../../store/parking/parkingSelectors';
+import { selectItinerary } from '../../store/trips/tripsSelectors';
 import { spacing } from '../../theme';
 import { CancelBookingButton } from './detail/CancelBookingButton';
 import { BookingAlert } from './ParkingBanners';
@@ -40,14 +46,14 @@ function CancelledFlightBooking({ booking, now }: { booking: Booking; now: Date 
 export function JourneyBookingNotice({ flightId }: { flightId: string }) {
   const now = useNow();
   const bookings = useAppSelector(selectBookings);
-  const isFlightCancelled = useAppSelector(
-    state => selectFlightById(state, flightId)?.status === 'cancelled',
-  );
+  const flight = useAppSelector(state => selectFlightById(state, flightId));
+  const itinerary = useAppSelector(state => selectItinerary(state, flightId));
+  if (!flight || !itinerary) return null;
 
   return bookings
-    .filter(booking => booking.flightId === flightId)
+    .filter(booking => isBookingForItinerary(booking, itinerary, flight))
     .map(booking =>
-      isFlightCancelled && isBookingCurrent(booking, now) ? (
+      flight.status === 'cancelled' && isBookingCurrent(booking, now) ? (
         <CancelledFlightBooking key={booking.id} booking={booking} now={now} />
       ) : (
         <BookingAlert key={booking.id} booking={booking} />

@@ -1,7 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import type { Booking } from '../../api/generated';
+import type { Booking, Itinerary } from '../../api/generated';
+import { isBookingForItinerary } from '../../domain/parking';
 import { toEpochMs } from '../../lib';
+import { selectFlightById } from '../flights/flightsSelectors';
 import type { RootState } from '../types';
 
 export const selectParkingCatalogue = (state: RootState) => state.parking.catalogue;
@@ -20,19 +22,14 @@ export const selectBookings = createSelector(
     ),
 );
 
-/**
- * Returns the paid booking of a journey. `flightId` also finds one that was made before the
- * itinerary existed, or for an itinerary that was since deleted and planned again.
- */
 export function selectConfirmedBookingForItinerary(
   state: RootState,
-  itineraryId: string | undefined,
-  flightId?: string,
+  itinerary: Itinerary,
 ): Booking | undefined {
+  const flight = selectFlightById(state, itinerary.flightId);
+  if (!flight) return undefined;
   return selectBookings(state).find(
-    booking =>
-      booking.state === 'confirmed' &&
-      (booking.itineraryId === itineraryId || booking.flightId === flightId),
+    booking => booking.state === 'confirmed' && isBookingForItinerary(booking, itinerary, flight),
   );
 }
 

@@ -96,6 +96,7 @@ export const rewardsFilters: StoredFilters<RewardsState> = {
   fetchedAt: filterValue(isInstant),
   offers: filterArray(isOffer),
   tiers: filterArray(isTierDetail),
+  unansweredRequests: filterRecord(objectOf({ idempotencyKey: isString, sentAt: isInstant })),
 };
 
 export const sessionFilters: StoredFilters<SessionState> = { user: filterValue(isUser) };

@@ -28,8 +28,7 @@ export const selectInputsForItinerary = createSelector(
   [
     (_state: RootState, itinerary: Itinerary) => itinerary,
     (state: RootState, itinerary: Itinerary) => selectFlightById(state, itinerary.flightId),
-    (state: RootState, itinerary: Itinerary) =>
-      selectConfirmedBookingForItinerary(state, itinerary.id, itinerary.flightId),
+    selectConfirmedBookingForItinerary,
     selectTerminals,
     selectScreeningByTerminal,
     selectTravelTimeEntries,
@@ -53,6 +52,16 @@ export const selectInputsForItinerary = createSelector(
 export function selectJourneyInputs(state: RootState, flightId: string): JourneyInputs | undefined {
   const itinerary = selectItinerary(state, flightId);
   return itinerary && selectInputsForItinerary(state, itinerary);
+}
+
+/** Returns the inputs of the saved journey whose parking step is `bookingId`. */
+export function selectInputsForBooking(
+  state: RootState,
+  bookingId: string,
+): JourneyInputs | undefined {
+  return Object.values(selectItineraries(state))
+    .map(itinerary => selectInputsForItinerary(state, itinerary))
+    .find(inputs => inputs?.booking?.id === bookingId);
 }
 
 /** An unsaved draft with the remembered settings. Its id is a placeholder. */

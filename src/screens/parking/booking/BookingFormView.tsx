@@ -3,7 +3,7 @@ import { StyleSheet, View, type ScrollView } from 'react-native';
 
 import { Banner, Button, FooterSummary, Screen } from '../../../components';
 import { formatMoney } from '../../../lib';
-import { spacing } from '../../../theme';
+import { spacing, useIsCompactLayout } from '../../../theme';
 import { describeParkingError, findFieldError, hasFieldErrors } from '../bookingDisplay';
 import { CancellationBanner, PaymentUnavailableBanner } from '../ParkingBanners';
 import { PriceBreakdown } from '../PriceBreakdown';
@@ -28,10 +28,14 @@ export function BookingFormView({ header, canPay, ...options }: BookingFormViewP
   const { values, quote, quoteError } = form;
   const { products, groomingPackages } = options.catalogue;
 
+  const buttonLabel = canPay ? 'Continue to payment' : 'Booking unavailable';
+  const isCompact = useIsCompactLayout();
+
   const footer = (
     <FooterSummary label="total, NZD" value={quote ? formatMoney(quote.totalCents) : '—'}>
       <Button
-        label={canPay ? 'Continue to payment' : 'Booking unavailable'}
+        label={isCompact && canPay ? 'Continue' : buttonLabel}
+        aria-label={buttonLabel}
         isDisabled={!canPay || Boolean(quoteError)}
         isLoading={canPay && form.isBusy}
         onPress={form.submit}

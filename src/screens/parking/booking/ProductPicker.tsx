@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ParkingProduct } from '../../../api/generated';
 import { Card, FieldError, Icon, SelectionMark, Text } from '../../../components';
 import { formatCompactMoney, formatDuration, joinDetails } from '../../../lib';
-import { spacing } from '../../../theme';
+import { spacing, useIsCompactLayout } from '../../../theme';
 import { PRODUCT_ICONS } from '../bookingDisplay';
 
 const MINIMUM_CARD_WIDTH = 88;
@@ -16,13 +16,10 @@ interface ProductPickerProps {
   onSelect: (productId: string) => void;
 }
 
-export function describeTransfer({ transferMinutes }: ParkingProduct): string {
-  return `${transferMinutes} min to the terminal`;
-}
-
 export function ProductPicker({ products, selectedProduct, error, onSelect }: ProductPickerProps) {
   const { fontScale } = useWindowDimensions();
-  const { minHours } = selectedProduct;
+  const isCompact = useIsCompactLayout();
+  const { minHours, transferMinutes } = selectedProduct;
   return (
     <View style={styles.picker}>
       <View role="radiogroup" aria-label="Car park" style={styles.cards}>
@@ -35,13 +32,19 @@ export function ProductPicker({ products, selectedProduct, error, onSelect }: Pr
               aria-label={`${product.name}, ${rate}`}
               isSelected={isSelected}
               onPress={() => onSelect(product.id)}
-              style={[styles.card, { flexBasis: MINIMUM_CARD_WIDTH * fontScale }]}>
+              style={[
+                styles.card,
+                isCompact && styles.compactCard,
+                { flexBasis: MINIMUM_CARD_WIDTH * fontScale },
+              ]}>
               <View style={styles.icons}>
                 <Icon name={PRODUCT_ICONS[product.kind]} size={24} color="primary" />
                 {isSelected && <SelectionMark isSelected size={20} />}
               </View>
               <Text variant="labelSmall">{product.name}</Text>
-              <Text variant="metadata">{rate}</Text>
+              <Text variant="metadata" style={styles.rate}>
+                {rate}
+              </Text>
             </Card>
           );
         })}
@@ -51,7 +54,7 @@ export function ProductPicker({ products, selectedProduct, error, onSelect }: Pr
       ) : (
         <Text variant="caption" style={styles.note}>
           {joinDetails(
-            describeTransfer(selectedProduct),
+            `${transferMinutes} min to the terminal`,
             minHours > HOURS_PER_DAY && `minimum charge ${formatDuration(minHours * 60)}`,
           )}
         </Text>
@@ -70,6 +73,8 @@ const styles = StyleSheet.create({
     paddingRight: spacing.sm,
     gap: 0,
   },
+  compactCard: { paddingLeft: spacing.sm, paddingRight: spacing.xs },
   icons: { flexDirection: 'row', justifyContent: 'space-between', marginBottom: spacing.sm },
+  rate: { marginTop: 'auto' },
   note: { paddingHorizontal: spacing.xs },
 });

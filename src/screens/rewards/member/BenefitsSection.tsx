@@ -21,6 +21,13 @@ function countRemainingUses({ usesPerYear, usedCount }: MemberBenefit): number {
   return Math.max(0, usesPerYear - usedCount);
 }
 
+function describeUse(benefit: MemberBenefit): string {
+  const remainingCount = countRemainingUses(benefit);
+  return remainingCount === 1
+    ? 'your last one this year'
+    : `uses 1 of your ${remainingCount} left this year`;
+}
+
 function BenefitRow({ benefit, onUse }: { benefit: MemberBenefit; onUse: () => void }) {
   const { icon, title, usesPerYear } = benefit;
   const remainingCount = countRemainingUses(benefit);
@@ -107,9 +114,7 @@ export function BenefitsSection({ rewards, now }: { rewards: Rewards; now: Date 
       <ConfirmSheet
         isOpen={benefitToUse !== null}
         onClose={closeConfirmation}
-        overline={
-          benefitToUse ? `uses 1 of your ${countRemainingUses(benefitToUse)} left this year` : ''
-        }
+        overline={benefitToUse ? describeUse(benefitToUse) : ''}
         title={benefitToUse?.title ?? ''}
         message={benefitToUse?.description}
         confirmLabel="Get my code"
