@@ -10,14 +10,16 @@
         android:name="android.permission.SCHEDULE_EXACT_ALARM"
         tools:remove="android:maxSdkVersion" />
 
+    <!-- The app is in English only, so a right-to-left phone language must not mirror it. -->
     <application
         android:name=".MainApplication"
         android:allowBackup="false"
         android:icon="@mipmap/ic_launcher"
         android:label="@string/app_name"
-        android:supportsRtl="true"
+        android:supportsRtl="false"
         android:theme="@style/AppTheme"
-        android:usesCleartextTraffic="${usesCleartextTraffic}">
+        android:usesCleartextTraffic="${usesCleartextTraffic}"
+        tools:replace="android:supportsRtl">
 
         <meta-data
             android:name="com.google.android.geo.API_KEY"
