@@ -1,19 +1,25 @@
 import { Linking } from 'react-native';
 
-import { linking, setSceneLaunchUrl } from './linking';
-
-afterEach(() => setSceneLaunchUrl(undefined));
+import { linking, recordLaunch } from './linking';
 
 it('returns the link of the launching Android intent', async () => {
   Linking.getInitialURL.mockResolvedValueOnce('godwit://flight/NZ1');
+  recordLaunch(undefined);
 
   expect(await linking.getInitialUrl()).toBe('godwit://flight/NZ1');
 });
 
 it('returns the link that launched the iOS scene', async () => {
-  setSceneLaunchUrl('godwit://journey/NZ1');
+  recordLaunch('godwit://journey/NZ1');
 
   expect(await linking.getInitialUrl()).toBe('godwit://journey/NZ1');
+});
+
+it('returns the launching link only once', async () => {
+  recordLaunch('godwit://journey/NZ1');
+  await linking.getInitialUrl();
+
+  expect(await linking.getInitialUrl()).toBeNull();
 });
 
 it('reports a link opened while the app is running', () => {
