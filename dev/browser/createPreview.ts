@@ -36,7 +36,11 @@ export async function createPreview(
   const device = createDeviceFakes(clock);
   const { connectivity, linking, location, notifications, tokenStorage } = device;
   linking.initialUrl = initialUrl;
-  notifications.permissions.set({ status: 'undetermined', canScheduleExactAlarms: true });
+  notifications.permissions.set({
+    status: 'undetermined',
+    canScheduleExactAlarms: true,
+    isReminderChannelBlocked: false,
+  });
 
   persistObservable('clockOffsetMs', clock.offsetMs);
   persistObservable('isOnline', connectivity.isOnline);
