@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { buildItinerary } from '../../test/builders/journey';
 import { expect, test } from '../fixtures';
 import {
   chooseStartAddress,
@@ -176,15 +177,29 @@ test('pick-ups, drafts and offline', async ({ app, page, server, captureScreen }
   await captureScreen('setup-error');
 });
 
-test('loading, and a start that is too far', async ({ app, page, captureScreen }) => {
+test('loading', async ({ app, page, captureScreen }) => {
   await app.open();
   await page.route(`**/flights/${NZ101_ID}`, () => {});
   await app.navigate('JourneySetup', { flightId: NZ101_ID });
   await expect(page.getByRole('progressbar', { name: 'Loading journey' })).toBeVisible();
-  await captureScreen('journey-loading');
+  await captureScreen('setup-loading');
 
-  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  // A restart gives the next screen a request with its full timeout.
   await app.restart();
+  // An itinerary from another device can arrive before its flight.
+  await page.evaluate(
+    payload =>
+      window.godwitPreview.runtime.store.dispatch({ type: 'trips/itinerarySaved', payload }),
+    buildItinerary(),
+  );
+  await app.navigate('Journey', { flightId: NZ101_ID });
+  await expect(page.getByRole('heading', { name: 'Journey', exact: true })).toBeVisible();
+  await captureScreen('journey-loading');
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+});
+
+test('a start that is too far', async ({ app, page, captureScreen }) => {
+  await app.open();
   await page.evaluate(() =>
     window.godwitPreview.device.location.result.set({
       status: 'found',

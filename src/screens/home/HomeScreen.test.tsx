@@ -6,7 +6,7 @@ import { buildSignedInState } from '../../../test/builders/user';
 import { createJourneyServices } from '../../../test/createJourneyServices';
 import { renderApp } from '../../../test/renderApp';
 import { renderJourney } from '../../../test/renderJourney';
-import { resetStepMinutes } from '../../domain/journey';
+import { markStepDone, resetStepMinutes } from '../../domain/journey';
 import { followFlight, saveItinerary } from '../../store/trips/tripsThunks';
 import * as journeyText from '../journey/journeyText';
 
@@ -46,6 +46,14 @@ it('shows leave-by and its countdown on the main card', async () => {
   expect(screen.getByRole('button', { name: /NZ101 to Sydney/ })).toHaveTextContent(
     /leave home by11:20in 1 h 39 min/,
   );
+});
+
+it('replaces the screening wait once the user is through security', async () => {
+  const itinerary = markStepDone(buildItinerary(), 'screening', atTime('12:20'));
+
+  await renderJourney({ itinerary, route: null, clockTime: '12:25' });
+
+  expect(screen.getByRole('button', { name: /NZ101 to Sydney/ })).toHaveTextContent(/securityDone/);
 });
 
 it('lists a followed arrival under the main card', async () => {

@@ -2,7 +2,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Divider, HeroCard, Icon, Stat, StatRow, Text } from '../../components';
 import { describeRoute, getShortTerminalName } from '../../domain/flights';
-import { findStepByType, getMovementTime, type Trip } from '../../domain/journey';
+import {
+  findStepByType,
+  getMovementTime,
+  type TimelineStep,
+  type Trip,
+} from '../../domain/journey';
 import { formatDuration, formatTimeWithDay } from '../../lib';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 import { FlightStatusTag } from '../flights/FlightStatusTag';
@@ -12,6 +17,11 @@ import { JourneyBar } from './JourneyBar';
 import { useOpenTrip } from './useOpenTrip';
 
 const UNKNOWN_VALUE = 'TBC';
+
+function formatScreeningStat({ completedAt, source, minutes }: TimelineStep): string {
+  if (completedAt) return 'Done';
+  return `${source === 'estimate' ? '~' : ''}${formatDuration(minutes)}`;
+}
 
 function TripStats({ flight, journey }: Trip) {
   const today = useToday();
@@ -41,12 +51,7 @@ function TripStats({ flight, journey }: Trip) {
       {isActive && <Stat label="departs" value={movementTime} />}
       {terminalStat}
       <Stat label="gate" value={flight.gate ?? UNKNOWN_VALUE} />
-      {screeningStep && (
-        <Stat
-          label="security"
-          value={`${screeningStep.source === 'estimate' ? '~' : ''}${formatDuration(screeningStep.minutes)}`}
-        />
-      )}
+      {screeningStep && <Stat label="security" value={formatScreeningStat(screeningStep)} />}
       {!isActive && <Stat label="airline" value={flight.airlineName} />}
     </StatRow>
   );

@@ -70,13 +70,22 @@ export function mergeFlightDetail(cache: FlightCache, detail: FlightDetail): voi
   }
 }
 
+/** The stream also carries copies of a flight under its codeshare numbers, for their followers. */
+function isListedByCodeshare(cache: FlightCache, board: CachedBoard, flight: Flight): boolean {
+  return flight.codeshareIatas.some(flightIata =>
+    board.flightIds.some(id => cache.flightsById[id]?.flightIata === flightIata),
+  );
+}
+
 /** The stream carries every flight at the airport; this stores only what the cache already covers. */
 export function mergeFlightEvent(cache: FlightCache, detail: FlightDetail): void {
   const { statusHistory: _statusHistory, feedUpdatedAt: _feedUpdatedAt, ...flight } = detail;
   const board = cache.boardsByKey[getFlightBoardKey(flight)];
   const isCached = flight.id in cache.flightsById;
 
-  if (board && !isCached) board.flightIds.push(flight.id);
+  if (board && !isCached && !isListedByCodeshare(cache, board, flight)) {
+    board.flightIds.push(flight.id);
+  }
   if (flight.id in cache.detailsById) {
     mergeFlightDetail(cache, detail);
   } else if (board || isCached) {

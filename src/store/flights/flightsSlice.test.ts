@@ -91,6 +91,15 @@ describe('merging', () => {
     expect(listBoardNumbers(store)).toEqual(['QF140', 'NZ101']);
   });
 
+  it('adds no second row for an event under a codeshare number', async () => {
+    const { store } = await startWithBoard();
+    const event = buildFlightDetail({ flightIata: 'SQ4281', codeshareIatas: ['NZ101'] });
+
+    store.dispatch(flightEventReceived(event));
+
+    expect(listBoardNumbers(store)).toEqual(['NZ101']);
+  });
+
   it('does not store an event for a board that is not cached', async () => {
     const { store } = await startTestRuntime();
 

@@ -13,7 +13,12 @@ import {
   ScreenHeader,
   type SheetOption,
 } from '../../../components';
-import { applySettings, type Journey, type JourneySettings } from '../../../domain/journey';
+import {
+  applySettings,
+  type Deadline,
+  type Journey,
+  type JourneySettings,
+} from '../../../domain/journey';
 import { useClockSelector } from '../../../hooks/useClockSelector';
 import { useServices } from '../../../hooks/useServices';
 import { formatTimeWithDay } from '../../../lib';
@@ -33,6 +38,12 @@ const START_ERRORS: Partial<Record<SetupProblem, string>> = {
   startNotFound: 'We couldn’t find that address.',
   startAmbiguous: 'Choose your address from the list.',
   startTooFar: 'That’s more than 400 km from the airport. Choose where you’ll start on the day.',
+};
+
+const OVERDUE_ADVICE: Record<Deadline, string> = {
+  gate: 'Allow less time at the airport, or leave now.',
+  bagDrop: 'Bag drop may close before you arrive. Leave now, or take carry-on only.',
+  arrivalsHall: 'Leave now, and let them know you’re on your way.',
 };
 
 const BAG_OPTIONS: SheetOption<boolean>[] = [
@@ -130,7 +141,7 @@ export function JourneySetupForm({ baseJourney }: { baseJourney: Journey }) {
       <Overline>time at the airport</Overline>
       <AirportTimeCard journey={journey} onChange={changeSettings} />
       {hasLeaveBy && isLeaveByPast && !journey.progress && (
-        <Banner message="That leave-by time has passed. Allow less time at the airport, or leave now." />
+        <Banner message={`That leave-by time has passed. ${OVERDUE_ADVICE[journey.deadline]}`} />
       )}
 
       <StepSheet

@@ -104,6 +104,14 @@ it('names the day of a bag-drop cut-off before a flight after midnight', async (
   expect(screen.getByText('Closes at Tue 23:00')).toBeOnTheScreen();
 });
 
+it('warns about bag drop when it makes leave-by a past time', async () => {
+  const itinerary = buildItinerary({ hasCheckedBag: true, shoppingDiningMin: 0 });
+
+  await renderSetup({ itinerary, clockTime: '11:30' });
+
+  expect(screen.getByText(/Bag drop may close before you arrive/)).toBeOnTheScreen();
+});
+
 it('refuses a start more than 400 km away', async () => {
   const { user, services, getItinerary } = await renderSetup();
   services.http.on('POST /travel-times', buildProblem(422, 'start_too_far'));

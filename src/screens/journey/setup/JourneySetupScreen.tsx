@@ -46,7 +46,7 @@ export function JourneySetupScreen({ route, navigation }: RootScreenProps<'Journ
           }}
         />
       ) : (
-        <JourneyUnavailable isRefreshing={isRefreshing} onRetry={refresh} />
+        <JourneyUnavailable isForm isRefreshing={isRefreshing} onRetry={refresh} />
       )}
     </Screen>
   );
