@@ -114,10 +114,11 @@ const TRIP_EDIT_GUARDS: Guard[] = [
   }),
 ];
 
+const isTripEdit: Guard = edit => TRIP_EDIT_GUARDS.some(guard => guard(edit));
+
 export const syncFilters: StoredFilters<SyncState> = {
-  queue: filterArray(
-    objectOf({ id: isNumber, edit: edit => TRIP_EDIT_GUARDS.some(guard => guard(edit)) }),
-  ),
+  queue: filterArray(objectOf({ id: isNumber, edit: isTripEdit })),
+  retained: filterValue(objectOf({ userId: isString, edits: arrayOf(isTripEdit) })),
 };
 
 export const travelTimesFilters: StoredFilters<TravelTimesState> = {
