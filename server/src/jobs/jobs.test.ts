@@ -66,6 +66,21 @@ describe('scheduleNextRun', () => {
     expect(await listQueuedJobs(context)).toHaveLength(1);
   });
 
+  it('puts a due run ahead of older queued jobs', async () => {
+    const { context } = await createTestContext();
+    const startedNames = [];
+    const queuedJob = createJob(async () => startedNames.push('example'));
+    const recurringJob = { name: 'poll', run: async () => void startedNames.push('poll') };
+    await enqueueJob(context.database, queuedJob, { id: 7 });
+    await scheduleNextRun(context.database, 'poll', SECONDS_PER_YEAR);
+    await context.database.execute(sql`
+      update graphile_worker._private_jobs set run_at = now() where key = 'poll'`);
+
+    await runDueJobs(context, [queuedJob, recurringJob]);
+
+    expect(startedNames).toEqual(['poll', 'example']);
+  });
+
   it('queues a new run when a crashed process still holds the previous one', async () => {
     const { context } = await createTestContext();
     await scheduleNextRun(context.database, 'example', SECONDS_PER_YEAR);

@@ -4,6 +4,8 @@ import type { Executor } from '../database/database.js';
 import type { Job } from './job.js';
 
 const MAX_CHECK_INTERVAL_SECONDS = 60;
+// Lower runs first, and queued jobs have 0. A backlog of emails must not delay the feed poll.
+const RECURRING_JOB_PRIORITY = -1;
 
 /**
  * Keeps the next run of a recurring job queued. Every process does this at least twice per
@@ -40,6 +42,7 @@ export async function scheduleNextRun(
       ${jobName},
       run_at => date_bin(${interval}, now(), 'epoch') + ${interval},
       max_attempts => 1,
+      priority => ${RECURRING_JOB_PRIORITY},
       job_key => ${jobName},
       job_key_mode => 'preserve_run_at'
     )`);
