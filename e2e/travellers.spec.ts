@@ -47,7 +47,7 @@ test('a parent with a bag and long stay keeps to bag drop when the 06:10 is dela
   await pressButton(page, 'Book parking');
   await pressButton(page, 'Continue to payment');
   await pressButton(page, /^Pay \$/);
-  await pressButton(page, /^(View journey|Continue planning)$/);
+  await pressButton(page, 'Continue planning');
   await pressButton(page, 'Save journey');
   await expectLeaveBy(page, 'Wed, 03:05');
 
