@@ -91,3 +91,16 @@ test.describe('on a device in Los Angeles', () => {
     await expect(page.getByText('Auckland time', { exact: true })).toBeVisible();
   });
 });
+
+test('the board keeps its scroll position under an opened flight', async ({ app, page }) => {
+  await app.open();
+  await app.openTab('Flights');
+  await page.getByRole('button', { name: FLIGHT_ROW_NAME }).first().hover();
+  const row = page.getByRole('button', { name: /^NZ5133 to Tauranga/ });
+  await page.mouse.wheel(0, 1500);
+
+  await row.click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+
+  await expect(row).toBeInViewport();
+});

@@ -24,6 +24,12 @@
       textarea {
         outline: none;
       }
+      /* A phone keeps the layout of a covered screen. Without one, a list measures each row as
+         zero points high, mounts them all and loses its scroll position. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       [data-time]::before {
         content: attr(data-time);
       }
