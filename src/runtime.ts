@@ -61,6 +61,7 @@ export function startRuntime(
     unsubscribeFromDevice?.();
     stopListeners();
     store.dispatch(baseApi.util.resetApiState());
+    void flushStorage();
   }
 
   return { services, store, started, flushStorage, refreshInBackground, stop };

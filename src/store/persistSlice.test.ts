@@ -45,6 +45,25 @@ it('resets transient keys', async () => {
   expect(store.getState().isDirty).toBe(false);
 });
 
+describe('with writeIntervalMs', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  it('writes the changes within one interval together', async () => {
+    const storage = new MemoryStorage();
+    const { store } = await loadStore(storage, { version: 1, writeIntervalMs: 500 });
+    await jest.runAllTimersAsync();
+    const setItem = jest.spyOn(storage, 'setItem');
+
+    store.dispatch(counterSlice.actions.incremented());
+    await jest.advanceTimersByTimeAsync(100);
+    store.dispatch(counterSlice.actions.incremented());
+    await jest.runAllTimersAsync();
+
+    expect(setItem).toHaveBeenCalledTimes(1);
+  });
+});
+
 it('applies each later migration in order', async () => {
   const storage = await createStorageWithCountOne({ version: 1 });
 

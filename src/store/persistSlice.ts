@@ -11,6 +11,8 @@ interface PersistOptions<State> {
   migrations?: MigrationManifest;
   /** Top-level keys that reset to their initial value at each launch. */
   transientKeys?: (keyof State & string)[];
+  /** The minimum time between writes. Only for a large cache that the server can restore. */
+  writeIntervalMs?: number;
 }
 
 /** By top-level key. A key without a filter is restored if it has its initial value's type. */
@@ -23,7 +25,7 @@ export type StoredFilters<State> = Partial<Record<keyof State, Filter>>;
  */
 export function persistSlice<State extends object>(
   slice: { name: string; reducer: Reducer<State> },
-  { version, migrations = {}, transientKeys }: PersistOptions<State>,
+  { version, migrations = {}, transientKeys, writeIntervalMs }: PersistOptions<State>,
 ) {
   return (storage: KeyValueStorage, filters: StoredFilters<State> = {}) =>
     persistReducer(
@@ -36,6 +38,7 @@ export function persistSlice<State extends object>(
         stateReconciler: (storedState: State, _previousState: State, initialState: State) =>
           mergeStoredState(storedState, initialState, filters),
         blacklist: transientKeys,
+        throttle: writeIntervalMs,
         // After the default 5 s timeout, redux-persist overwrites the data that it has not read.
         timeout: 0,
       },

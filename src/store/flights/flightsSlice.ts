@@ -55,4 +55,6 @@ export const { flightCachePruned } = flightsSlice.actions;
 export const createFlightsReducer = persistSlice(flightsSlice, {
   version: 1,
   transientKeys: ['streamConnectionCount'],
+  // Each write serialises every cached flight, and one feed poll can send hundreds of events.
+  writeIntervalMs: 500,
 });
