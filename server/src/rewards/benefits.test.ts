@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { createBenefit, createRewardsMember } from '../../test/rewards-builders.js';
+import { sendConcurrently } from '../../test/send-concurrently.js';
 import { createTestContext } from '../../test/test-context.js';
 import { awardPoints } from './points.service.js';
 
@@ -33,12 +34,10 @@ describe('POST /benefits/{id}/use', () => {
   });
 
   it('gives the last use to one of twenty concurrent requests', async () => {
-    const { member, benefit } = await setUpBenefit({ usesPerYear: 2 });
+    const { context, member, benefit } = await setUpBenefit({ usesPerYear: 2 });
     await member.requestBenefitPass(benefit.id);
 
-    const responses = await Promise.all(
-      Array.from({ length: 20 }, () => member.requestBenefitPass(benefit.id)),
-    );
+    const responses = await sendConcurrently(context, () => member.requestBenefitPass(benefit.id));
 
     expect(responses.map(({ status }) => status).sort()).toEqual([201, ...Array(19).fill(409)]);
   });

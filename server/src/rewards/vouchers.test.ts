@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { createRewardsMember } from '../../test/rewards-builders.js';
+import { sendConcurrently } from '../../test/send-concurrently.js';
 import { createTestContext } from '../../test/test-context.js';
 
 async function setUpMember(pointsBalance, tierPoints = 0) {
@@ -52,11 +53,9 @@ describe('POST /vouchers/convert', () => {
   });
 
   it('makes one voucher from twenty concurrent conversions of 2,500 points', async () => {
-    const { member } = await setUpMember(2500);
+    const { context, member } = await setUpMember(2500);
 
-    const responses = await Promise.all(
-      Array.from({ length: 20 }, () => member.convertPoints(2000)),
-    );
+    const responses = await sendConcurrently(context, () => member.convertPoints(2000));
 
     expect(responses.map(({ status }) => status).sort()).toEqual([201, ...Array(19).fill(409)]);
     expect(await member.getRewards()).toMatchObject({ pointsBalance: 500, vouchers: [{}] });
