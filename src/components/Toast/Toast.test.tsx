@@ -27,6 +27,14 @@ it('gives a second toast its whole duration', () => {
   expect(screen.getByText('Deleted')).toBeOnTheScreen();
 });
 
+it('shows a toast that arrives just after the previous one ends', () => {
+  advanceTime(4_001);
+
+  act(() => showToast({ message: 'Payment declined' }));
+
+  expect(screen.getByText('Payment declined')).toBeOnTheScreen();
+});
+
 it('leaves no timer running after the host unmounts', () => {
   advanceTime(1_000);
 

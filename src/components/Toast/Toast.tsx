@@ -5,6 +5,7 @@ import FlashMessage, {
   showMessage,
   type MessageComponentProps,
 } from 'react-native-flash-message';
+import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, durations, radii, spacing } from '../../theme';
@@ -62,25 +63,28 @@ function ToastMessage({ message: toast }: MessageComponentProps) {
     return () => clearTimeout(timer);
   }, [toast]);
   return (
-    <Pressable
-      role="alert"
-      onPress={() => hideMessage()}
-      style={[styles.toast, { marginTop: top + spacing.xs }]}>
-      <ToastIcon type={type} />
-      <View style={styles.text}>
-        <Text variant="labelSmall">{message}</Text>
-        {description ? <Text variant="caption">{description}</Text> : null}
-      </View>
-    </Pressable>
+    <Animated.View entering={FadeInUp.duration(durations.normal)}>
+      <Pressable
+        role="alert"
+        onPress={() => hideMessage()}
+        style={[styles.toast, { marginTop: top + spacing.xs }]}>
+        <ToastIcon type={type} />
+        <View style={styles.text}>
+          <Text variant="labelSmall">{message}</Text>
+          {description ? <Text variant="caption">{description}</Text> : null}
+        </View>
+      </Pressable>
+    </Animated.View>
   );
 }
 
+/** Not `animated`: the library drops a toast that is shown while the previous one animates out. */
 export function ToastHost() {
   return (
     <FlashMessage
       position="top"
       autoHide={false}
-      animationDuration={durations.normal}
+      animated={false}
       MessageComponent={ToastMessage}
     />
   );
