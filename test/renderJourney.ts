@@ -3,7 +3,7 @@ import { act } from '@testing-library/react-native';
 import { refreshTrips } from '../src/store/trips/refreshThunks';
 import { followFlight, saveItinerary } from '../src/store/trips/tripsThunks';
 import { buildFlightDetail } from './builders/flight';
-import { atTime, buildItinerary } from './builders/journey';
+import { buildItinerary, parseTime } from './builders/journey';
 import { createJourneyServices } from './createJourneyServices';
 import { renderApp } from './renderApp';
 
@@ -19,7 +19,7 @@ export async function renderJourney({
   services = createJourneyServices([flight]),
   preloadedState = undefined,
 } = {}) {
-  services.clock.set(atTime(clockTime));
+  services.clock.set(parseTime(clockTime));
   const app = await renderApp({ services, preloadedState });
 
   await act(async () => {

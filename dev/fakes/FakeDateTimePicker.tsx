@@ -32,7 +32,7 @@ function PickerForm({ value, minimumDate, maximumDate, onConfirm }: DateTimePick
   const [error, setError] = useState<string | null>(null);
   const minuteOfDay = parseMinuteOfDay(typedTime);
 
-  function stepTime(minutes: number) {
+  function shiftTime(minutes: number) {
     const nextMinuteOfDay = ((minuteOfDay ?? 0) + minutes + MINUTES_PER_DAY) % MINUTES_PER_DAY;
     setTypedTime(formatMinuteOfDay(nextMinuteOfDay));
   }
@@ -71,13 +71,13 @@ function PickerForm({ value, minimumDate, maximumDate, onConfirm }: DateTimePick
               variant="plain"
               icon="minus"
               label="Earlier"
-              onPress={() => stepTime(-STEP_MINUTES)}
+              onPress={() => shiftTime(-STEP_MINUTES)}
             />
             <IconButton
               variant="plain"
               icon="plus"
               label="Later"
-              onPress={() => stepTime(STEP_MINUTES)}
+              onPress={() => shiftTime(STEP_MINUTES)}
             />
           </>
         }

@@ -20,7 +20,7 @@ export class FakePaymentProvider {
     },
   });
 
-  /** Gives the bank's late answer to the payment that last timed out. */
+  /** Sets the late outcome of the payment that last timed out. */
   async resolveTimeout(outcome: 'captured' | 'declined'): Promise<void> {
     const intentId = this.timedOutIntentId.get();
     if (intentId !== null) await this.reportOutcome(intentId, outcome);

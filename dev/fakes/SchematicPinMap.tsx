@@ -16,17 +16,17 @@ const SELECTED_PIN_SIZE = 40;
 
 /** Returns the plan's visible area in metres, centred on `points`, and its points per metre. */
 function calculateViewport(points: Point[], size: Omit<Box, keyof Point>) {
-  const xs = points.map(({ x }) => x);
-  const ys = points.map(({ y }) => y);
-  const pinsWidth = Math.max(...xs) - Math.min(...xs) + 2 * MARGIN_METRES;
-  const pinsHeight = Math.max(...ys) - Math.min(...ys) + 2 * MARGIN_METRES;
+  const xValues = points.map(({ x }) => x);
+  const yValues = points.map(({ y }) => y);
+  const pinsWidth = Math.max(...xValues) - Math.min(...xValues) + 2 * MARGIN_METRES;
+  const pinsHeight = Math.max(...yValues) - Math.min(...yValues) + 2 * MARGIN_METRES;
   const fittingScale = Math.min(size.width / pinsWidth, size.height / pinsHeight);
   const scale = Math.min(SCALE_RANGE.max, Math.max(SCALE_RANGE.min, fittingScale));
 
   const width = Math.max(pinsWidth, size.width / scale);
   const height = Math.max(pinsHeight, size.height / scale);
-  const x = (Math.min(...xs) + Math.max(...xs) - width) / 2;
-  const y = (Math.min(...ys) + Math.max(...ys) - height) / 2;
+  const x = (Math.min(...xValues) + Math.max(...xValues) - width) / 2;
+  const y = (Math.min(...yValues) + Math.max(...yValues) - height) / 2;
   return { x, y, width, height, scale };
 }
 
@@ -65,7 +65,7 @@ function Pin({ pin, x, y, isSelected, onPress }: PinProps) {
   );
 }
 
-/** Stands in for Google Maps: a drawn plan of the airport, with pins placed by their coordinates. */
+/** Replaces Google Maps: a drawn plan of the airport, with pins placed by their coordinates. */
 export function SchematicPinMap({ pins, selectedPinId, onPinPress, style }: PinMapProps) {
   const styles = useStyles();
   const [size, setSize] = useState({ width: 0, height: 0 });

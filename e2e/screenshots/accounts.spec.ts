@@ -10,25 +10,12 @@ import {
   submitSignInForm,
 } from '../support/accounts';
 import { NZ101_ID } from '../support/journeys';
+import { createPaidBooking } from '../support/parking';
 
 async function getSeededLogin(server, tier) {
   const { accounts } = (await server.api.get('/dev/accounts')).data;
   const { email, password } = accounts.find(account => account.tier === tier);
   return { email, password };
-}
-
-async function bookParking(server, headers, entryAt, exitAt) {
-  const stay = { productId: 'long-stay', entryAt, exitAt, groomingIds: [] };
-  const { data: quote } = await server.api.post('/parking/quotes', stay);
-  const { data: booking } = await server.api.post(
-    '/bookings',
-    { ...stay, plate: 'TUI731', expectedTotalCents: quote.totalCents },
-    { headers: { ...headers, 'Idempotency-Key': randomUUID() } },
-  );
-  const bookingPath = `/bookings/${booking.id}`;
-  const { data: intent } = await server.api.post(`${bookingPath}/payment-intent`, {}, { headers });
-  await server.api.post(`/dev/payment-intents/${intent.id}`, { outcome: 'captured' });
-  await server.api.post(`${bookingPath}/confirm`, {}, { headers });
 }
 
 test('sign-in', async ({ app, page, captureScreen }) => {
@@ -151,8 +138,16 @@ test('sign-out', async ({ app, page, server, captureScreen }) => {
 test('account deletion', async ({ app, page, server, captureScreen }) => {
   await app.open();
   const { headers } = await signInNewMember(app, server, { pointsBalance: 4500, tierPoints: 5200 });
-  await bookParking(server, headers, '2027-01-12T12:00:00+13:00', '2027-01-15T10:30:00+13:00');
-  await bookParking(server, headers, '2027-02-05T06:00:00+13:00', '2027-02-09T18:00:00+13:00');
+  await createPaidBooking(
+    server,
+    { headers },
+    { entryAt: '2027-01-12T12:00:00+13:00', exitAt: '2027-01-15T10:30:00+13:00' },
+  );
+  await createPaidBooking(
+    server,
+    { headers },
+    { entryAt: '2027-02-05T06:00:00+13:00', exitAt: '2027-02-09T18:00:00+13:00' },
+  );
   await server.api.put(`/follows/${NZ101_ID}`, {}, { headers });
   await server.api.post(
     '/vouchers/convert',

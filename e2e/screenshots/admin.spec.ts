@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test, type TestServer } from '../fixtures';
-import { createApiMember, createPaidBooking, issueVoucher, signInStaff } from '../support/admin';
+import { createApiMember, issueVoucher, signInStaff } from '../support/admin';
 import { captureScreen } from '../support/captureScreen';
+import { createPaidBooking } from '../support/parking';
 import { runSql } from '../support/rewards';
 
 const VIEWPORTS = {
@@ -45,7 +46,7 @@ async function createBookings(server: TestServer) {
   for (const { day, time, ...stay } of STAYS) {
     const entryAt = `2027-01-${day}T${time}:00+13:00`;
     const exitAt = `2027-01-${day + 3}T${time}:00+13:00`;
-    await createPaidBooking(server, member.headers, { ...stay, entryAt, exitAt });
+    await createPaidBooking(server, member, { ...stay, entryAt, exitAt });
   }
   return member;
 }

@@ -10,6 +10,10 @@ import {
   planJourney,
 } from '../support/journeys';
 
+function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name }).last().click();
+}
+
 function waitForSheetButton(page: Page, name: string) {
   return expect(page.getByRole('dialog').getByRole('button', { name })).toBeInViewport({
     ratio: 0.9,
@@ -22,15 +26,14 @@ test.beforeEach(async ({ server }) => {
 });
 
 test('planning', async ({ app, page, captureScreen }) => {
-  const press = (name: string | RegExp) => page.getByRole('button', { name }).last().click();
   await app.open();
   await expect(page.getByText('14 min')).toBeVisible();
   await captureScreen('home-empty');
 
   await app.navigate('JourneySetup', { flightId: NZ101_ID });
   await app.denyLocation();
-  await press('Use current location');
-  await press('Save journey');
+  await pressButton(page, 'Use current location');
+  await pressButton(page, 'Save journey');
   await captureScreen('setup-location-denied');
 
   await page.getByRole('textbox', { name: 'Start address' }).fill('12 Queen');
@@ -41,44 +44,43 @@ test('planning', async ({ app, page, captureScreen }) => {
   await expect(page.getByText('Live traffic')).toBeVisible();
   await captureScreen('setup');
 
-  await press('Save journey');
+  await pressButton(page, 'Save journey');
   await waitForSheetButton(page, 'No, carry-on only');
   await captureScreen('setup-bag-question');
 
-  await press('Yes, I’m checking a bag');
+  await pressButton(page, 'Yes, I’m checking a bag');
   await expect(getStepRow(page, 'Bag drop')).toBeVisible();
   await captureScreen('journey');
 
   await getStepRow(page, 'Bag drop').click();
   await waitForSheetButton(page, 'Save minutes');
   await captureScreen('journey-edit-step');
-  await press('Save minutes');
+  await pressButton(page, 'Save minutes');
 
-  await press('Add other step');
+  await pressButton(page, 'Add other step');
   await waitForSheetButton(page, 'Add step');
   await captureScreen('journey-add-step');
   await page.getByRole('textbox', { name: 'What is it?' }).fill('Petrol');
-  await press('Add step');
+  await pressButton(page, 'Add step');
 
-  await press('Add parking');
+  await pressButton(page, 'Add parking');
   await waitForSheetButton(page, 'Add parking time');
   await captureScreen('journey-add-parking');
-  await press('Add parking time');
+  await pressButton(page, 'Add parking time');
 
-  await press('Journey options');
+  await pressButton(page, 'Journey options');
   await waitForSheetButton(page, 'Delete journey');
   await captureScreen('journey-menu');
-  await press('Delete journey');
+  await pressButton(page, 'Delete journey');
   await waitForSheetButton(page, 'Keep journey');
   await captureScreen('journey-delete');
-  await press('Keep journey');
+  await pressButton(page, 'Keep journey');
 
-  await press('Back');
+  await pressButton(page, 'Back');
   await captureScreen('home-journey');
 });
 
 test('the day of travel', async ({ app, page, server, captureScreen }) => {
-  const press = (name: string | RegExp) => page.getByRole('button', { name }).last().click();
   const changeFlight = (changes: object) => server.api.patch(`/dev/flights/${NZ101_ID}`, changes);
   const setTime = async (time: string) => {
     await app.setTime(`2027-01-${time}:00+13:00`);
@@ -98,30 +100,30 @@ test('the day of travel', async ({ app, page, server, captureScreen }) => {
   await changeFlight({ status: 'cancelled' });
   await expect(page.getByText('Your reminders have stopped').last()).toBeVisible();
   await captureScreen('journey-cancelled');
-  await press('Back');
+  await pressButton(page, 'Back');
   await captureScreen('home-cancelled');
 
   await server.api.put('/dev/traffic', { fixedMinutes: 34 });
   await changeFlight({ status: 'scheduled', delayMinutes: 0 });
   await app.navigate('Journey', { flightId: NZ101_ID });
   await setTime('12T11:25');
-  await press('I’ve left');
+  await pressButton(page, 'I’ve left');
   await captureScreen('journey-on-track');
 
   await setTime('12T12:55');
   await getStepRow(page, 'Security').click();
-  await press(/^I’m through security/);
+  await pressButton(page, /^I’m through security/);
   await captureScreen('journey-short-of-time');
 
   await setTime('12T13:15');
   await expect(page.getByText('You’re 5 min behind')).toBeVisible();
   await captureScreen('journey-behind');
-  await press('Back');
+  await pressButton(page, 'Back');
   await captureScreen('home-progress');
 
   await app.navigate('Journey', { flightId: NZ101_ID });
   await getStepRow(page, 'Walk to gate 12').click();
-  await press(/^I’m at the gate/);
+  await pressButton(page, /^I’m at the gate/);
   await expect(page.getByText('all steps done').last()).toBeVisible();
   await captureScreen('journey-at-gate');
 
@@ -135,21 +137,20 @@ test('the day of travel', async ({ app, page, server, captureScreen }) => {
 });
 
 test('pick-ups, drafts and offline', async ({ app, page, server, captureScreen }) => {
-  const press = (name: string | RegExp) => page.getByRole('button', { name }).last().click();
   await server.api.patch(`/dev/flights/${FJ413_ID}`, { delayMinutes: 90 });
   await app.open();
   await app.navigate('JourneySetup', { flightId: FJ413_ID });
   await chooseStartAddress(page, 'Titirangi');
   await expect(page.getByText('Live traffic')).toBeVisible();
   await captureScreen('pickup-setup');
-  await press('Save pick-up');
+  await pressButton(page, 'Save pick-up');
   await expect(page.getByText('Their arrival')).toBeVisible();
   await captureScreen('pickup');
-  await press('Back');
+  await pressButton(page, 'Back');
   await captureScreen('home-pickup');
 
   await app.navigate('JourneySetup', { flightId: NZ101_ID });
-  await press('Book parking');
+  await pressButton(page, 'Book parking');
   await app.restart();
   await expect(page.getByText('Finish planning')).toBeVisible();
   await captureScreen('home-draft');
@@ -157,18 +158,18 @@ test('pick-ups, drafts and offline', async ({ app, page, server, captureScreen }
   await captureScreen('journey-draft');
 
   await app.goOffline();
-  await press('Finish planning');
-  await press(/^Starting from/);
+  await pressButton(page, 'Finish planning');
+  await pressButton(page, /^Starting from/);
   await page.getByRole('textbox', { name: 'Start address' }).fill('7 Beach Road');
   await expect(page.getByText('We can’t search addresses')).toBeVisible();
   await captureScreen('setup-offline');
-  await press('Save journey');
+  await pressButton(page, 'Save journey');
   await waitForSheetButton(page, 'Save minutes');
   await captureScreen('setup-manual-minutes');
 
   await page.getByRole('textbox', { name: 'Minutes' }).fill('45');
-  await press('Save minutes');
-  await press('No, carry-on only');
+  await pressButton(page, 'Save minutes');
+  await pressButton(page, 'No, carry-on only');
   await expect(getStepRow(page, 'Drive')).toBeVisible();
   await captureScreen('journey-offline');
 

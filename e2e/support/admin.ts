@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, type Page } from '@playwright/test';
 
-import type { Booking, ParkingQuote, Session, Voucher } from '../../src/api/generated';
+import type { Session, Voucher } from '../../src/api/generated';
 import { createMember } from './accounts';
 import type { TestServer } from './TestServer';
 
@@ -27,21 +27,4 @@ export async function createApiMember(server: TestServer, pointsBalance = 0) {
 export async function issueVoucher(server: TestServer, headers: Headers): Promise<Voucher> {
   const options = { headers: { ...headers, 'Idempotency-Key': randomUUID() } };
   return (await server.api.post('/vouchers/convert', { valueCents: 2000 }, options)).data;
-}
-
-export async function createPaidBooking(
-  { api }: TestServer,
-  headers: Headers,
-  stay: object,
-): Promise<Booking> {
-  const { data: quote } = await api.post<ParkingQuote>('/parking/quotes', stay);
-  const { data: booking } = await api.post<Booking>(
-    '/bookings',
-    { ...stay, expectedTotalCents: quote.totalCents },
-    { headers: { ...headers, 'Idempotency-Key': randomUUID() } },
-  );
-  const path = `/bookings/${booking.id}`;
-  const { data: intent } = await api.post(`${path}/payment-intent`, undefined, { headers });
-  await api.post(`/dev/payment-intents/${intent.id}`, { outcome: 'captured' });
-  return (await api.post(`${path}/confirm`, undefined, { headers })).data;
 }

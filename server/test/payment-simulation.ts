@@ -55,7 +55,7 @@ export async function createPaymentSimulation({ context: baseContext, paymentGat
         expectedTotalCents: 6000,
       };
       const booking = await database.transaction(async transaction => {
-        // Stands in for the route's authentication, which refuses a deleted member.
+        // Simulates the route's authentication, which rejects a deleted member.
         await lockUser(transaction, userId);
         return createBooking(transaction, { userId, request, now: clock.now() });
       });

@@ -1,4 +1,4 @@
-/** Stands still until a test moves it. */
+/** Returns a fixed time until a test changes it. */
 export function createTestClock(startTime) {
   let currentTime = new Date(startTime);
   return {

@@ -10,7 +10,7 @@ import {
 import { buildFlight } from './flight';
 
 /** Returns the instant of a clock time in Auckland on Tuesday 12 January 2027. */
-export function atTime(clockTime: string): Date {
+export function parseTime(clockTime: string): Date {
   return new Date(`2027-01-12T${clockTime}:00+13:00`);
 }
 
@@ -59,7 +59,7 @@ export function buildArrival(overrides: Partial<Flight> = {}): Flight {
     airlineName: 'Fiji Airways',
     otherAirportIata: 'NAN',
     otherAirportCity: 'Nadi',
-    scheduled: atTime('23:50').toISOString(),
+    scheduled: parseTime('23:50').toISOString(),
     gate: null,
     ...overrides,
   });
@@ -87,7 +87,7 @@ export function buildItinerary({
       startPrecision: 'address',
       hasCheckedBag: false,
     },
-    atTime('08:00'),
+    parseTime('08:00'),
   );
   itinerary.steps = itinerary.steps.map(step =>
     step.type === 'travel' ? { ...step, minutes: 40 } : step,
@@ -107,7 +107,7 @@ export function buildTravelEstimate(overrides: Partial<TravelEstimate> = {}): Tr
     source: 'live',
     isHeavyTraffic: false,
     isLastKnown: false,
-    updatedAt: atTime('09:00').toISOString(),
+    updatedAt: parseTime('09:00').toISOString(),
     ...overrides,
   };
 }

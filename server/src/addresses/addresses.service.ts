@@ -35,13 +35,13 @@ export async function searchAddresses(executor: Executor, query: string): Promis
     findStreets(executor, terms, houseNumber),
   ]);
   const rankedSuburbs = rankSuburbs(terms, suburbs, houseNumber !== null);
-  const rankedStreets = keepNearBest(rankStreets(terms, streets, rankedSuburbs));
+  const rankedStreets = filterLowestCosts(rankStreets(terms, streets, rankedSuburbs));
   const streetMatches = houseNumber
     ? await matchHouseNumber(executor, rankedStreets, houseNumber)
     : rankedStreets.map(street => toAreaMatch(street, 'street'));
   const suburbMatches = rankedSuburbs.map(suburb => toAreaMatch(suburb, 'suburb'));
 
-  const matches = keepNearBest([...suburbMatches, ...streetMatches]);
+  const matches = filterLowestCosts([...suburbMatches, ...streetMatches]);
   const isAddressFound = matches[0]?.matchPrecision === 'address';
   return matches
     .filter(({ matchPrecision }) => !isAddressFound || matchPrecision === 'address')
@@ -49,8 +49,8 @@ export async function searchAddresses(executor: Executor, query: string): Promis
     .map(({ label, lat, lng, matchPrecision }) => ({ label, lat, lng, matchPrecision }));
 }
 
-/** Sorts by ascending cost, and drops what is much worse than the best. */
-function keepNearBest<Item extends { cost: number }>(items: Item[]): Item[] {
+/** Returns the items within MAX_COST_ABOVE_BEST of the lowest cost, in ascending order. */
+function filterLowestCosts<Item extends { cost: number }>(items: Item[]): Item[] {
   const maxCost = Math.min(...items.map(({ cost }) => cost)) + MAX_COST_ABOVE_BEST;
   return items.filter(({ cost }) => cost <= maxCost).sort((a, b) => a.cost - b.cost);
 }

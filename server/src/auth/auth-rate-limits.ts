@@ -1,6 +1,6 @@
 import type { RateLimit } from '../http/rate-limit.js';
 
-/** Generous, because every traveller on a terminal's Wi-Fi shares one IP address. */
+/** A high limit, because every traveller on a terminal's Wi-Fi shares one IP address. */
 export const AUTH_REQUESTS_PER_IP_ADDRESS: RateLimit = {
   name: 'auth_requests',
   maxRequestCount: 600,

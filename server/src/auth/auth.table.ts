@@ -1,15 +1,13 @@
 import { index, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../database/columns.js';
-import { users } from '../users/users.table.js';
+import { defineUserIdColumn } from '../users/users.table.js';
 
 /** One row per signed-in device. Deleting it revokes that device's access and refresh tokens. */
 export const memberSessions = pgTable(
   'member_sessions',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: defineUserIdColumn(),
     expiresAt: instant().notNull(),
   },
   table => [

@@ -9,7 +9,7 @@ import { parseNotifiedFlightIds } from './flight-notifications.js';
 import type { Flight, FlightDetail } from './flights.dto.js';
 import { flightChangeEvents, flights, flightScheduleDays } from './flights.table.js';
 
-export { getFeedHealth, type FeedHealth } from './feed/feed-health.js';
+export { getFeedHealth } from './feed/feed-health.js';
 
 const FLIGHT_RETENTION_DAYS = 30;
 

@@ -1,15 +1,13 @@
-import { boolean, index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { instant } from '../database/columns.js';
 import { flights } from '../flights/flights.table.js';
-import { users } from '../users/users.table.js';
+import { defineUserIdColumn } from '../users/users.table.js';
 import type { AlertBaseline } from './flight-changes.js';
 
 export const follows = pgTable(
   'follows',
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: defineUserIdColumn(),
     flightId: text()
       .notNull()
       .references(() => flights.id, { onDelete: 'cascade' }),

@@ -6,8 +6,8 @@ import { createBookingClient, createParkingContext } from '../../test/parking-co
 
 const SYDNEY_ID = 'NZ101-2027-01-12-departure';
 const WELLINGTON_ID = 'NZ415-2027-01-12-departure';
-const atTime = time => `2027-01-12T${time}:00+13:00`;
-const buildFollow = flightId => ({ flightId, notify: true, createdAt: atTime('08:00') });
+const buildTimestamp = time => `2027-01-12T${time}:00+13:00`;
+const buildFollow = flightId => ({ flightId, notify: true, createdAt: buildTimestamp('08:00') });
 const listFlightIds = records => records.map(record => record.flightId).sort();
 
 async function setUpMerge() {
@@ -67,11 +67,13 @@ describe('POST /follows/merge', () => {
   ])('given a device edit at %s, keeps the %s itinerary', async (deviceTime, expectedLabel) => {
     const { client } = await setUpMerge();
     await client.saveItinerary(
-      buildItinerary({ startLabel: 'account', updatedAt: atTime('09:00') }),
+      buildItinerary({ startLabel: 'account', updatedAt: buildTimestamp('09:00') }),
     );
 
     const { body } = await client.mergeTrips({
-      itineraries: [buildItinerary({ startLabel: 'device', updatedAt: atTime(deviceTime) })],
+      itineraries: [
+        buildItinerary({ startLabel: 'device', updatedAt: buildTimestamp(deviceTime) }),
+      ],
     });
 
     expect(body.itineraries).toMatchObject([{ startLabel: expectedLabel }]);
@@ -79,7 +81,7 @@ describe('POST /follows/merge', () => {
 
   it("keeps the account's saved journey over a later draft", async () => {
     const { client } = await setUpMerge();
-    await client.saveItinerary(buildItinerary({ updatedAt: atTime('08:00') }));
+    await client.saveItinerary(buildItinerary({ updatedAt: buildTimestamp('08:00') }));
 
     const { body } = await client.mergeTrips({ itineraries: [buildItinerary({ state: 'draft' })] });
 
@@ -88,7 +90,7 @@ describe('POST /follows/merge', () => {
 
   it("keeps the account's booked itinerary over a later edit", async () => {
     const { client, bookingClient } = await setUpMerge();
-    const bookedItinerary = buildItinerary({ updatedAt: atTime('08:00') });
+    const bookedItinerary = buildItinerary({ updatedAt: buildTimestamp('08:00') });
     await client.saveItinerary(bookedItinerary);
     await bookingClient.bookAndPay({ itineraryId: bookedItinerary.id });
 
@@ -99,7 +101,7 @@ describe('POST /follows/merge', () => {
 
   it("keeps the device's booked itinerary over a later edit", async () => {
     const { client, bookingClient } = await setUpMerge();
-    const bookedItinerary = buildItinerary({ updatedAt: atTime('08:00') });
+    const bookedItinerary = buildItinerary({ updatedAt: buildTimestamp('08:00') });
     await client.saveItinerary(buildItinerary());
     await bookingClient.bookAndPay({ itineraryId: bookedItinerary.id });
 

@@ -5,7 +5,7 @@ import { insertFlight } from '../../test/insert-flight.js';
 import { createTestContext } from '../../test/test-context.js';
 
 const FLIGHT_ID = 'NZ101-2027-01-12-departure';
-const atTime = time => `2027-01-12T${time}:00+13:00`;
+const buildTimestamp = time => `2027-01-12T${time}:00+13:00`;
 
 async function setUpTrips(flightOverrides) {
   const testContext = await createTestContext();
@@ -35,7 +35,7 @@ describe('follows', () => {
     ['2027-01-13T15:59:00+13:00', 1],
     ['2027-01-13T16:00:00+13:00', 0],
   ])('lists, at %s, %i follows of a flight delayed to 16:00', async (now, expectedCount) => {
-    const { client, clock } = await setUpTrips({ estimated: new Date(atTime('16:00')) });
+    const { client, clock } = await setUpTrips({ estimated: new Date(buildTimestamp('16:00')) });
     await client.saveFollow(FLIGHT_ID).expect(204);
 
     clock.set(now);
@@ -45,39 +45,41 @@ describe('follows', () => {
 
   it("stays removed when a stale device changes the follow's notify setting", async () => {
     const { client } = await setUpTrips();
-    await client.saveFollow(FLIGHT_ID, { createdAt: atTime('08:00') });
-    await client.deleteFollow(FLIGHT_ID, atTime('09:00'));
+    await client.saveFollow(FLIGHT_ID, { createdAt: buildTimestamp('08:00') });
+    await client.deleteFollow(FLIGHT_ID, buildTimestamp('09:00'));
 
-    await client.saveFollow(FLIGHT_ID, { notify: false, createdAt: atTime('08:00') }).expect(204);
+    await client
+      .saveFollow(FLIGHT_ID, { notify: false, createdAt: buildTimestamp('08:00') })
+      .expect(204);
 
     expect(await client.listFollows()).toEqual([]);
   });
 
   it('stays removed when a stale device edits the deleted itinerary', async () => {
     const { client } = await setUpTrips();
-    const itinerary = buildItinerary({ updatedAt: atTime('08:00') });
+    const itinerary = buildItinerary({ updatedAt: buildTimestamp('08:00') });
     await client.saveItinerary(itinerary);
-    await client.deleteFollow(FLIGHT_ID, atTime('09:00'));
+    await client.deleteFollow(FLIGHT_ID, buildTimestamp('09:00'));
 
-    await client.saveItinerary({ ...itinerary, updatedAt: atTime('09:30') }).expect(204);
+    await client.saveItinerary({ ...itinerary, updatedAt: buildTimestamp('09:30') }).expect(204);
 
     expect([await client.listFollows(), await client.listItineraries()]).toEqual([[], []]);
   });
 
   it('can be followed again after an unfollow', async () => {
     const { client } = await setUpTrips();
-    await client.deleteFollow(FLIGHT_ID, atTime('09:00'));
+    await client.deleteFollow(FLIGHT_ID, buildTimestamp('09:00'));
 
-    await client.saveFollow(FLIGHT_ID, { createdAt: atTime('09:30') });
+    await client.saveFollow(FLIGHT_ID, { createdAt: buildTimestamp('09:30') });
 
     expect(await client.listFollows()).toHaveLength(1);
   });
 
   it('ignores an unfollow that is older than the follow', async () => {
     const { client } = await setUpTrips();
-    await client.saveFollow(FLIGHT_ID, { createdAt: atTime('09:30') });
+    await client.saveFollow(FLIGHT_ID, { createdAt: buildTimestamp('09:30') });
 
-    await client.deleteFollow(FLIGHT_ID, atTime('09:00')).expect(204);
+    await client.deleteFollow(FLIGHT_ID, buildTimestamp('09:00')).expect(204);
 
     expect(await client.listFollows()).toHaveLength(1);
   });
@@ -98,8 +100,8 @@ describe('itineraries', () => {
     const { client } = await setUpTrips();
     const itinerary = buildItinerary();
 
-    await client.saveItinerary({ ...itinerary, bufferMin: 45, updatedAt: atTime('09:30') });
-    await client.saveItinerary({ ...itinerary, bufferMin: 5, updatedAt: atTime('09:10') });
+    await client.saveItinerary({ ...itinerary, bufferMin: 45, updatedAt: buildTimestamp('09:30') });
+    await client.saveItinerary({ ...itinerary, bufferMin: 5, updatedAt: buildTimestamp('09:10') });
 
     expect(await client.listItineraries()).toMatchObject([{ bufferMin: 45 }]);
   });
@@ -109,8 +111,8 @@ describe('itineraries', () => {
     const itinerary = buildItinerary();
     await client.saveItinerary({ ...itinerary, updatedAt: '2027-01-13T09:41:00+13:00' });
 
-    clock.set(atTime('09:50'));
-    await client.saveItinerary({ ...itinerary, bufferMin: 45, updatedAt: atTime('09:50') });
+    clock.set(buildTimestamp('09:50'));
+    await client.saveItinerary({ ...itinerary, bufferMin: 45, updatedAt: buildTimestamp('09:50') });
 
     expect(await client.listItineraries()).toMatchObject([{ bufferMin: 45 }]);
   });
@@ -169,7 +171,11 @@ describe("another member's trips", () => {
   it('cannot be overwritten with the same itinerary id', async () => {
     const { client, otherClient, itinerary } = await setUpTwoMembers();
 
-    await otherClient.saveItinerary({ ...itinerary, bufferMin: 0, updatedAt: atTime('09:30') });
+    await otherClient.saveItinerary({
+      ...itinerary,
+      bufferMin: 0,
+      updatedAt: buildTimestamp('09:30'),
+    });
 
     expect(await client.listItineraries()).toEqual([itinerary]);
   });

@@ -1,13 +1,11 @@
 import { bigint, index, integer, json, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../database/columns.js';
-import { users } from '../users/users.table.js';
+import { defineUserIdColumn } from '../users/users.table.js';
 
 export const idempotencyKeys = pgTable(
   'idempotency_keys',
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: defineUserIdColumn(),
     operationId: text().notNull(),
     key: uuid().notNull(),
     requestHash: text().notNull(),

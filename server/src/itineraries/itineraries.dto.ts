@@ -65,5 +65,4 @@ export const itinerarySchema = z
   })
   .meta({ id: 'Itinerary' });
 
-export type ItineraryStep = z.infer<typeof itineraryStepSchema>;
 export type Itinerary = z.infer<typeof itinerarySchema>;

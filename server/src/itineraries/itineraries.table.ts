@@ -1,15 +1,13 @@
 import { index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../database/columns.js';
 import { flights } from '../flights/flights.table.js';
-import { users } from '../users/users.table.js';
+import { defineUserIdColumn } from '../users/users.table.js';
 import type { Itinerary } from './itineraries.dto.js';
 
 export const itineraries = pgTable(
   'itineraries',
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: defineUserIdColumn(),
     flightId: text()
       .notNull()
       .references(() => flights.id, { onDelete: 'cascade' }),

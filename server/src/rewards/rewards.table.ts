@@ -1,14 +1,8 @@
 import { bigint, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, operatorManagedColumns } from '../database/columns.js';
 import { outlets } from '../outlets/outlets.table.js';
-import { tierEnum, users } from '../users/users.table.js';
+import { defineUserIdColumn, tierEnum } from '../users/users.table.js';
 import type { BenefitIcon, PointsReason } from './rewards.dto.js';
-
-function memberId() {
-  return uuid()
-    .notNull()
-    .references(() => users.id, { onDelete: 'cascade' });
-}
 
 export const pointsTransactions = pgTable(
   'points_transactions',
@@ -16,7 +10,7 @@ export const pointsTransactions = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     /** Orders a member's history, including rows that share `createdAt`. */
     sequenceNumber: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
-    userId: memberId(),
+    userId: defineUserIdColumn(),
     delta: integer().notNull(),
     tierPointsDelta: integer().notNull(),
     reason: text().$type<PointsReason>().notNull(),
@@ -32,7 +26,7 @@ export const vouchers = pgTable(
   'vouchers',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: memberId(),
+    userId: defineUserIdColumn(),
     valueCents: integer().notNull(),
     pointsCost: integer().notNull(),
     code: text().notNull().unique('vouchers_code_unique'),
@@ -57,7 +51,7 @@ export const benefitPasses = pgTable(
   'benefit_passes',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: memberId(),
+    userId: defineUserIdColumn(),
     benefitId: uuid()
       .notNull()
       .references(() => tierBenefits.id),

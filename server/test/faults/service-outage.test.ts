@@ -28,7 +28,7 @@ function startLoad({ api }, member, flightId) {
   return { statuses, stop };
 }
 
-/** Takes the database away from a loaded server, and restores it once a write has failed. */
+/** Disconnects the database from a loaded server, and reconnects it once a write has failed. */
 async function restartDatabaseUnderLoad() {
   const cluster = await createReleaseCluster();
   const serverProcess = await cluster.startProcess();

@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
@@ -39,12 +40,24 @@ export function HeroCard({ hasArcs = true, style, children, ...props }: HeroCard
   );
 }
 
+/** A hero card's first row. Its children spread across the width, and wrap when text is large. */
+export function HeroCardHeader({ children }: PropsWithChildren) {
+  return <View style={styles.header}>{children}</View>;
+}
+
 const styles = StyleSheet.create({
   card: {
     gap: spacing.md,
     padding: spacing.lg + spacing.xs,
     borderRadius: radii.hero,
     overflow: 'hidden',
+  },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
   },
   arcs: { position: 'absolute', top: 0, right: 0, pointerEvents: 'none' },
 });

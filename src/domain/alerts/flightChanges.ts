@@ -5,7 +5,7 @@ import type { Flight, FlightStatus } from '../../api/generated';
 import { getMovementTime, hasFlightDeparted } from '../journey';
 
 const TIME_THRESHOLD_MINUTES = 10;
-/** A departure or landing that the app learns of later than this is no longer news. */
+/** A departure or landing that is received later than this produces no alert. */
 const MOVEMENT_NEWS_HOURS = 3;
 
 type AlertStatus = Exclude<FlightStatus, 'delayed'>;

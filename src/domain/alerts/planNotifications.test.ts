@@ -1,11 +1,11 @@
 import { buildFlight } from '../../../test/builders/flight';
-import { atTime, buildArrival } from '../../../test/builders/journey';
+import { buildArrival, parseTime } from '../../../test/builders/journey';
 import { planImmediateNotifications } from './planNotifications';
 
-const toInstant = clockTime => atTime(clockTime).toISOString();
+const toInstant = clockTime => parseTime(clockTime).toISOString();
 
 /** Follows `flight`, applies each of `updates` in turn, and returns every alert. */
-function collectAlerts(flight, updates, now = atTime('13:00')) {
+function collectAlerts(flight, updates, now = parseTime('13:00')) {
   let history = { baselinesByFlightId: {}, expiryByAlertId: {} };
   let currentFlight = flight;
   return [{}, ...updates].flatMap(update => {
@@ -82,7 +82,7 @@ describe('planImmediateNotifications', () => {
   it('gives the terminal and belt when an arrival lands', () => {
     const update = { status: 'landed', actual: toInstant('23:41'), baggageBelt: '3' };
 
-    expect(collectAlerts(buildArrival(), [update], atTime('23:42'))).toMatchObject([
+    expect(collectAlerts(buildArrival(), [update], parseTime('23:42'))).toMatchObject([
       { body: 'Landed at 23:41, International terminal. Bags on belt 3.' },
     ]);
   });
@@ -90,6 +90,6 @@ describe('planImmediateNotifications', () => {
   it('does not report a departure that was hours ago', () => {
     const update = { status: 'active', actual: toInstant('14:00') };
 
-    expect(collectAlerts(buildFlight(), [update], atTime('17:00'))).toEqual([]);
+    expect(collectAlerts(buildFlight(), [update], parseTime('17:00'))).toEqual([]);
   });
 });

@@ -1,6 +1,6 @@
 import { buildFlight } from '../../../test/builders/flight';
 import {
-  atTime,
+  parseTime,
   buildArrival,
   buildItinerary,
   buildJourneyInputs,
@@ -10,7 +10,7 @@ import { formatTime, formatTimeWithDay } from '../../lib';
 import { calculateJourney } from './calculateJourney';
 import { addCustomStep, addOutletStep } from './itineraryEdits';
 
-const NOW = atTime('09:00');
+const NOW = parseTime('09:00');
 
 function buildJourney(inputs = {}) {
   return calculateJourney(buildJourneyInputs(inputs), NOW);
@@ -20,23 +20,23 @@ describe('a departure without a bag', () => {
   const itinerary = buildItinerary({ stepMinutes: { checkin: 0, walk: 0 } });
 
   it('leaves at 11:35 for 14:00 with travel 40, screening 20, dining 30 and buffer 15', () => {
-    expect(buildJourney({ itinerary }).leaveBy).toEqual(atTime('11:35'));
+    expect(buildJourney({ itinerary }).leaveBy).toEqual(parseTime('11:35'));
   });
 
   it('leaves 30 minutes later after a 30-minute delay', () => {
-    const flight = buildFlight({ estimated: atTime('14:30').toISOString() });
+    const flight = buildFlight({ estimated: parseTime('14:30').toISOString() });
 
-    expect(buildJourney({ itinerary, flight }).leaveBy).toEqual(atTime('12:05'));
+    expect(buildJourney({ itinerary, flight }).leaveBy).toEqual(parseTime('12:05'));
   });
 
   it('reaches the gate 40 minutes before an international departure', () => {
-    expect(buildJourney().targetTime).toEqual(atTime('13:20'));
+    expect(buildJourney().targetTime).toEqual(parseTime('13:20'));
   });
 
   it('reaches the gate 30 minutes before a domestic departure', () => {
     const flight = buildFlight({ isInternational: false, terminal: 'D', gate: '29' });
 
-    expect(buildJourney({ flight }).targetTime).toEqual(atTime('13:30'));
+    expect(buildJourney({ flight }).targetTime).toEqual(parseTime('13:30'));
   });
 
   it('starts each step when the previous one ends', () => {
@@ -69,20 +69,20 @@ describe('a departure without a bag', () => {
 
 describe('a departure with a bag', () => {
   const itinerary = buildItinerary({ hasCheckedBag: true, stepMinutes: { walk: 0 } });
-  const delayedFlight = buildFlight({ estimated: atTime('14:30').toISOString() });
+  const delayedFlight = buildFlight({ estimated: parseTime('14:30').toISOString() });
 
   it('leaves at 11:20 with cut-off 90, travel 40, bag drop 15 and buffer 15', () => {
-    expect(buildJourney({ itinerary }).leaveBy).toEqual(atTime('11:20'));
+    expect(buildJourney({ itinerary }).leaveBy).toEqual(parseTime('11:20'));
   });
 
   it('still leaves at 11:20 after a 30-minute delay', () => {
-    expect(buildJourney({ itinerary, flight: delayedFlight }).leaveBy).toEqual(atTime('11:20'));
+    expect(buildJourney({ itinerary, flight: delayedFlight }).leaveBy).toEqual(parseTime('11:20'));
   });
 
   it('names bag drop as the deadline, and the delay as slack', () => {
     expect(buildJourney({ itinerary, flight: delayedFlight })).toMatchObject({
       deadline: 'bagDrop',
-      bagDropCutoff: atTime('12:30'),
+      bagDropCutoff: parseTime('12:30'),
       slackMinutes: 30,
     });
   });
@@ -92,14 +92,14 @@ describe('a departure with a bag', () => {
 
     expect(buildJourney({ itinerary: longLunch })).toMatchObject({
       deadline: 'gate',
-      leaveBy: atTime('10:50'),
+      leaveBy: parseTime('10:50'),
     });
   });
 
   it('closes bag drop 120 minutes before a flight to the USA', () => {
     const flight = buildFlight({ otherAirportCountryCode: 'US' });
 
-    expect(buildJourney({ itinerary, flight }).bagDropCutoff).toEqual(atTime('12:00'));
+    expect(buildJourney({ itinerary, flight }).bagDropCutoff).toEqual(parseTime('12:00'));
   });
 
   it('counts a stop on the way towards the cut-off', () => {
@@ -110,7 +110,7 @@ describe('a departure with a bag', () => {
       flight: delayedFlight,
     });
 
-    expect(journey.leaveBy).toEqual(atTime('11:10'));
+    expect(journey.leaveBy).toEqual(parseTime('11:10'));
   });
 });
 

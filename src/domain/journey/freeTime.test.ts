@@ -1,6 +1,6 @@
 import { buildFlight } from '../../../test/builders/flight';
 import {
-  atTime,
+  parseTime,
   buildArrival,
   buildItinerary,
   buildJourneyInputs,
@@ -12,13 +12,13 @@ import { addOutletStep, removeStep } from './itineraryEdits';
 import { markStepDone } from './progressEdits';
 
 function getFreeTime(inputs, clockTime = '09:00') {
-  const now = atTime(clockTime);
+  const now = parseTime(clockTime);
   return calculateFreeTime(calculateJourney(buildJourneyInputs(inputs), now), now);
 }
 
 describe('calculateFreeTime', () => {
   it('equals the unassigned minutes, starting when screening ends', () => {
-    expect(getFreeTime({})).toMatchObject({ freeMinutes: 30, passTime: atTime('12:25') });
+    expect(getFreeTime({})).toMatchObject({ freeMinutes: 30, passTime: parseTime('12:25') });
   });
 
   it('excludes the outlets already added', () => {
@@ -36,14 +36,18 @@ describe('calculateFreeTime', () => {
   });
 
   it('includes the delay of a flight whose bag drop has not moved', () => {
-    const flight = buildFlight({ estimated: atTime('15:00').toISOString() });
+    const flight = buildFlight({ estimated: parseTime('15:00').toISOString() });
     const itinerary = buildItinerary({ hasCheckedBag: true });
 
     expect(getFreeTime({ flight, itinerary }).freeMinutes).toBe(80);
   });
 
   it('counts from the time that security was marked done', () => {
-    const itinerary = markStepDone(buildItinerary({ bufferMin: 0 }), 'screening', atTime('12:55'));
+    const itinerary = markStepDone(
+      buildItinerary({ bufferMin: 0 }),
+      'screening',
+      parseTime('12:55'),
+    );
 
     expect(getFreeTime({ itinerary }, '12:55')).toMatchObject({
       freeMinutes: 15,
@@ -57,7 +61,7 @@ describe('calculateFreeTime', () => {
 });
 
 describe('adding an outlet', () => {
-  const NOW = atTime('09:00');
+  const NOW = parseTime('09:00');
 
   it.each([
     [30, 0],

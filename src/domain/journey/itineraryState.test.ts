@@ -1,8 +1,8 @@
 import { buildFlight } from '../../../test/builders/flight';
-import { atTime, buildArrival } from '../../../test/builders/journey';
+import { buildArrival, parseTime } from '../../../test/builders/journey';
 import { calculateItineraryState } from './itineraryState';
 
-const NOW = atTime('12:00');
+const NOW = parseTime('12:00');
 
 describe('a departure', () => {
   it.each([
@@ -58,8 +58,8 @@ describe('a pick-up', () => {
     ['11:59', 'active'],
     ['12:00', 'departed'],
   ])('that landed at 10:00 is at %s %s', (clockTime, expectedState) => {
-    const flight = buildArrival({ status: 'landed', actual: atTime('10:00').toISOString() });
+    const flight = buildArrival({ status: 'landed', actual: parseTime('10:00').toISOString() });
 
-    expect(calculateItineraryState(flight, 'active', atTime(clockTime))).toBe(expectedState);
+    expect(calculateItineraryState(flight, 'active', parseTime(clockTime))).toBe(expectedState);
   });
 });

@@ -3,7 +3,7 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import fc from 'fast-check';
 import { buildFlight } from '../../../test/builders/flight';
 import {
-  atTime,
+  parseTime,
   buildItinerary,
   buildJourneyInputs,
   buildOutletVisit,
@@ -21,7 +21,7 @@ import {
 import { markStepDone, shortenShoppingDining } from './progressEdits';
 
 const OPTIONS = { seed: 20270112, numRuns: 500 };
-const NOW = atTime('00:30');
+const NOW = parseTime('00:30');
 
 const minutesArbitrary = fc.integer({ min: 1, max: 60 });
 const outletIdArbitrary = fc.constantFrom('a', 'b', 'c');
@@ -62,7 +62,7 @@ const inputsArbitrary = fc
       flight: buildFlight({
         isInternational,
         gate,
-        estimated: addMinutes(atTime('14:00'), delayMinutes).toISOString(),
+        estimated: addMinutes(parseTime('14:00'), delayMinutes).toISOString(),
       }),
       itinerary: edits.reduce((itinerary, edit) => edit(itinerary), buildItinerary(settings)),
       travelEstimate: buildTravelEstimate({ durationMinutes }),

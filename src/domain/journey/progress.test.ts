@@ -1,6 +1,6 @@
 import { buildFlight } from '../../../test/builders/flight';
 import {
-  atTime,
+  parseTime,
   buildItinerary,
   buildJourneyInputs,
   buildOutletVisit,
@@ -16,11 +16,11 @@ import {
 } from './progressEdits';
 
 function buildJourney(itinerary, clockTime, inputs = {}) {
-  return calculateJourney(buildJourneyInputs({ itinerary, ...inputs }), atTime(clockTime));
+  return calculateJourney(buildJourneyInputs({ itinerary, ...inputs }), parseTime(clockTime));
 }
 
 describe('through security at 12:55, with gate time 13:20, walk 10 and dining 30', () => {
-  const itinerary = markStepDone(buildItinerary(), 'screening', atTime('12:55'));
+  const itinerary = markStepDone(buildItinerary(), 'screening', parseTime('12:55'));
 
   it('offers 15 minutes of dining', () => {
     expect(buildJourney(itinerary, '12:55').progress).toMatchObject({
@@ -76,7 +76,7 @@ describe('through security at 12:55, with gate time 13:20, walk 10 and dining 30
 });
 
 describe('on the road', () => {
-  const leftOnTime = markLeft(buildItinerary(), atTime('11:20'));
+  const leftOnTime = markLeft(buildItinerary(), parseTime('11:20'));
 
   it('has the buffer to spare after leaving on time', () => {
     expect(buildJourney(leftOnTime, '11:40').progress).toMatchObject({
@@ -91,7 +91,7 @@ describe('on the road', () => {
   });
 
   it('is behind for bag drop, which less dining cannot fix', () => {
-    const leftLate = markLeft(buildItinerary({ hasCheckedBag: true }), atTime('11:40'));
+    const leftLate = markLeft(buildItinerary({ hasCheckedBag: true }), parseTime('11:40'));
 
     expect(buildJourney(leftLate, '11:40').progress).toMatchObject({
       status: 'behind',
@@ -101,7 +101,7 @@ describe('on the road', () => {
   });
 
   it('is finished once the last step is marked', () => {
-    const atGate = markStepDone(leftOnTime, 'walk', atTime('13:00'));
+    const atGate = markStepDone(leftOnTime, 'walk', parseTime('13:00'));
 
     expect(buildJourney(atGate, '13:30').progress?.status).toBe('finished');
   });

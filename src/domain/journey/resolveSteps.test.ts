@@ -1,6 +1,6 @@
 import { buildFlight } from '../../../test/builders/flight';
 import {
-  atTime,
+  parseTime,
   buildItinerary,
   buildJourneyInputs,
   buildTravelEstimate,
@@ -10,12 +10,12 @@ import { applySettings, resetStepMinutes, setParkingMinutes } from './itineraryE
 import { resolveSteps } from './resolveSteps';
 import { findFlightTerminal } from './terminalTimings';
 
-function resolveStep(stepId, inputs = {}, now = atTime('09:00')) {
+function resolveStep(stepId, inputs = {}, now = parseTime('09:00')) {
   return resolveSteps(buildJourneyInputs(inputs), now).find(step => step.id === stepId);
 }
 
 describe('screening', () => {
-  const screening = { terminal: 'I', waitMin: 14, updatedAt: atTime('07:55').toISOString() };
+  const screening = { terminal: 'I', waitMin: 14, updatedAt: parseTime('07:55').toISOString() };
 
   it.each([
     ['the typical wait 6 h 01 before departure', '07:59', 20, 'estimate'],
@@ -24,7 +24,7 @@ describe('screening', () => {
     ['a 31-minute-old wait as an estimate', '08:26', 14, 'estimate'],
     ['the typical wait when the measurement is over 6 hours old', '13:56', 20, 'estimate'],
   ])('uses %s', (_, clockTime, minutes, source) => {
-    expect(resolveStep('screening', { screening }, atTime(clockTime))).toMatchObject({
+    expect(resolveStep('screening', { screening }, parseTime(clockTime))).toMatchObject({
       minutes,
       source,
     });
@@ -76,11 +76,11 @@ describe('the walk', () => {
 
 describe('travel', () => {
   it('is live for 15 minutes after live speeds were used', () => {
-    expect(resolveStep('travel', {}, atTime('09:15'))?.source).toBe('live');
+    expect(resolveStep('travel', {}, parseTime('09:15'))?.source).toBe('live');
   });
 
   it('is an estimate once live speeds are 16 minutes old', () => {
-    expect(resolveStep('travel', {}, atTime('09:16'))).toMatchObject({
+    expect(resolveStep('travel', {}, parseTime('09:16'))).toMatchObject({
       source: 'estimate',
       basis: 'lastKnown',
     });

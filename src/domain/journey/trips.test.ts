@@ -1,6 +1,6 @@
 import { buildFlight } from '../../../test/builders/flight';
 import {
-  atTime,
+  parseTime,
   buildArrival,
   buildItinerary,
   buildJourneyInputs,
@@ -8,10 +8,10 @@ import {
 import { calculateJourney } from './calculateJourney';
 import { findNextTrip, hasFollowEnded } from './trips';
 
-const NOW = atTime('09:00');
+const NOW = parseTime('09:00');
 
 function buildTrip(id, clockTime, overrides = {}) {
-  const flight = buildFlight({ id, scheduled: atTime(clockTime).toISOString(), ...overrides });
+  const flight = buildFlight({ id, scheduled: parseTime(clockTime).toISOString(), ...overrides });
   return { flight, journey: undefined };
 }
 
@@ -41,14 +41,14 @@ describe('findNextTrip', () => {
   });
 
   it('prefers an earlier planned pick-up to a departure', () => {
-    const flight = buildArrival({ id: 'pickup', scheduled: atTime('11:00').toISOString() });
+    const flight = buildArrival({ id: 'pickup', scheduled: parseTime('11:00').toISOString() });
     const pickup = { flight, journey: calculateJourney(buildJourneyInputs({ flight }), NOW) };
 
     expect(findNextFlightId(buildTrip('departure', '18:00'), pickup)).toBe('pickup');
   });
 
   it('keeps a pick-up whose passenger needs four hours to reach the hall', () => {
-    const landedAt = atTime('05:30').toISOString();
+    const landedAt = parseTime('05:30').toISOString();
     const flight = buildArrival({ id: 'pickup', status: 'landed', actual: landedAt });
     const itinerary = buildItinerary({ flight, stepMinutes: { arrival: 240 } });
     const journey = calculateJourney(buildJourneyInputs({ flight, itinerary }), NOW);

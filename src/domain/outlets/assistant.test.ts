@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { buildFlight } from '../../../test/builders/flight';
 import {
-  atTime,
+  parseTime,
   buildArrival,
   buildItinerary,
   buildJourneyInputs,
@@ -15,7 +15,7 @@ import { createVisit } from './outletVisits';
 
 // The journey is for 14:00 at gate 12. It leaves at 11:20, clears screening at 12:25 and has 30 minutes free.
 function getAdvice({ outlets = [buildOutlet()], clockTime = '09:41', ...inputs } = {}) {
-  return calculateAssistantAdvice(outlets, buildJourneyInputs(inputs), atTime(clockTime));
+  return calculateAssistantAdvice(outlets, buildJourneyInputs(inputs), parseTime(clockTime));
 }
 
 function listNames(options) {
@@ -32,7 +32,7 @@ describe('the assistant’s time window', () => {
   });
 
   it('stays open through a long delay', () => {
-    const flight = buildFlight({ estimated: atTime('22:00').toISOString(), status: 'delayed' });
+    const flight = buildFlight({ estimated: parseTime('22:00').toISOString(), status: 'delayed' });
 
     expect(getAdvice({ flight, clockTime: '12:00' })).not.toBeNull();
   });
@@ -107,7 +107,7 @@ describe('the assistant’s suggestions', () => {
   });
 
   it('offers no earlier start once the user has left', () => {
-    const itinerary = buildItinerary({ leftAt: atTime('11:20').toISOString() });
+    const itinerary = buildItinerary({ leftAt: parseTime('11:20').toISOString() });
     const outlets = [buildOutlet({ visitMinutes: 45 })];
 
     expect(listNames({ outlets, itinerary, clockTime: '11:25' })).toEqual([]);
@@ -139,7 +139,7 @@ describe('the assistant’s suggestions', () => {
       fc.property(settingsArbitrary, fc.integer({ min: 5, max: 60 }), (settings, visitMinutes) => {
         const inputs = buildJourneyInputs({ itinerary: buildItinerary(settings) });
         const outlet = buildOutlet({ visitMinutes });
-        const now = atTime('08:00');
+        const now = parseTime('08:00');
 
         const { suggestions } = calculateAssistantAdvice([outlet], inputs, now);
 

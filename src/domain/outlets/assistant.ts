@@ -33,7 +33,7 @@ export interface AssistantAdvice {
   suggestions: OutletSuggestion[];
 }
 
-/** A delay does not postpone the start, so the assistant never disappears on someone waiting. */
+/** A delay does not postpone the start, so it cannot hide an assistant that is already shown. */
 function isAssistantActive(journey: Journey, now: Date): boolean {
   const { flight } = journey;
   const flightTime = min([flight.scheduled, getMovementTime(flight)]);

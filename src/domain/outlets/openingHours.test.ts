@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
-import { atTime } from '../../../test/builders/journey';
+import { parseTime } from '../../../test/builders/journey';
 import { buildDailyHours, buildOutlet } from '../../../test/builders/outlet';
 import { getOpeningStatus, isOpenBetween } from './openingHours';
 
-// atTime is on Tuesday, weekday 2.
+// parseTime is on Tuesday, weekday 2.
 const getStatus = (hours, instant) => getOpeningStatus(buildOutlet({ hours }), instant);
 
 describe('getOpeningStatus', () => {
@@ -15,15 +15,17 @@ describe('getOpeningStatus', () => {
     ['09:30', 'closingSoon'],
     ['10:00', 'opensLater'],
   ])('at %s gives 06:00–10:00 the status %s', (clockTime, expectedKind) => {
-    expect(getStatus(buildDailyHours('06:00', '10:00'), atTime(clockTime)).kind).toBe(expectedKind);
+    expect(getStatus(buildDailyHours('06:00', '10:00'), parseTime(clockTime)).kind).toBe(
+      expectedKind,
+    );
   });
 
   it('keeps Monday 22:00–02:00 open on Tuesday at 00:30', () => {
     const hours = [{ weekday: 1, opens: '22:00', closes: '02:00' }];
 
-    expect(getStatus(hours, atTime('00:30'))).toMatchObject({
+    expect(getStatus(hours, parseTime('00:30'))).toMatchObject({
       isOpen: true,
-      closesAt: atTime('02:00'),
+      closesAt: parseTime('02:00'),
     });
   });
 
@@ -36,17 +38,19 @@ describe('getOpeningStatus', () => {
   it('gives the second opening of a split day', () => {
     const hours = [...buildDailyHours('17:00', '23:00'), ...buildDailyHours('11:00', '14:30')];
 
-    expect(getStatus(hours, atTime('15:00'))).toMatchObject({ opensAt: atTime('17:00') });
+    expect(getStatus(hours, parseTime('15:00'))).toMatchObject({ opensAt: parseTime('17:00') });
   });
 
   it('does not close a 24-hour outlet at midnight', () => {
-    expect(getStatus(buildDailyHours('00:00', '00:00'), atTime('23:50')).kind).toBe('openAllDay');
+    expect(getStatus(buildDailyHours('00:00', '00:00'), parseTime('23:50')).kind).toBe(
+      'openAllDay',
+    );
   });
 
   it('finds next week’s opening for an outlet that opens one day a week', () => {
     const hours = [{ weekday: 2, opens: '06:00', closes: '09:00' }];
 
-    expect(getStatus(hours, atTime('10:00'))).toMatchObject({
+    expect(getStatus(hours, parseTime('10:00'))).toMatchObject({
       opensAt: new Date('2027-01-19T06:00:00+13:00'),
     });
   });
@@ -67,11 +71,11 @@ describe('getOpeningStatus', () => {
   it('ignores the hours of a temporarily closed outlet', () => {
     const outlet = buildOutlet({ isTemporarilyClosed: true });
 
-    expect(getOpeningStatus(outlet, atTime('12:00')).kind).toBe('temporarilyClosed');
+    expect(getOpeningStatus(outlet, parseTime('12:00')).kind).toBe('temporarilyClosed');
   });
 
   it('reports an outlet with no hours as closed', () => {
-    expect(getStatus([], atTime('12:00'))).toEqual({ kind: 'noHours', isOpen: false });
+    expect(getStatus([], parseTime('12:00'))).toEqual({ kind: 'noHours', isOpen: false });
   });
 
   it('agrees with a minute-of-week model for any weekly hours', () => {
@@ -112,6 +116,6 @@ describe('isOpenBetween', () => {
   ])('for a visit that ends at %s and a 10:00 closing returns %s', (endTime, expected) => {
     const outlet = buildOutlet({ hours: buildDailyHours('06:00', '10:00') });
 
-    expect(isOpenBetween(outlet, atTime('09:45'), atTime(endTime))).toBe(expected);
+    expect(isOpenBetween(outlet, parseTime('09:45'), parseTime(endTime))).toBe(expected);
   });
 });

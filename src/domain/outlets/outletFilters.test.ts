@@ -1,4 +1,4 @@
-import { atTime } from '../../../test/builders/journey';
+import { parseTime } from '../../../test/builders/journey';
 import { buildDailyHours, buildOutlet } from '../../../test/builders/outlet';
 import { createListings, filterListings, NO_FILTERS } from './outletFilters';
 
@@ -25,7 +25,7 @@ const OUTLETS = [
 ];
 
 function listNames(filters) {
-  const listings = createListings(OUTLETS, atTime('09:41'));
+  const listings = createListings(OUTLETS, parseTime('09:41'));
   return filterListings(listings, { ...NO_FILTERS, ...filters }).map(({ outlet }) => outlet.name);
 }
 

@@ -1,6 +1,6 @@
 import { buildFlight } from '../../../test/builders/flight';
 import {
-  atTime,
+  parseTime,
   buildArrival,
   buildItinerary,
   buildJourneyInputs,
@@ -28,7 +28,7 @@ describe('findVisitRestriction', () => {
 
   it('refuses a landside outlet once the user is through security', () => {
     const steps = buildItinerary().steps.map(step =>
-      step.type === 'screening' ? { ...step, completedAt: atTime('12:25').toISOString() } : step,
+      step.type === 'screening' ? { ...step, completedAt: parseTime('12:25').toISOString() } : step,
     );
     const inputs = buildJourneyInputs({ itinerary: buildItinerary({ steps }) });
 
@@ -39,23 +39,27 @@ describe('findVisitRestriction', () => {
 // The journey leaves at 11:20, clears screening at 12:25 and has 30 unassigned minutes.
 describe('previewVisit', () => {
   it('keeps leave-by for a visit within the unassigned minutes', () => {
-    expect(previewVisit(buildJourneyInputs(), buildOutlet(), 30, atTime('09:41'))).toMatchObject({
-      fit: 'fits',
-      leaveBy: atTime('11:20'),
-      startTime: atTime('12:25'),
-    });
+    expect(previewVisit(buildJourneyInputs(), buildOutlet(), 30, parseTime('09:41'))).toMatchObject(
+      {
+        fit: 'fits',
+        leaveBy: parseTime('11:20'),
+        startTime: parseTime('12:25'),
+      },
+    );
   });
 
   it('moves leave-by by the minutes beyond the unassigned ones', () => {
-    expect(previewVisit(buildJourneyInputs(), buildOutlet(), 45, atTime('09:41'))).toMatchObject({
-      fit: 'earlierStart',
-      leaveBy: atTime('11:05'),
-      earlierByMinutes: 15,
-    });
+    expect(previewVisit(buildJourneyInputs(), buildOutlet(), 45, parseTime('09:41'))).toMatchObject(
+      {
+        fit: 'earlierStart',
+        leaveBy: parseTime('11:05'),
+        earlierByMinutes: 15,
+      },
+    );
   });
 
   it('is too long when the new leave-by has passed', () => {
-    expect(previewVisit(buildJourneyInputs(), buildOutlet(), 45, atTime('11:10')).fit).toBe(
+    expect(previewVisit(buildJourneyInputs(), buildOutlet(), 45, parseTime('11:10')).fit).toBe(
       'tooLong',
     );
   });
@@ -67,7 +71,7 @@ describe('previewVisit', () => {
       buildJourneyInputs({ itinerary }),
       buildOutlet(),
       30,
-      atTime('09:41'),
+      parseTime('09:41'),
     );
 
     expect(preview).toMatchObject({ fit: 'fits', availableMinutes: 30 });

@@ -110,7 +110,7 @@ export function hasLeaveBy(journey: Journey): boolean {
   return journey.state === 'active' && journey.hasTravelTime;
 }
 
-/** True until a departure leaves or a pick-up's passenger is due in the hall, unless it is called off. */
+/** True until a departure leaves or a pick-up's passenger is due in the hall, unless cancelled. */
 export function isTripUpcoming({ flight, kind, targetTime }: Journey, now: Date): boolean {
   if (['cancelled', 'diverted', 'incident'].includes(flight.status)) return false;
   if (kind === 'pickup') return now < targetTime;

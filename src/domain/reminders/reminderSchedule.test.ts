@@ -1,12 +1,15 @@
 import { buildFlight } from '../../../test/builders/flight';
-import { atTime, buildJourneyInputs } from '../../../test/builders/journey';
+import { buildJourneyInputs, parseTime } from '../../../test/builders/journey';
 import { calculateJourney } from '../journey';
 import { findOverdueReminder, listExpectedReminders } from './reminderSchedule';
 
 /** Leave-by is 11:20 on the day of `scheduled`. */
 function buildSource(scheduled = '2027-01-12T14:00:00+13:00') {
   const inputs = buildJourneyInputs({ flight: buildFlight({ scheduled }) });
-  return { journey: calculateJourney(inputs, atTime('09:00')), dataTime: atTime('09:00').toJSON() };
+  return {
+    journey: calculateJourney(inputs, parseTime('09:00')),
+    dataTime: parseTime('09:00').toJSON(),
+  };
 }
 
 describe('listExpectedReminders', () => {
@@ -14,7 +17,7 @@ describe('listExpectedReminders', () => {
     const days = Array.from({ length: 28 }, (_, index) => String(28 - index).padStart(2, '0'));
     const sources = days.map(day => buildSource(`2027-02-${day}T14:00:00+13:00`));
 
-    const reminders = listExpectedReminders(sources, atTime('09:00'));
+    const reminders = listExpectedReminders(sources, parseTime('09:00'));
 
     expect(reminders).toHaveLength(49);
     expect(reminders[48].id).toBe('reminder:NZ101-2027-02-25-departure:early');
@@ -23,7 +26,7 @@ describe('listExpectedReminders', () => {
   it('names the day of data that is older than the day of the reminder', () => {
     const [reminder] = listExpectedReminders(
       [buildSource('2027-01-14T14:00:00+13:00')],
-      atTime('09:00'),
+      parseTime('09:00'),
     );
 
     expect(reminder.body).toBe(
@@ -34,7 +37,7 @@ describe('listExpectedReminders', () => {
 
 describe('findOverdueReminder', () => {
   const source = buildSource();
-  const pendingReminders = listExpectedReminders([source], atTime('09:00'));
+  const pendingReminders = listExpectedReminders([source], parseTime('09:00'));
 
   it('returns a reminder that is too close to schedule again', () => {
     const now = new Date('2027-01-12T11:04:58+13:00');
@@ -45,18 +48,18 @@ describe('findOverdueReminder', () => {
   });
 
   it('gives the true minutes left when the early reminder is late', () => {
-    expect(findOverdueReminder(source, pendingReminders, atTime('11:12'))?.title).toBe(
+    expect(findOverdueReminder(source, pendingReminders, parseTime('11:12'))?.title).toBe(
       'Leave in 8 minutes for NZ101',
     );
   });
 
   it('says when the time to leave was', () => {
-    expect(findOverdueReminder(source, pendingReminders, atTime('11:30'))?.body).toMatch(
+    expect(findOverdueReminder(source, pendingReminders, parseTime('11:30'))?.body).toMatch(
       /^Your time to leave was 11:20\./,
     );
   });
 
   it('returns nothing after the flight’s departure time', () => {
-    expect(findOverdueReminder(source, pendingReminders, atTime('14:00'))).toBeNull();
+    expect(findOverdueReminder(source, pendingReminders, parseTime('14:00'))).toBeNull();
   });
 });

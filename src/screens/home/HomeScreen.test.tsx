@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildFlightDetail } from '../../../test/builders/flight';
-import { atTime, buildArrival, buildItinerary } from '../../../test/builders/journey';
+import { buildArrival, buildItinerary, parseTime } from '../../../test/builders/journey';
 import { buildSignedInState } from '../../../test/builders/user';
 import { createJourneyServices } from '../../../test/createJourneyServices';
 import { renderApp } from '../../../test/renderApp';
@@ -49,7 +49,7 @@ it('shows leave-by and its countdown on the main card', async () => {
 });
 
 it('replaces the screening wait once the user is through security', async () => {
-  const itinerary = markStepDone(buildItinerary(), 'screening', atTime('12:20'));
+  const itinerary = markStepDone(buildItinerary(), 'screening', parseTime('12:20'));
 
   await renderJourney({ itinerary, route: null, clockTime: '12:25' });
 
@@ -71,7 +71,7 @@ it('re-renders only the countdown when a minute passes', async () => {
   // The countdown's parent calls this on each render, and so does a re-render of any ancestor.
   const parentRenderSpy = jest.spyOn(journeyText, 'getLeaveByLabel');
 
-  services.clock.set(atTime('09:42'));
+  services.clock.set(parseTime('09:42'));
   await screen.findByText('in 1 h 38 min', {}, { timeout: 30_000 });
 
   expect(parentRenderSpy).not.toHaveBeenCalled();

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Divider, HeroCard, Icon, Stat, StatRow, Text } from '../../components';
+import { Divider, HeroCard, HeroCardHeader, Icon, Stat, StatRow, Text } from '../../components';
 import { describeRoute, getShortTerminalName } from '../../domain/flights';
 import {
   findStepByType,
@@ -77,12 +77,12 @@ export function NextTripCard({ flight, journey }: Trip) {
 
   return (
     <HeroCard onPress={() => openTrip({ flight, journey })}>
-      <View style={styles.header}>
+      <HeroCardHeader>
         <Text variant="label" style={styles.shrinkable}>
           {describeRoute(flight)}
         </Text>
         <FlightStatusTag isDetailed flight={flight} />
-      </View>
+      </HeroCardHeader>
       <TripHeadline flight={flight} journey={journey} />
       {journey?.state === 'active' ? <JourneyBar journey={journey} /> : <Divider isDashed />}
       {isDisrupted ? (
@@ -100,13 +100,6 @@ export function NextTripCard({ flight, journey }: Trip) {
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
   shrinkable: { flexShrink: 1 },
 });
 

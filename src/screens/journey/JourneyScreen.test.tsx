@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildFlightDetail } from '../../../test/builders/flight';
-import { atTime, buildArrival, buildItinerary } from '../../../test/builders/journey';
+import { buildArrival, buildItinerary, parseTime } from '../../../test/builders/journey';
 import { buildTravelTime, createJourneyServices } from '../../../test/createJourneyServices';
 import { renderJourney } from '../../../test/renderJourney';
 import { markStepDone } from '../../domain/journey';
@@ -63,7 +63,7 @@ describe('the timeline', () => {
   });
 
   it('names bag drop as the deadline of a delayed flight', async () => {
-    const flight = buildFlightDetail({ estimated: atTime('15:00').toISOString() });
+    const flight = buildFlightDetail({ estimated: parseTime('15:00').toISOString() });
 
     await renderJourney({ flight, itinerary: buildItinerary({ hasCheckedBag: true }) });
 
@@ -199,7 +199,7 @@ describe('progress', () => {
   });
 
   it('shortens dining when the offer is accepted', async () => {
-    const itinerary = markStepDone(buildItinerary(), 'screening', atTime('12:55'));
+    const itinerary = markStepDone(buildItinerary(), 'screening', parseTime('12:55'));
     const { user } = await renderJourney({ itinerary, clockTime: '12:55' });
 
     await user.press(getButton('Shorten'));
@@ -208,7 +208,7 @@ describe('progress', () => {
   });
 
   it('says when the plan no longer fits', async () => {
-    const itinerary = markStepDone(buildItinerary(), 'screening', atTime('12:55'));
+    const itinerary = markStepDone(buildItinerary(), 'screening', parseTime('12:55'));
 
     await renderJourney({ itinerary, clockTime: '13:15' });
 
@@ -216,7 +216,7 @@ describe('progress', () => {
   });
 
   it('undoes the last mark', async () => {
-    const itinerary = markStepDone(buildItinerary(), 'screening', atTime('12:20'));
+    const itinerary = markStepDone(buildItinerary(), 'screening', parseTime('12:20'));
     const { user } = await renderJourney({ itinerary, clockTime: '12:20' });
 
     await user.press(getButton('Undo last step'));

@@ -10,7 +10,7 @@ import { createThemedStyles, radii, spacing } from '../../theme';
 
 const AVATAR_SIZE = 56;
 
-function getInitials(name: string): string {
+function formatMonogram(name: string): string {
   const [firstInitial = '', ...otherInitials] = name.split(' ').map(word => Array.from(word)[0]);
   return `${firstInitial}${otherInitials.pop() ?? ''}`.toUpperCase();
 }
@@ -19,7 +19,7 @@ function Avatar({ name }: { name: string }) {
   return (
     <View aria-hidden style={useStyles().avatar}>
       <Text variant="heading" color="onPrimary" maxFontSizeMultiplier={1}>
-        {getInitials(name)}
+        {formatMonogram(name)}
       </Text>
     </View>
   );

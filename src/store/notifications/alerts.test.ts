@@ -1,5 +1,5 @@
 import { buildFlight } from '../../../test/builders/flight';
-import { atTime } from '../../../test/builders/journey';
+import { parseTime } from '../../../test/builders/journey';
 import { BOOKING_ID, buildBooking, buildLateReturnFlight } from '../../../test/builders/parking';
 import { signInTestUser } from '../../../test/builders/user';
 import { startNotificationRuntime } from '../../../test/startNotificationRuntime';
@@ -53,7 +53,7 @@ describe('flight alerts', () => {
     const app = await startNotificationRuntime();
     jest.spyOn(app.services.notifications, 'schedule').mockRejectedValue(new Error('Rejected'));
 
-    await app.changeFlight({ gate: '15', estimated: atTime('14:05').toISOString() });
+    await app.changeFlight({ gate: '15', estimated: parseTime('14:05').toISOString() });
 
     expect(app.getDisplayedTitles()).toEqual(['NZ101 has moved to gate 15']);
   });

@@ -67,12 +67,12 @@ function runPass(): AppThunk<Promise<boolean>> {
     ];
 
     // Cancel first: it frees pending slots, and a due trigger shares its id with its replacement.
-    const hasCancelled = await settleAll(
+    const hasCancelled = await settleCalls(
       obsolete.map(({ id }) => notifications.cancelScheduled(id)),
     );
     const [hasDisplayed, hasScheduled] = await Promise.all([
-      settleAll((isGranted ? immediate : []).map(item => notifications.display(item))),
-      settleAll(outdated.map(reminder => notifications.schedule(reminder))),
+      settleCalls((isGranted ? immediate : []).map(item => notifications.display(item))),
+      settleCalls(outdated.map(reminder => notifications.schedule(reminder))),
     ]);
     // After a rejected alert the history stays as it was, so that the next pass shows it again.
     if (hasDisplayed && !isDeepEqual(plan.history, history)) {
@@ -88,7 +88,7 @@ function runPass(): AppThunk<Promise<boolean>> {
 }
 
 /** Waits for every call, and resolves to whether all of them succeeded. */
-async function settleAll(calls: Promise<void>[]): Promise<boolean> {
+async function settleCalls(calls: Promise<void>[]): Promise<boolean> {
   return (await Promise.allSettled(calls)).every(({ status }) => status === 'fulfilled');
 }
 

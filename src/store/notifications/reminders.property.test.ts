@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { buildFlight } from '../../../test/builders/flight';
-import { atTime } from '../../../test/builders/journey';
+import { parseTime } from '../../../test/builders/journey';
 import { startNotificationRuntime } from '../../../test/startNotificationRuntime';
 import { editItinerary } from '../trips/tripsThunks';
 import { reconcileNotifications } from './reconcileNotifications';
@@ -23,7 +23,7 @@ async function applyOperation(app, operation, model) {
   const { delayMinutes, isCancelled, bufferMin, remindersOn, permission } = model;
   if ('delayMinutes' in operation || 'isCancelled' in operation) {
     await app.changeFlight({
-      estimated: delayMinutes ? addMinutes(atTime('14:00'), delayMinutes).toISOString() : null,
+      estimated: delayMinutes ? addMinutes(parseTime('14:00'), delayMinutes).toISOString() : null,
       status: isCancelled ? 'cancelled' : 'scheduled',
     });
   } else if ('bufferMin' in operation || 'remindersOn' in operation) {
@@ -43,14 +43,14 @@ async function applyOperation(app, operation, model) {
 
 function calculateExpectedTimes(model, now) {
   if (!model.remindersOn || model.isCancelled || model.permission !== 'granted') return [];
-  const leaveBy = addMinutes(atTime('11:50'), model.delayMinutes - model.bufferMin);
+  const leaveBy = addMinutes(parseTime('11:50'), model.delayMinutes - model.bufferMin);
   return [addMinutes(leaveBy, -15), leaveBy].filter(time => time > now);
 }
 
 it('holds exactly the expected future reminders after any sequence of operations', async () => {
   await fc.assert(
     fc.asyncProperty(fc.array(operationArbitrary, { minLength: 8, size: 'small' }), async steps => {
-      const app = await startNotificationRuntime({ now: atTime('10:30') });
+      const app = await startNotificationRuntime({ now: parseTime('10:30') });
       let model = {
         delayMinutes: 0,
         bufferMin: 15,

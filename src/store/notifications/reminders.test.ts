@@ -1,7 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 
 import { buildFlight } from '../../../test/builders/flight';
-import { atTime, buildArrival, buildItinerary } from '../../../test/builders/journey';
+import { buildArrival, buildItinerary, parseTime } from '../../../test/builders/journey';
 import { buildTravelTime } from '../../../test/createJourneyServices';
 import {
   buildReminderItinerary,
@@ -15,13 +15,13 @@ import { reconcileNotifications } from './reconcileNotifications';
 
 const { id: flightId } = buildFlight();
 const editWith = changes => editItinerary(flightId, itinerary => ({ ...itinerary, ...changes }));
-const estimateAt = clockTime => ({ estimated: atTime(clockTime).toISOString() });
+const estimateAt = clockTime => ({ estimated: parseTime(clockTime).toISOString() });
 
 describe('scheduled reminders', () => {
   it('are set 15 minutes before leave-by and at leave-by', async () => {
     const app = await startNotificationRuntime();
 
-    expect(app.getTriggerTimes()).toEqual([atTime('11:20'), atTime('11:35')]);
+    expect(app.getTriggerTimes()).toEqual([parseTime('11:20'), parseTime('11:35')]);
   });
 
   it('name the time of their data and link to the journey', async () => {
@@ -35,9 +35,9 @@ describe('scheduled reminders', () => {
   });
 
   it('skip a trigger that is already past', async () => {
-    const app = await startNotificationRuntime({ now: atTime('11:25') });
+    const app = await startNotificationRuntime({ now: parseTime('11:25') });
 
-    expect(app.getTriggerTimes()).toEqual([atTime('11:35')]);
+    expect(app.getTriggerTimes()).toEqual([parseTime('11:35')]);
     expect(app.getDisplayedTitles()).toEqual([]);
   });
 
@@ -46,14 +46,16 @@ describe('scheduled reminders', () => {
 
     app.getRuntime().store.dispatch(editWith({ bufferMin: 45 }));
 
-    await waitFor(() => expect(app.getTriggerTimes()).toEqual([atTime('10:50'), atTime('11:05')]));
+    await waitFor(() =>
+      expect(app.getTriggerTimes()).toEqual([parseTime('10:50'), parseTime('11:05')]),
+    );
   });
 
   it.each([
     ['unfollowing', unfollowFlight(flightId)],
     ['deleting the journey', itineraryDeleted({ flightId })],
     ['turning reminders off', editWith({ remindersOn: false })],
-    ['marking "I’ve left"', editWith({ leftAt: atTime('09:41').toISOString() })],
+    ['marking "I’ve left"', editWith({ leftAt: parseTime('09:41').toISOString() })],
     ['signing out', signedOut()],
   ])('are removed by %s', async (_, action) => {
     const app = await startNotificationRuntime();
@@ -114,7 +116,7 @@ describe('scheduled reminders', () => {
 
     await app.restart(() => app.services.storage.setItem('godwit:flights', '{'));
 
-    expect(app.getTriggerTimes()).toEqual([atTime('11:20'), atTime('11:35')]);
+    expect(app.getTriggerTimes()).toEqual([parseTime('11:20'), parseTime('11:35')]);
   });
 
   it('are not written again when nothing has changed', async () => {
@@ -183,7 +185,7 @@ describe('a move of leave-by', () => {
 
   it('is not announced after the user’s own edit', async () => {
     const app = await startNotificationRuntime();
-    app.setTime(atTime('09:45'));
+    app.setTime(parseTime('09:45'));
 
     await app.dispatch(editWith({ bufferMin: 45 }));
 
@@ -205,7 +207,7 @@ describe('a move of leave-by', () => {
 describe('the early reminder', () => {
   it('shows at once when a small change moves it into the past', async () => {
     const app = await startNotificationRuntime();
-    app.setTime(atTime('11:18'));
+    app.setTime(parseTime('11:18'));
 
     await app.changeFlight(estimateAt('13:55'));
 
@@ -214,7 +216,7 @@ describe('the early reminder', () => {
 
   it('is skipped when the user’s own edit moves it into the past', async () => {
     const app = await startNotificationRuntime();
-    app.setTime(atTime('11:18'));
+    app.setTime(parseTime('11:18'));
 
     await app.dispatch(editWith({ bufferMin: 20 }));
 
@@ -226,18 +228,18 @@ describe('"Leave now"', () => {
   it('shows once when a delay is withdrawn after leave-by has passed', async () => {
     const app = await startNotificationRuntime();
     await app.changeFlight(estimateAt('15:00'));
-    app.setTime(atTime('11:50'));
+    app.setTime(parseTime('11:50'));
 
     await app.changeFlight({ estimated: null });
     await app.restart();
-    app.setTime(atTime('12:40'));
+    app.setTime(parseTime('12:40'));
 
     expect(app.getDisplayedTitles()).toEqual(['Leave by 12:35, 1 h later', 'Leave now for NZ101']);
   });
 
   it('is not repeated after its trigger has fired', async () => {
-    const app = await startNotificationRuntime({ now: atTime('11:25') });
-    app.setTime(atTime('11:36'));
+    const app = await startNotificationRuntime({ now: parseTime('11:25') });
+    app.setTime(parseTime('11:36'));
 
     await app.restart();
 
@@ -246,7 +248,7 @@ describe('"Leave now"', () => {
 
   it('shows at once when the OS is late with its trigger', async () => {
     const app = await startNotificationRuntime();
-    app.services.clock.set(atTime('11:38'));
+    app.services.clock.set(parseTime('11:38'));
 
     await app.dispatch(reconcileNotifications());
 
@@ -264,7 +266,7 @@ describe('with the app in the background', () => {
 
     await app.getRuntime().refreshInBackground();
 
-    expect(app.getTriggerTimes()).toEqual([atTime('11:50'), atTime('12:05')]);
+    expect(app.getTriggerTimes()).toEqual([parseTime('11:50'), parseTime('12:05')]);
   });
 
   it('a push message triggers the same refresh', async () => {
@@ -274,6 +276,8 @@ describe('with the app in the background', () => {
 
     app.services.push.emitMessage({ flightId });
 
-    await waitFor(() => expect(app.getTriggerTimes()).toEqual([atTime('11:50'), atTime('12:05')]));
+    await waitFor(() =>
+      expect(app.getTriggerTimes()).toEqual([parseTime('11:50'), parseTime('12:05')]),
+    );
   });
 });

@@ -40,7 +40,7 @@ export function checkPayment(
 }
 
 /**
- * Gives up a booking's pending payment. Resolves to false if it was, or may have been, paid: the
+ * Abandons a booking's pending payment. Resolves to false if it was, or may have been, paid: the
  * traveller must then see its result, and must not be offered another charge.
  */
 export function abandonPayment(bookingId: string): AppThunk<Promise<boolean>> {

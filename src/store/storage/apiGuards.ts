@@ -1,39 +1,47 @@
 import type * as Api from '../../api/generated';
-import { arrayOf, isBoolean, isInstant, isNumber, isString, nullable, objectOf } from './guards';
+import {
+  createArrayGuard,
+  isBoolean,
+  isInstant,
+  isNumber,
+  isString,
+  createNullableGuard,
+  createObjectGuard,
+} from './guards';
 
 // Each guard lists the fields that a calculation reads, or that a screen cannot render without.
 
-export const isFlight = objectOf<Api.Flight>({
+export const isFlight = createObjectGuard<Api.Flight>({
   id: isString,
   direction: isString,
   flightIata: isString,
-  codeshareIatas: arrayOf(isString),
+  codeshareIatas: createArrayGuard(isString),
   airlineName: isString,
   otherAirportIata: isString,
   otherAirportName: isString,
   otherAirportCity: isString,
-  otherAirportCountryCode: nullable(isString),
+  otherAirportCountryCode: createNullableGuard(isString),
   isInternational: isBoolean,
   scheduled: isInstant,
-  estimated: nullable(isInstant),
-  actual: nullable(isInstant),
-  terminal: nullable(isString),
-  gate: nullable(isString),
-  baggageBelt: nullable(isString),
+  estimated: createNullableGuard(isInstant),
+  actual: createNullableGuard(isInstant),
+  terminal: createNullableGuard(isString),
+  gate: createNullableGuard(isString),
+  baggageBelt: createNullableGuard(isString),
   status: isString,
-  searchTerms: arrayOf(isString),
+  searchTerms: createArrayGuard(isString),
   updatedAt: isInstant,
 });
 
-export const isFlightChangeEvent = objectOf<Api.FlightChangeEvent>({
+export const isFlightChangeEvent = createObjectGuard<Api.FlightChangeEvent>({
   id: isNumber,
   occurredAt: isInstant,
   field: isString,
-  previousValue: nullable(isString),
-  value: nullable(isString),
+  previousValue: createNullableGuard(isString),
+  value: createNullableGuard(isString),
 });
 
-export const isTerminal = objectOf<Api.Terminal>({
+export const isTerminal = createObjectGuard<Api.Terminal>({
   code: isString,
   name: isString,
   checkInMinutesWithBag: isNumber,
@@ -42,8 +50,8 @@ export const isTerminal = objectOf<Api.Terminal>({
   bagDropCutoffMinutesToUsa: isNumber,
   typicalScreeningMinutes: isNumber,
   arrivalsHallMinutes: isNumber,
-  gateRanges: arrayOf(
-    objectOf<Api.GateRange>({
+  gateRanges: createArrayGuard(
+    createObjectGuard<Api.GateRange>({
       firstGate: isNumber,
       lastGate: isNumber,
       walkMinutes: isNumber,
@@ -52,55 +60,55 @@ export const isTerminal = objectOf<Api.Terminal>({
   ),
 });
 
-export const isScreeningTime = objectOf<Api.ScreeningTime>({
+export const isScreeningTime = createObjectGuard<Api.ScreeningTime>({
   waitMin: isNumber,
   updatedAt: isInstant,
 });
 
-export const isFollow = objectOf<Api.Follow>({ flightId: isString });
+export const isFollow = createObjectGuard<Api.Follow>({ flightId: isString });
 
 export const startPointGuards = {
-  startLat: nullable(isNumber),
-  startLng: nullable(isNumber),
+  startLat: createNullableGuard(isNumber),
+  startLng: createNullableGuard(isNumber),
   startLabel: isString,
   startPrecision: isString,
 };
 
-export const isItinerary = objectOf<Api.Itinerary>({
+export const isItinerary = createObjectGuard<Api.Itinerary>({
   ...startPointGuards,
   id: isString,
   flightId: isString,
   mode: isString,
-  hasCheckedBag: nullable(isBoolean),
+  hasCheckedBag: createNullableGuard(isBoolean),
   shoppingDiningMin: isNumber,
   bufferMin: isNumber,
   remindersOn: isBoolean,
   state: isString,
-  leftAt: nullable(isInstant),
-  steps: arrayOf(
-    objectOf<Api.ItineraryStep>({
+  leftAt: createNullableGuard(isInstant),
+  steps: createArrayGuard(
+    createObjectGuard<Api.ItineraryStep>({
       id: isString,
       type: isString,
       minutes: isNumber,
-      label: nullable(isString),
+      label: createNullableGuard(isString),
       order: isNumber,
       source: isString,
-      completedAt: nullable(isInstant),
+      completedAt: createNullableGuard(isInstant),
     }),
   ),
   updatedAt: isInstant,
 });
 
-export const isUser = objectOf<Api.User>({
+export const isUser = createObjectGuard<Api.User>({
   id: isString,
   email: isString,
   name: isString,
-  savedPlates: arrayOf(isString),
+  savedPlates: createArrayGuard(isString),
   memberNumber: isString,
   tier: isString,
 });
 
-export const isBooking = objectOf<Api.Booking>({
+export const isBooking = createObjectGuard<Api.Booking>({
   id: isString,
   code: isString,
   state: isString,
@@ -110,49 +118,68 @@ export const isBooking = objectOf<Api.Booking>({
   entryAt: isInstant,
   exitAt: isInstant,
   cancellableUntil: isInstant,
-  lineItems: arrayOf(objectOf<Api.ParkingLineItem>({ label: isString, amountCents: isNumber })),
-  pendingPayment: nullable(objectOf<Api.PendingPayment>({ expiresAt: isInstant })),
-  returnFlight: nullable(objectOf<Api.ReturnFlight>({ id: isString, landsAt: isInstant })),
+  lineItems: createArrayGuard(
+    createObjectGuard<Api.ParkingLineItem>({ label: isString, amountCents: isNumber }),
+  ),
+  pendingPayment: createNullableGuard(
+    createObjectGuard<Api.PendingPayment>({ expiresAt: isInstant }),
+  ),
+  returnFlight: createNullableGuard(
+    createObjectGuard<Api.ReturnFlight>({ id: isString, landsAt: isInstant }),
+  ),
 });
 
-const hasId = objectOf({ id: isString });
+const hasId = createObjectGuard({ id: isString });
 
-export const isParkingCatalogue = objectOf<Api.ParkingCatalogue>({
-  products: arrayOf(hasId),
-  groomingPackages: arrayOf(hasId),
-  limits: objectOf<Api.ParkingLimits>({ minLeadHours: isNumber, maxStayDays: isNumber }),
+export const isParkingCatalogue = createObjectGuard<Api.ParkingCatalogue>({
+  products: createArrayGuard(hasId),
+  groomingPackages: createArrayGuard(hasId),
+  limits: createObjectGuard<Api.ParkingLimits>({ minLeadHours: isNumber, maxStayDays: isNumber }),
 });
 
-export const isOutlet = objectOf<Api.Outlet>({
+export const isOutlet = createObjectGuard<Api.Outlet>({
   id: isString,
   name: isString,
   specialty: isString,
   category: isString,
   description: isString,
   locationDescription: isString,
-  hours: arrayOf(
-    objectOf<Api.OpeningInterval>({ weekday: isNumber, opens: isString, closes: isString }),
+  hours: createArrayGuard(
+    createObjectGuard<Api.OpeningInterval>({
+      weekday: isNumber,
+      opens: isString,
+      closes: isString,
+    }),
   ),
   visitMinutes: isNumber,
   artwork: isString,
   color: isString,
 });
 
-const isRewardCode = objectOf<Api.Voucher | Api.BenefitPass>({
+const isRewardCode = createObjectGuard<Api.Voucher | Api.BenefitPass>({
   id: isString,
   code: isString,
   expiresAt: isInstant,
 });
 
-export const isRewards = objectOf<Api.Rewards>({
+export const isRewards = createObjectGuard<Api.Rewards>({
   tier: isString,
   pointsBalance: isNumber,
-  benefits: arrayOf(hasId),
-  benefitPasses: arrayOf(isRewardCode),
-  vouchers: arrayOf(isRewardCode),
-  denominations: arrayOf(objectOf<Api.VoucherDenomination>({ pointsCost: isNumber })),
+  benefits: createArrayGuard(hasId),
+  benefitPasses: createArrayGuard(isRewardCode),
+  vouchers: createArrayGuard(isRewardCode),
+  denominations: createArrayGuard(
+    createObjectGuard<Api.VoucherDenomination>({ pointsCost: isNumber }),
+  ),
 });
 
-export const isOffer = objectOf<Api.Offer>({ id: isString, title: isString, validTo: isInstant });
+export const isOffer = createObjectGuard<Api.Offer>({
+  id: isString,
+  title: isString,
+  validTo: isInstant,
+});
 
-export const isTierDetail = objectOf<Api.TierDetail>({ tier: isString, benefits: arrayOf(hasId) });
+export const isTierDetail = createObjectGuard<Api.TierDetail>({
+  tier: isString,
+  benefits: createArrayGuard(hasId),
+});

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildFlight, buildFlightBoard } from '../../../test/builders/flight';
-import { atTime, buildArrival, buildItinerary } from '../../../test/builders/journey';
+import { buildArrival, buildItinerary, parseTime } from '../../../test/builders/journey';
 import { buildOutlet } from '../../../test/builders/outlet';
 import { buildBooking, PARKING_CATALOGUE } from '../../../test/builders/parking';
 import { buildOffer, buildRewards } from '../../../test/builders/rewards';
@@ -143,7 +143,9 @@ it('does not calculate leave-by from corrupt travel minutes', async () => {
 
   await launchAndStop(services);
 
-  expect(services.notifications.scheduled.get()[1].triggerAt).toBe(atTime('11:20').toISOString());
+  expect(services.notifications.scheduled.get()[1].triggerAt).toBe(
+    parseTime('11:20').toISOString(),
+  );
 });
 
 it('keeps the trips for the next launch when reading them fails once', async () => {

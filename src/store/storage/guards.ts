@@ -14,16 +14,16 @@ function isObject(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
 
-export function nullable(guard: Guard): Guard {
+export function createNullableGuard(guard: Guard): Guard {
   return value => value === null || guard(value);
 }
 
-export function arrayOf(guard: Guard): Guard {
+export function createArrayGuard(guard: Guard): Guard {
   return value => Array.isArray(value) && value.every(guard);
 }
 
 /** Fields that `guards` omits are not checked. */
-export function objectOf<Shape>(guards: Partial<Record<keyof Shape, Guard>>): Guard {
+export function createObjectGuard<Shape>(guards: Partial<Record<keyof Shape, Guard>>): Guard {
   const entries = Object.entries(guards) as [string, Guard][];
   return value => isObject(value) && entries.every(([name, guard]) => guard(value[name]));
 }
@@ -43,6 +43,6 @@ export function filterRecord(guard: Guard): Filter {
       : undefined;
 }
 
-export function recordOf(guard: Guard): Guard {
+export function createRecordGuard(guard: Guard): Guard {
   return value => isObject(value) && Object.values(value).every(guard);
 }

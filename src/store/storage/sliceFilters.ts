@@ -29,51 +29,56 @@ import {
   startPointGuards,
 } from './apiGuards';
 import {
-  arrayOf,
+  createArrayGuard,
   filterArray,
   filterRecord,
   filterValue,
   isInstant,
   isNumber,
   isString,
-  nullable,
-  objectOf,
-  recordOf,
+  createNullableGuard,
+  createObjectGuard,
+  createRecordGuard,
   type Guard,
 } from './guards';
 
 export const airportFilters: StoredFilters<AirportState> = {
   // All or nothing: a flight whose terminal is missing must not use the other terminal's timings.
-  terminals: filterValue(arrayOf(isTerminal)),
+  terminals: filterValue(createArrayGuard(isTerminal)),
   screeningByTerminal: filterRecord(isScreeningTime),
 };
 
 export const flightsFilters: StoredFilters<FlightsState> = {
   flightsById: filterRecord(isFlight),
   boardsByKey: filterRecord(
-    objectOf<CachedBoard>({
+    createObjectGuard<CachedBoard>({
       direction: isString,
       date: isInstant,
-      flightIds: arrayOf(isString),
-      feedUpdatedAt: nullable(isInstant),
+      flightIds: createArrayGuard(isString),
+      feedUpdatedAt: createNullableGuard(isInstant),
       lastScheduleDate: isInstant,
     }),
   ),
   detailsById: filterRecord(
-    objectOf({ statusHistory: arrayOf(isFlightChangeEvent), feedUpdatedAt: nullable(isInstant) }),
+    createObjectGuard({
+      statusHistory: createArrayGuard(isFlightChangeEvent),
+      feedUpdatedAt: createNullableGuard(isInstant),
+    }),
   ),
 };
 
 export const notificationsFilters: StoredFilters<NotificationsState> = {
   history: filterValue(
-    objectOf<NotificationHistory>({
-      baselinesByFlightId: recordOf(
-        objectOf({
-          flight: objectOf({ time: isInstant, status: isString }),
-          leaveBy: nullable(objectOf({ leaveBy: isInstant, itineraryUpdatedAt: isInstant })),
+    createObjectGuard<NotificationHistory>({
+      baselinesByFlightId: createRecordGuard(
+        createObjectGuard({
+          flight: createObjectGuard({ time: isInstant, status: isString }),
+          leaveBy: createNullableGuard(
+            createObjectGuard({ leaveBy: isInstant, itineraryUpdatedAt: isInstant }),
+          ),
         }),
       ),
-      expiryByAlertId: recordOf(isInstant),
+      expiryByAlertId: createRecordGuard(isInstant),
     }),
   ),
   explainedPurposes: filterArray(isString),
@@ -96,7 +101,9 @@ export const rewardsFilters: StoredFilters<RewardsState> = {
   fetchedAt: filterValue(isInstant),
   offers: filterArray(isOffer),
   tiers: filterArray(isTierDetail),
-  unansweredRequests: filterRecord(objectOf({ idempotencyKey: isString, sentAt: isInstant })),
+  unansweredRequests: filterRecord(
+    createObjectGuard({ idempotencyKey: isString, sentAt: isInstant }),
+  ),
 };
 
 export const sessionFilters: StoredFilters<SessionState> = { user: filterValue(isUser) };
@@ -106,9 +113,13 @@ export const settingsFilters: StoredFilters<SettingsState> = {
 };
 
 const TRIP_EDIT_GUARDS: Guard[] = [
-  objectOf({ kind: kind => kind === 'saveFollow', flightId: isString, follow: isFollow }),
-  objectOf({ kind: kind => kind === 'saveItinerary', flightId: isString, itinerary: isItinerary }),
-  objectOf({
+  createObjectGuard({ kind: kind => kind === 'saveFollow', flightId: isString, follow: isFollow }),
+  createObjectGuard({
+    kind: kind => kind === 'saveItinerary',
+    flightId: isString,
+    itinerary: isItinerary,
+  }),
+  createObjectGuard({
     kind: kind => kind === 'deleteFollow' || kind === 'deleteItinerary',
     flightId: isString,
   }),
@@ -117,13 +128,15 @@ const TRIP_EDIT_GUARDS: Guard[] = [
 const isTripEdit: Guard = edit => TRIP_EDIT_GUARDS.some(guard => guard(edit));
 
 export const syncFilters: StoredFilters<SyncState> = {
-  queue: filterArray(objectOf({ id: isNumber, edit: isTripEdit })),
-  retained: filterValue(objectOf({ userId: isString, edits: arrayOf(isTripEdit) })),
+  queue: filterArray(createObjectGuard({ id: isNumber, edit: isTripEdit })),
+  retained: filterValue(
+    createObjectGuard({ userId: isString, edits: createArrayGuard(isTripEdit) }),
+  ),
 };
 
 export const travelTimesFilters: StoredFilters<TravelTimesState> = {
   entries: filterArray(
-    objectOf<TravelTimeEntry>({
+    createObjectGuard<TravelTimeEntry>({
       arriveAt: isInstant,
       durationMinutes: isNumber,
       updatedAt: isInstant,
@@ -135,7 +148,7 @@ export const tripsFilters: StoredFilters<TripsState> = {
   follows: filterRecord(isFollow),
   itineraries: filterRecord(isItinerary),
   rememberedSettings: filterValue(
-    objectOf({ ...startPointGuards, mode: isString, bufferMin: isNumber }),
+    createObjectGuard({ ...startPointGuards, mode: isString, bufferMin: isNumber }),
   ),
-  recentStartPoints: filterArray(objectOf(startPointGuards)),
+  recentStartPoints: filterArray(createObjectGuard(startPointGuards)),
 };

@@ -1,5 +1,5 @@
 import { buildFlightDetail } from '../../../test/builders/flight';
-import { atTime, buildItinerary, buildOutletVisit } from '../../../test/builders/journey';
+import { buildItinerary, buildOutletVisit, parseTime } from '../../../test/builders/journey';
 import { buildTravelTime, createJourneyServices } from '../../../test/createJourneyServices';
 import { NETWORK_ERROR } from '../../../test/FakeHttpServer';
 import { startTestRuntime } from '../../../test/startTestRuntime';
@@ -25,7 +25,7 @@ afterEach(() => jest.useRealTimers());
 /** `itinerary` null starts without a journey. */
 async function startJourney({ itinerary = buildItinerary(), clockTime = '09:41' } = {}) {
   const services = createJourneyServices();
-  services.clock.set(atTime(clockTime));
+  services.clock.set(parseTime(clockTime));
   const runtime = await startTestRuntime({ services });
   await runtime.store.dispatch(refreshFlight(FLIGHT_ID));
   if (itinerary) runtime.store.dispatch(activateItinerary(itinerary));
@@ -85,8 +85,8 @@ describe('saving a journey', () => {
 
     const { store } = await startTestRuntime({ services });
 
-    expect(selectJourney(store.getState(), FLIGHT_ID, atTime('09:45'))?.leaveBy).toEqual(
-      atTime('11:20'),
+    expect(selectJourney(store.getState(), FLIGHT_ID, parseTime('09:45'))?.leaveBy).toEqual(
+      parseTime('11:20'),
     );
   });
 });
@@ -107,11 +107,11 @@ describe('travel minutes', () => {
   it('are requested again when a delay moves the trip', async () => {
     const { store, services, getJourney } = await startJourney();
     services.http.on('POST /travel-times', buildTravelTime({ durationMinutes: 70 }));
-    const estimated = atTime('18:00').toISOString();
+    const estimated = parseTime('18:00').toISOString();
 
     store.dispatch(
       flightEventReceived(
-        buildFlightDetail({ estimated, updatedAt: atTime('09:42').toISOString() }),
+        buildFlightDetail({ estimated, updatedAt: parseTime('09:42').toISOString() }),
       ),
     );
     await jest.advanceTimersByTimeAsync(1);

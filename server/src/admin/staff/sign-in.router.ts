@@ -10,7 +10,7 @@ import { clearSession, findSignedInStaff, startSession } from '../web/session.js
 import { createCurrentPasswordField, createEmailField } from './staff-fields.js';
 import { recordSignIn, verifyStaffCredentials } from './staff.service.js';
 
-/** Generous, because a whole terminal shares one IP address. Each email has a stricter limit. */
+/** A high limit, because a whole terminal shares one IP address. Each email has a stricter limit. */
 const SIGN_INS_PER_IP_ADDRESS: RateLimit = {
   name: 'staff_sign_ins',
   maxRequestCount: 300,

@@ -8,7 +8,7 @@ import type { ServerContext } from '../../context.js';
 import { staffStore, type StaffAccount } from '../staff/staff.service.js';
 import { staffSessions } from '../staff/staff.table.js';
 
-/** One long shift, counted from sign-in. */
+/** The maximum length of a shift, counted from sign-in. */
 const SESSION_LIFETIME_MS = 12 * 60 * 60 * 1000;
 
 declare module 'express-session' {

@@ -8,13 +8,13 @@ const WALL_TIME_LENGTH = 'YYYY-MM-DDTHH:mm'.length;
 const TIME_LENGTH = 'HH:mm'.length;
 
 /** A missing or malformed optional value reads as null, and the record stays usable. */
-function orNull<Schema extends z.ZodType>(schema: Schema) {
+function createNullableSchema<Schema extends z.ZodType>(schema: Schema) {
   return schema.nullable().default(null).catch(null);
 }
 
 const codeSchema = z.string().trim().toUpperCase();
 const airportIataSchema = codeSchema.regex(/^[A-Z]{3}$/);
-const locationSchema = orNull(codeSchema.regex(/^[A-Z0-9][A-Z0-9 /-]{0,9}$/));
+const locationSchema = createNullableSchema(codeSchema.regex(/^[A-Z0-9][A-Z0-9 /-]{0,9}$/));
 
 /** The provider prefixes a belt with its terminal building's code: `ITB2` is belt 2. */
 const baggageBeltSchema = locationSchema.transform(
@@ -25,7 +25,7 @@ const flightIataSchema = codeSchema
   .regex(FLIGHT_IATA_PATTERN)
   .transform(flightIata => flightIata.replace(FLIGHT_IATA_PATTERN, '$1$2'));
 
-const nameSchema = orNull(
+const nameSchema = createNullableSchema(
   z
     .string()
     .trim()
@@ -45,22 +45,24 @@ const liveEndpointSchema = z.object({
   terminal: locationSchema,
   gate: locationSchema,
   baggage: baggageBeltSchema,
-  delay: orNull(z.number().int().min(-MAX_DELAY_MINUTES).max(MAX_DELAY_MINUTES)),
-  scheduled: orNull(wallTimeSchema),
-  estimated: orNull(wallTimeSchema),
-  actual: orNull(wallTimeSchema),
+  delay: createNullableSchema(z.number().int().min(-MAX_DELAY_MINUTES).max(MAX_DELAY_MINUTES)),
+  scheduled: createNullableSchema(wallTimeSchema),
+  estimated: createNullableSchema(wallTimeSchema),
+  actual: createNullableSchema(wallTimeSchema),
 });
 
 export const liveRecordSchema = z.object({
-  flight_status: orNull(
+  flight_status: createNullableSchema(
     z.enum(['scheduled', 'active', 'landed', 'cancelled', 'diverted', 'incident']),
   ),
   departure: liveEndpointSchema,
   arrival: liveEndpointSchema,
-  airline: orNull(z.object({ name: nameSchema })),
+  airline: createNullableSchema(z.object({ name: nameSchema })),
   flight: z.object({
-    iata: orNull(flightIataSchema),
-    codeshared: orNull(z.object({ flight_iata: flightIataSchema, airline_name: nameSchema })),
+    iata: createNullableSchema(flightIataSchema),
+    codeshared: createNullableSchema(
+      z.object({ flight_iata: flightIataSchema, airline_name: nameSchema }),
+    ),
   }),
 });
 
@@ -69,7 +71,7 @@ const scheduleEndpointSchema = z.object({
   terminal: locationSchema,
   gate: locationSchema,
   /** `HH:mm`. Some responses have `YYYY-MM-DD HH:mm:ss`, which becomes `YYYY-MM-DDTHH:mm`. */
-  scheduledTime: orNull(
+  scheduledTime: createNullableSchema(
     z.union([
       z.iso.time().transform(time => time.slice(0, TIME_LENGTH)),
       z
@@ -80,14 +82,14 @@ const scheduleEndpointSchema = z.object({
   ),
 });
 
-const scheduleAirlineSchema = orNull(z.object({ name: nameSchema }));
+const scheduleAirlineSchema = createNullableSchema(z.object({ name: nameSchema }));
 
 export const scheduleRecordSchema = z.object({
   departure: scheduleEndpointSchema,
   arrival: scheduleEndpointSchema,
   airline: scheduleAirlineSchema,
-  flight: z.object({ iataNumber: orNull(flightIataSchema) }),
-  codeshared: orNull(
+  flight: z.object({ iataNumber: createNullableSchema(flightIataSchema) }),
+  codeshared: createNullableSchema(
     z.object({
       airline: scheduleAirlineSchema,
       flight: z.object({ iataNumber: flightIataSchema }),

@@ -20,6 +20,7 @@ import {
   type JourneySettings,
 } from '../../../domain/journey';
 import { useClockSelector } from '../../../hooks/useClockSelector';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useServices } from '../../../hooks/useServices';
 import { formatTimeWithDay } from '../../../lib';
 import type { ItineraryEdit } from '../../../store/trips/tripsThunks';
@@ -30,7 +31,6 @@ import { StepSheet } from '../sheets/StepSheet';
 import { AirportTimeCard } from './AirportTimeCard';
 import { GettingThereCard } from './GettingThereCard';
 import { StartPointField } from './StartPointField';
-import { useDiscardGuard } from './useDiscardGuard';
 import { useJourneySetup, type SetupProblem } from './useJourneySetup';
 
 const START_ERRORS: Partial<Record<SetupProblem, string>> = {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { Rewards } from '../../../api/generated';
-import { Button, HeroCard, ProgressBar, Text } from '../../../components';
+import { Button, HeroCard, HeroCardHeader, ProgressBar, Text } from '../../../components';
 import { formatCount, formatNumber } from '../../../lib';
 import { spacing } from '../../../theme';
 import { TierBadge } from '../TierBadge';
@@ -10,10 +10,10 @@ export function TierCard({ rewards, onConvert }: { rewards: Rewards; onConvert: 
   const { tier, pointsBalance, nextTier } = rewards;
   return (
     <HeroCard>
-      <View style={styles.header}>
+      <HeroCardHeader>
         <Text variant="label">Godwit Rewards</Text>
         <TierBadge tier={tier} />
-      </View>
+      </HeroCardHeader>
       <View accessible style={styles.balance}>
         <Text variant="displayCompact">{formatNumber(pointsBalance)}</Text>
         <Text color="textSecondary">{pointsBalance === 1 ? 'point' : 'points'}</Text>
@@ -35,13 +35,6 @@ export function TierCard({ rewards, onConvert }: { rewards: Rewards; onConvert: 
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
   balance: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', gap: spacing.sm },
   progress: { gap: spacing.sm, marginTop: -spacing.xs },
 });

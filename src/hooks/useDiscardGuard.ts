@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
-/** Holds back navigation away from the screen while `hasUnsavedEdits`, until the user confirms. */
+/** Blocks navigation away from the screen while `hasUnsavedEdits`, until the user confirms. */
 export function useDiscardGuard(hasUnsavedEdits: boolean) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
