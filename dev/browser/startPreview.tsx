@@ -6,10 +6,14 @@ import { createPreview } from './createPreview';
 import { DesktopLayout } from './DesktopLayout';
 import { loadFonts } from './loadFonts';
 import { PhoneScreen } from './PhoneScreen';
+import { simulateFontScale } from './simulateFontScale';
 
 const MIN_DESKTOP_WIDTH = 760;
 
-/** Query parameters: `apiPort` is the dev server's port; `link` launches a `godwit://` link. */
+/**
+ * Query parameters: `apiPort` is the dev server's port; `link` launches a `godwit://` link;
+ * `fontScale` multiplies the text size.
+ */
 export async function startPreview(): Promise<void> {
   const rootElement = document.getElementById('root');
   if (!rootElement) throw new Error('The preview page has no element with id "root"');
@@ -22,6 +26,7 @@ export async function startPreview(): Promise<void> {
   }
 
   const query = new URLSearchParams(location.search);
+  if (query.has('fontScale')) simulateFontScale(Number(query.get('fontScale')));
   const apiUrl = `http://${location.hostname}:${query.get('apiPort') ?? DEFAULT_DEV_API_PORT}`;
   window.godwitPreview = await createPreview(apiUrl, createEventStream(apiUrl), query.get('link'));
   root.render(<PhoneScreen preview={window.godwitPreview} />);

@@ -13,6 +13,8 @@ import type { TestServer } from './TestServer';
 /** Operates one simulated phone. `window.godwitPreview` exposes every fake to `page.evaluate`. */
 export class AppDriver {
   readonly uncaughtErrors: Error[] = [];
+  /** The phone's text size setting (2 is 200%). Applies from the next launch. */
+  fontScale = Number(process.env.FONT_SCALE ?? 1);
 
   constructor(
     readonly page: Page,
@@ -35,6 +37,7 @@ export class AppDriver {
   /** Launches the app, from the `godwit://` URL in `link` if there is one. */
   async open({ link }: { link?: string } = {}): Promise<void> {
     const query = new URLSearchParams({ apiPort: new URL(this.server.url).port });
+    if (this.fontScale !== 1) query.set('fontScale', String(this.fontScale));
     if (link) query.set('link', link);
     await this.page.goto(`${process.env.PREVIEW_URL}?${query}`);
     await this.page

@@ -31,9 +31,10 @@ async function listAccessibilityViolations(page: Page): Promise<string[]> {
 /** Writes `<name>-light.png` and `<name>-dark.png`, and checks both with axe. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   const widthSuffix = process.env.SCREEN_WIDTH ? `-${process.env.SCREEN_WIDTH}` : '';
+  const fontScaleSuffix = process.env.FONT_SCALE ? `-text${process.env.FONT_SCALE}x` : '';
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
-    const fileName = `${name}${widthSuffix}-${colorScheme}.png`;
+    const fileName = `${name}${widthSuffix}${fontScaleSuffix}-${colorScheme}.png`;
     await writeSettledScreenshot(page, `${OUTPUT_DIRECTORY}/${fileName}`);
     expect.soft(await listAccessibilityViolations(page), fileName).toEqual([]);
   }

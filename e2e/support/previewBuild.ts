@@ -1,8 +1,11 @@
-import { mkdirSync, readdirSync, statSync } from 'node:fs';
+import { mkdirSync, readdirSync, renameSync, statSync } from 'node:fs';
 import path from 'node:path';
 import Metro from 'metro';
 
 export const PREVIEW_BUNDLE_PATH = path.resolve('build/preview/bundle.js');
+
+/** An interrupted build must not leave a partial bundle that counts as current. */
+const PARTIAL_BUNDLE_PATH = path.resolve('build/preview/partial.js');
 
 const SOURCE_DIRECTORIES = ['src', 'dev'];
 const CONFIG_FILES = ['babel.config.js', 'metro.config.js', 'package-lock.json'];
@@ -28,7 +31,8 @@ export async function buildPreviewIfOutdated(): Promise<void> {
       platform: 'web',
       dev: false,
       minify: false,
-      out: PREVIEW_BUNDLE_PATH,
+      out: PARTIAL_BUNDLE_PATH,
     },
   );
+  renameSync(PARTIAL_BUNDLE_PATH, PREVIEW_BUNDLE_PATH);
 }
