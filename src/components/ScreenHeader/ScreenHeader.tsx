@@ -22,7 +22,7 @@ export function ScreenHeader({ title, subtitle, onBack, onClose, trailing }: Scr
       {onBack && <IconButton icon="arrow-left" label="Back" onPress={onBack} />}
       {onClose && <IconButton icon="close" label="Close" onPress={onClose} />}
       <View style={styles.titles}>
-        <Title variant={onBack || onClose ? 'heading' : 'title'} numberOfLines={2}>
+        <Title variant={onBack || onClose ? 'heading' : 'title'} numberOfLines={3}>
           {title}
         </Title>
         {subtitle ? <Text variant="metadata">{subtitle}</Text> : null}

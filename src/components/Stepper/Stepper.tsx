@@ -56,5 +56,5 @@ export function Stepper({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  value: { minWidth: 58 },
+  value: { minWidth: 58, paddingHorizontal: spacing.xs },
 });

@@ -35,6 +35,7 @@ function Shortcut({ label, icon, onPress }: ShortcutProps) {
 
 export function Shortcuts({ nextTrip }: { nextTrip: Trip | undefined }) {
   const styles = useStyles();
+  const isCompact = useIsCompactLayout();
   const navigation = useNavigation();
   const openTrip = useOpenTrip();
   const openTab = (screen: keyof TabParamList) => navigation.navigate('Tabs', { screen });
@@ -49,7 +50,7 @@ export function Shortcuts({ nextTrip }: { nextTrip: Trip | undefined }) {
   }
 
   return (
-    <View role="group" aria-label="Shortcuts" style={styles.row}>
+    <View role="group" aria-label="Shortcuts" style={[styles.row, isCompact && styles.compactRow]}>
       <Shortcut label="Flights" icon="airplane" onPress={() => openTab('Flights')} />
       <Shortcut label="Plan" icon="map-marker-path" onPress={openPlan} />
       <Shortcut label="Parking" icon="car-outline" onPress={() => openTab('Parking')} />
@@ -71,6 +72,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     rowGap: spacing.md,
     marginVertical: spacing.xxs,
   },
+  compactRow: { justifyContent: 'space-evenly' },
   shortcut: { alignItems: 'center', gap: spacing.xs + spacing.xxs },
   tile: {
     width: TILE_SIZE,

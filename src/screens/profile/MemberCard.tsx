@@ -6,7 +6,7 @@ import { formatNumber } from '../../lib';
 import { formatMemberNumber } from '../../lib/formatMemberNumber';
 import { useAppSelector } from '../../store/hooks';
 import { selectRewards } from '../../store/rewards/rewardsSelectors';
-import { createThemedStyles, radii, spacing } from '../../theme';
+import { createThemedStyles, radii, spacing, useIsCompactLayout } from '../../theme';
 
 const AVATAR_SIZE = 56;
 
@@ -27,10 +27,11 @@ function Avatar({ name }: { name: string }) {
 
 export function MemberCard({ user }: { user: User }) {
   const styles = useStyles();
+  const isCompact = useIsCompactLayout();
   const { tier, pointsBalance } = useAppSelector(selectRewards) ?? user;
   return (
     <HeroCard style={styles.card}>
-      <View style={styles.identity}>
+      <View style={isCompact ? styles.stackedIdentity : styles.identity}>
         <Avatar name={user.name} />
         <View style={styles.names}>
           <Text variant="heading">{user.name}</Text>
@@ -50,7 +51,8 @@ export function MemberCard({ user }: { user: User }) {
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { gap: spacing.lg },
   identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  names: { flex: 1 },
+  stackedIdentity: { gap: spacing.md },
+  names: { flexShrink: 1 },
   avatar: {
     width: AVATAR_SIZE,
     height: AVATAR_SIZE,

@@ -4,18 +4,20 @@ import { StyleSheet, View } from 'react-native';
 import type { ParkingCatalogue } from '../../../api/generated';
 import { Button, HeroCard, ListCard, ListRow, SectionHeader, Text } from '../../../components';
 import { formatCompactMoney } from '../../../lib';
-import { spacing } from '../../../theme';
+import { spacing, useIsCompactLayout } from '../../../theme';
 import { getGroomingIcon } from '../booking/GroomingPicker';
 import { PRODUCT_ICONS } from '../bookingDisplay';
 
 function Price({ amountCents, unit }: { amountCents: number; unit?: string }) {
+  // In a compact layout the price can wrap under the row's left-aligned text.
+  const align = useIsCompactLayout() ? 'left' : 'right';
   return (
     <View>
-      <Text variant="section" align="right">
+      <Text variant="section" align={align}>
         {formatCompactMoney(amountCents)}
       </Text>
       {unit ? (
-        <Text variant="metadata" align="right">
+        <Text variant="metadata" align={align}>
           {unit}
         </Text>
       ) : null}
