@@ -4,8 +4,8 @@ import { createEventStream } from '../../src/services/native/eventStream';
 import { DEFAULT_DEV_API_PORT } from '../devContext';
 import { createPreview } from './createPreview';
 import { DesktopLayout } from './DesktopLayout';
-import { loadFonts } from './loadFonts';
 import { PhoneScreen } from './PhoneScreen';
+import { registerFontFaces } from './registerFontFaces';
 import { simulateFontScale } from './simulateFontScale';
 
 const MIN_DESKTOP_WIDTH = 760;
@@ -18,7 +18,7 @@ export async function startPreview(): Promise<void> {
   const rootElement = document.getElementById('root');
   if (!rootElement) throw new Error('The preview page has no element with id "root"');
   const root = createRoot(rootElement);
-  await loadFonts();
+  await registerFontFaces();
 
   if (window.innerWidth >= MIN_DESKTOP_WIDTH) {
     root.render(<DesktopLayout />);
