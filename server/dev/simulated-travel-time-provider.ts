@@ -1,4 +1,4 @@
-import { differenceInHours } from 'date-fns';
+import { differenceInHours } from 'date-fns/differenceInHours';
 import type { Clock } from '../src/lib/clock.js';
 import { calculateDistanceKm } from '../src/lib/position.js';
 import type {

@@ -1,4 +1,4 @@
-import { getUnixTime } from 'date-fns';
+import { getUnixTime } from 'date-fns/getUnixTime';
 import { eq } from 'drizzle-orm';
 import type { Request } from 'express';
 import jwt from 'jsonwebtoken';

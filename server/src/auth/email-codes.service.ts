@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto';
-import { addMinutes, subHours } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { subHours } from 'date-fns/subHours';
 import { and, eq, gt, inArray, isNotNull, lt, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { ServerContext } from '../context.js';

@@ -1,5 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { addDays, addSeconds, subDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addSeconds } from 'date-fns/addSeconds';
+import { subDays } from 'date-fns/subDays';
 import { and, eq, inArray, lt, ne, sql } from 'drizzle-orm';
 import type { ServerContext } from '../context.js';
 import { getOnlyRow, type Executor, type Transaction } from '../database/database.js';

@@ -1,4 +1,4 @@
-import { differenceInSeconds } from 'date-fns';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import type { ServerContext } from '../context.js';
 import { getFeedHealth, type FeedHealth } from './feed/feed-health.js';
 

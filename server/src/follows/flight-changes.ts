@@ -1,4 +1,5 @@
-import { addHours, differenceInMinutes } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import type { Flight } from '../flights/flights.dto.js';
 
 const MIN_TIME_CHANGE_MINUTES = 10;

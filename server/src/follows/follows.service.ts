@@ -1,4 +1,4 @@
-import { max } from 'date-fns';
+import { max } from 'date-fns/max';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Executor } from '../database/database.js';
 import type { Flight } from '../flights/flights.dto.js';

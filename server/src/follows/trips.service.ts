@@ -1,4 +1,5 @@
-import { addHours, min } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { min } from 'date-fns/min';
 import type { ServerContext } from '../context.js';
 import type { Executor, Transaction } from '../database/database.js';
 import { findFlights } from '../flights/flights.service.js';

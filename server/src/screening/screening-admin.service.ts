@@ -1,4 +1,4 @@
-import { differenceInSeconds } from 'date-fns';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { sql } from 'drizzle-orm';
 import type { TerminalCode } from '../airport/airport.dto.js';
 import { listTerminals, type TerminalRow } from '../airport/airport.service.js';

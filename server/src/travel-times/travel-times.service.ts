@@ -1,4 +1,6 @@
-import { addMinutes, max, subMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { max } from 'date-fns/max';
+import { subMinutes } from 'date-fns/subMinutes';
 import { getTerminal } from '../airport/airport.service.js';
 import type { ServerContext } from '../context.js';
 import { ProblemError } from '../http/problem.js';

@@ -1,4 +1,4 @@
-import { subMinutes } from 'date-fns';
+import { subMinutes } from 'date-fns/subMinutes';
 import { toAirportDateTime } from '../lib/airport-time.js';
 import type { TravelMode } from './travel-times.dto.js';
 

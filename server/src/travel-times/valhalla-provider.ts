@@ -1,5 +1,5 @@
 import axios from 'axios';
-import { differenceInMinutes } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { z } from 'zod';
 import { toAirportWallTime } from '../lib/airport-time.js';
 import type { Clock } from '../lib/clock.js';
