@@ -39,6 +39,10 @@ export function showToast({ message, description, tone = 'success' }: ToastOptio
   });
 }
 
+export function hideToast() {
+  hideMessage();
+}
+
 function ToastIcon({ type }: { type: string | undefined }) {
   switch (type) {
     case 'success':
@@ -59,14 +63,14 @@ function ToastMessage({ message: toast }: MessageComponentProps) {
 
   // The library's own `autoHide` timer is not cleared when the host unmounts.
   useEffect(() => {
-    const timer = setTimeout(() => hideMessage(), toast.duration);
+    const timer = setTimeout(hideToast, toast.duration);
     return () => clearTimeout(timer);
   }, [toast]);
   return (
     <Animated.View entering={FadeInUp.duration(durations.normal)}>
       <Pressable
         role="alert"
-        onPress={() => hideMessage()}
+        onPress={hideToast}
         style={[styles.toast, { marginTop: top + spacing.xs }]}>
         <ToastIcon type={type} />
         <View style={styles.text}>

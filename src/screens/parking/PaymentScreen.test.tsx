@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { BOOKING_ID, buildBooking, buildPendingBooking } from '../../../test/builders/parking';
 import { buildProblem, NETWORK_ERROR } from '../../../test/FakeHttpServer';
 import { renderParking } from '../../../test/renderParking';
+import { showToast } from '../../components';
 
 const CONFIRM_ROUTE = `POST /bookings/${BOOKING_ID}/confirm`;
 const INTENT_ROUTE = `POST /bookings/${BOOKING_ID}/payment-intent`;
@@ -46,6 +47,15 @@ it('shows a toast for a declined payment', async () => {
   await pressButton(PAY);
 
   expect(await screen.findByText('Your payment was declined')).toBeOnTheScreen();
+});
+
+it('hides the toast of an earlier decline when another payment starts', async () => {
+  const { pressButton } = await renderPayment(buildPendingBooking());
+  act(() => showToast({ tone: 'error', message: 'Your payment was declined' }));
+
+  await pressButton(PAY);
+
+  expect(screen.queryByText('Your payment was declined', { hidden: true })).toBeNull();
 });
 
 it.each([

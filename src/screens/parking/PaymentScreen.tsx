@@ -6,6 +6,7 @@ import {
   Button,
   Card,
   EmptyState,
+  hideToast,
   Screen,
   ScreenHeader,
   showToast,
@@ -59,6 +60,12 @@ function PaymentView(props: PaymentViewProps) {
   const canPay = useServices().createPaymentService !== null;
   const { phase, isHoldOver, errorMessage, pay, discard } = usePayment(booking.id, payment);
   useResultNavigation(phase, props);
+
+  function startPayment() {
+    // An earlier decline's "you haven’t been charged" must not show over this attempt.
+    hideToast();
+    void pay();
+  }
 
   const subject = payment.extendedExitAt ? 'extension' : 'booking';
   const header = (
@@ -115,7 +122,7 @@ function PaymentView(props: PaymentViewProps) {
       isLoading={phase === 'paying' || phase === 'paid'}
       isDisabled={!canPay || phase === 'discarding'}
       disabledReason={isHoldOver && phase === 'ready' ? 'The hold has ended.' : null}
-      onPress={() => void pay()}
+      onPress={startPayment}
     />
   );
   return (
