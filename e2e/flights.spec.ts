@@ -12,10 +12,7 @@ async function findFlightRow(app, text) {
   return row;
 }
 
-test('acceptance check 2: a searched and followed flight appears on Home', async ({
-  app,
-  page,
-}) => {
+test('a searched and followed flight appears on Home', async ({ app, page }) => {
   await app.open();
   const row = await findFlightRow(app, 'nz 0101');
   await expect(row).toContainText('NZ101');
@@ -28,10 +25,7 @@ test('acceptance check 2: a searched and followed flight appears on Home', async
   await expect(page.getByText('NZ101 to Sydney', { exact: true })).toBeVisible();
 });
 
-test('acceptance check 5: an offline launch shows cached flights with the banner', async ({
-  app,
-  page,
-}) => {
+test('an offline launch shows cached flights with the banner', async ({ app, page }) => {
   await app.open();
   await findFlightRow(app, 'NZ101');
   await app.goOffline();

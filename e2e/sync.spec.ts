@@ -42,7 +42,7 @@ async function listAccountTrips(server, headers) {
   };
 }
 
-test('acceptance 11: Rewards prompts a guest to sign in, and local follows then merge', async ({
+test('Rewards prompts a guest to sign in, and local follows then merge', async ({
   app,
   page,
   server,

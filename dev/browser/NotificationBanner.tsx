@@ -34,7 +34,7 @@ export function NotificationBanner({ notifications, top }: NotificationBannerPro
         setNotification(undefined);
         notifications.press(notification);
       }}>
-      <strong>{notification.title}</strong>
+      <span style={{ fontFamily: 'BricolageGrotesque-Bold' }}>{notification.title}</span>
       <span>{notification.body}</span>
     </button>
   );
@@ -46,7 +46,7 @@ const bannerStyle: CSSProperties = {
   borderRadius: 22,
   color: themes.dark.colors.textPrimary,
   display: 'grid',
-  font: '14px/1.35 system-ui, sans-serif',
+  font: '14px/1.35 BricolageGrotesque-Regular',
   left: 8,
   padding: '12px 16px',
   position: 'fixed',
