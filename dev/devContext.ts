@@ -3,11 +3,16 @@ import { createContext, useContext } from 'react';
 
 import { createHttpClient } from '../src/api/httpClient';
 import type { AppRuntime } from '../src/runtime';
+import { reconcileNotifications } from '../src/store/notifications/reconcileNotifications';
+import { signIn, signOut } from '../src/store/session/sessionThunks';
+import { refreshTrips } from '../src/store/trips/refreshThunks';
 import type { DeviceFakes } from './fakes/deviceFakes';
 import { FakePaymentProvider } from './fakes/FakePaymentProvider';
 import { FakePushService } from './fakes/FakePushService';
 
 export const DEFAULT_DEV_API_PORT = 3000;
+
+const thunks = { reconcileNotifications, refreshTrips, signIn, signOut };
 
 /** The fakes that both dev entries supply, and the client for the server's `/dev` routes. */
 export interface DevTools {
@@ -15,6 +20,11 @@ export interface DevTools {
   devServer: AxiosInstance;
   payments: FakePaymentProvider;
   push: FakePushService;
+  /**
+   * The panel must dispatch these and not import its own. In the preview it runs in the parent
+   * frame, whose copy of the API client is not the one that the app's store uses.
+   */
+  thunks: typeof thunks;
 }
 
 export interface DevContextValue extends DevTools {
@@ -31,6 +41,7 @@ export function createDevTools(apiUrl: string): DevTools {
       devServer.post(`/dev/payment-intents/${intentId}`, { outcome }),
     ),
     push: new FakePushService(),
+    thunks,
   };
 }
 

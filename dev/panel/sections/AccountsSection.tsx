@@ -1,6 +1,5 @@
 import { useAppDispatch, useAppSelector } from '../../../src/store/hooks';
 import { selectCurrentUser } from '../../../src/store/session/sessionSelectors';
-import { signIn, signOut } from '../../../src/store/session/sessionThunks';
 import type { Credentials, Tier } from '../../../src/api/generated';
 import { useDevContext } from '../../devContext';
 import { PanelButton, PanelRow, PanelSection, PanelText } from '../controls';
@@ -12,7 +11,7 @@ interface SeededAccounts {
 }
 
 export function AccountsSection() {
-  const { devServer } = useDevContext();
+  const { devServer, thunks } = useDevContext();
   const dispatch = useAppDispatch();
   const user = useAppSelector(selectCurrentUser);
 
@@ -20,8 +19,8 @@ export function AccountsSection() {
     const { data } = await devServer.get<SeededAccounts>('/dev/accounts');
     const account = data.accounts.find(candidate => candidate.tier === tier);
     if (!account) throw new Error(`No seeded account has tier ${tier}`);
-    if (user) await dispatch(signOut());
-    await dispatch(signIn({ email: account.email, password: account.password }));
+    if (user) await dispatch(thunks.signOut());
+    await dispatch(thunks.signIn({ email: account.email, password: account.password }));
   }
 
   return (
@@ -35,7 +34,11 @@ export function AccountsSection() {
             onPress={() => signInAsTier(tier)}
           />
         ))}
-        <PanelButton label="Guest" isSelected={!user} onPress={() => user && dispatch(signOut())} />
+        <PanelButton
+          label="Guest"
+          isSelected={!user}
+          onPress={() => user && dispatch(thunks.signOut())}
+        />
       </PanelRow>
       <PanelText>{user ? user.email : 'Not signed in'}</PanelText>
     </PanelSection>

@@ -2,7 +2,6 @@ import { formatDateTime } from '../../../src/lib';
 import type { NotificationPermissions } from '../../../src/services';
 import { useAppSelector } from '../../../src/store/hooks';
 import { selectScheduledReminders } from '../../../src/store/notifications/notificationsSelectors';
-import { reconcileNotifications } from '../../../src/store/notifications/reconcileNotifications';
 import { selectFollows } from '../../../src/store/trips/tripsSelectors';
 import { useDevContext } from '../../devContext';
 import type { FakeNotificationService } from '../../fakes/FakeNotificationService';
@@ -19,13 +18,13 @@ const PERMISSION_STATUSES = ['undetermined', 'granted', 'denied'] as const;
 const LISTED_DELIVERY_COUNT = 5;
 
 function PermissionControls({ notifications }: { notifications: FakeNotificationService }) {
-  const { runtime } = useDevContext();
+  const { runtime, thunks } = useDevContext();
   const permissions = useObservable(notifications.permissions);
   const promptAnswer = useObservable(notifications.promptAnswer);
 
   function changePermissions(change: Partial<NotificationPermissions>) {
     notifications.permissions.set({ ...permissions, ...change });
-    void runtime.store.dispatch(reconcileNotifications());
+    void runtime.store.dispatch(thunks.reconcileNotifications());
   }
 
   return (

@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
 
-import { refreshTrips } from '../../../src/store/trips/refreshThunks';
 import { useDevContext } from '../../devContext';
 import { PanelButton, PanelRow, PanelSection, PanelSwitch } from '../controls';
 
@@ -13,7 +12,7 @@ const DEFAULT_SETTINGS: TrafficSettings = { isFailing: false, fixedMinutes: null
 const FIXED_MINUTES_OPTIONS = [null, 25, 40, 90];
 
 export function TravelSection() {
-  const { devServer, runtime } = useDevContext();
+  const { devServer, runtime, thunks } = useDevContext();
   const [settings, setSettings] = useState(DEFAULT_SETTINGS);
 
   useEffect(() => {
@@ -26,7 +25,7 @@ export function TravelSection() {
   async function updateSettings(change: Partial<TrafficSettings>) {
     const response = await devServer.put<TrafficSettings>('/dev/traffic', change);
     setSettings(response.data);
-    await runtime.store.dispatch(refreshTrips());
+    await runtime.store.dispatch(thunks.refreshTrips());
   }
 
   return (
