@@ -86,3 +86,23 @@ test('Rewards states', async ({ app, page, server, captureScreen }) => {
   await app.openTab('Rewards');
   await captureScreen('rewards-offline');
 });
+
+test('Rewards without data', async ({ app, page, server, captureScreen }) => {
+  const serverError = { status: 500, headers: { 'Access-Control-Allow-Origin': '*' } };
+  await page.route('**/rewards/{tiers,transactions*}', route => route.fulfill(serverError));
+  await app.open();
+  await signInNewMember(app, server);
+
+  await app.navigate('Tiers');
+  await expect(page.getByText('We couldn’t load the tiers')).toBeVisible();
+  await captureScreen('rewards-tiers-error');
+
+  await app.navigate('PointsHistory');
+  await expect(page.getByText('We couldn’t load your history')).toBeVisible();
+  await captureScreen('rewards-history-error');
+
+  await page.unrouteAll();
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await expect(page.getByText('No points yet')).toBeVisible();
+  await captureScreen('rewards-history-empty');
+});
