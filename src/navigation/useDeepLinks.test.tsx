@@ -40,6 +40,32 @@ it('opens the link of a notification pressed while the app is running', async ()
   });
 });
 
+it('opens another flight’s journey as a new screen above the current journey', async () => {
+  const { navigation, services } = await renderApp({
+    route: 'Journey',
+    params: { flightId: 'NZ415-2027-01-12-departure' },
+  });
+
+  await act(async () => services.notifications.press({ url: `godwit://journey/${FLIGHT_ID}` }));
+
+  expect(navigation.getRootState().routes).toMatchObject([
+    { name: 'Tabs' },
+    { name: 'Journey', params: { flightId: 'NZ415-2027-01-12-departure' } },
+    { name: 'Journey', params: { flightId: FLIGHT_ID } },
+  ]);
+});
+
+it('adds no screen for a link to the current one', async () => {
+  const { navigation, services } = await renderApp({
+    route: 'Journey',
+    params: { flightId: FLIGHT_ID },
+  });
+
+  await act(async () => services.notifications.press({ url: `godwit://journey/${FLIGHT_ID}` }));
+
+  expect(navigation.getRootState().routes).toMatchObject([{ name: 'Tabs' }, { name: 'Journey' }]);
+});
+
 it('stays on Home for an unknown link', async () => {
   const { navigation, services } = await renderApp();
 

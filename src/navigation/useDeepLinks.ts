@@ -1,18 +1,31 @@
+import { StackActions } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { shallowEqual } from 'react-redux';
 
 import { parseDeepLink } from '../domain/deepLinks';
 import { useServices } from '../hooks/useServices';
 import { navigationRef } from './navigationRef';
+import type { RootStackParamList } from './types';
+
+/** `navigate` would reuse a current screen called `name`, with a sheet still open for its record. */
+function pushScreen<Name extends keyof RootStackParamList>(
+  name: Name,
+  params: RootStackParamList[Name],
+): void {
+  const currentRoute = navigationRef.getCurrentRoute();
+  if (currentRoute?.name === name && shallowEqual(currentRoute.params, params)) return;
+  navigationRef.dispatch(StackActions.push(name, params));
+}
 
 function openDeepLink(url: string | null): void {
   const link = url === null ? null : parseDeepLink(url);
   switch (link?.target) {
     case 'flight':
-      return navigationRef.navigate('FlightDetail', { flightId: link.id });
+      return pushScreen('FlightDetail', { flightId: link.id });
     case 'journey':
-      return navigationRef.navigate('Journey', { flightId: link.id });
+      return pushScreen('Journey', { flightId: link.id });
     case 'booking':
-      return navigationRef.navigate('BookingDetail', { bookingId: link.id });
+      return pushScreen('BookingDetail', { bookingId: link.id });
   }
 }
 
