@@ -1,5 +1,5 @@
 import { act } from '@testing-library/react-native';
-import { showMessage } from 'react-native-flash-message';
+import { hideMessage, showMessage } from 'react-native-flash-message';
 
 import { createTestServices } from '../../test/createTestServices';
 import { buildProblem, NETWORK_ERROR } from '../../test/FakeHttpServer';
@@ -9,6 +9,7 @@ import { api } from '../api/generated';
 jest.mock('react-native-flash-message', () => ({
   ...jest.requireActual('react-native-flash-message'),
   __esModule: true,
+  hideMessage: jest.fn(),
   showMessage: jest.fn(),
 }));
 
@@ -48,6 +49,16 @@ it.each([
   await requestHealth(NETWORK_ERROR);
 
   expect(showMessage).toHaveBeenCalledTimes(toastCount);
+});
+
+it('hides the toast when the server answers again', async () => {
+  const { requestHealth } = await renderWithHealthCheck();
+  await requestHealth(NETWORK_ERROR);
+  hideMessage.mockClear();
+
+  await requestHealth({ status: 'ok' });
+
+  expect(hideMessage).toHaveBeenCalledTimes(1);
 });
 
 it('shows no toast when the server answers with an error', async () => {

@@ -16,9 +16,11 @@ export function useUnreachableServerToast(): void {
 
   useEffect(() => {
     const nowMs = clock.now().getTime();
-    if (isServerReachable || nowMs - lastShownAtMs.current < MIN_TOAST_INTERVAL_MS) return;
+    if (isServerReachable || nowMs - lastShownAtMs.current < MIN_TOAST_INTERVAL_MS)
+      return undefined;
     lastShownAtMs.current = nowMs;
-    showToast({
+    // As the effect's clean-up, the returned function hides the toast when the outage ends.
+    return showToast({
       tone: 'warning',
       message: 'Can’t reach Godwit',
       description: 'Your saved flights and journeys are still here.',

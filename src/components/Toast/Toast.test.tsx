@@ -6,10 +6,14 @@ function advanceTime(durationMs) {
   act(() => jest.advanceTimersByTime(durationMs));
 }
 
+let hideFirstToast;
+
 beforeEach(() => {
   jest.useFakeTimers();
   render(<ToastHost />);
-  act(() => showToast({ message: 'Saved' }));
+  act(() => {
+    hideFirstToast = showToast({ message: 'Saved' });
+  });
 });
 
 it('hides a toast after its duration', () => {
@@ -20,7 +24,7 @@ it('hides a toast after its duration', () => {
 
 it('gives a second toast its whole duration', () => {
   advanceTime(3_000);
-  act(() => showToast({ message: 'Deleted' }));
+  act(() => void showToast({ message: 'Deleted' }));
 
   advanceTime(3_000);
 
@@ -30,7 +34,21 @@ it('gives a second toast its whole duration', () => {
 it('shows a toast that arrives just after the previous one ends', () => {
   advanceTime(4_001);
 
-  act(() => showToast({ message: 'Payment declined' }));
+  act(() => void showToast({ message: 'Payment declined' }));
+
+  expect(screen.getByText('Payment declined')).toBeOnTheScreen();
+});
+
+it('hides a toast through the function that showToast returned', () => {
+  act(hideFirstToast);
+
+  expect(screen.queryByText('Saved')).toBeNull();
+});
+
+it('keeps a later toast when an earlier one is hidden', () => {
+  act(() => void showToast({ message: 'Payment declined' }));
+
+  act(hideFirstToast);
 
   expect(screen.getByText('Payment declined')).toBeOnTheScreen();
 });

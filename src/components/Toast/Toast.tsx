@@ -5,7 +5,7 @@ import FlashMessage, {
   showMessage,
   type MessageComponentProps,
 } from 'react-native-flash-message';
-import Animated, { FadeInUp } from 'react-native-reanimated';
+import Animated, { FadeInUp, FadeOutUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, durations, radii, spacing } from '../../theme';
@@ -28,8 +28,15 @@ export interface ToastOptions {
   tone?: keyof typeof MESSAGE_TYPES;
 }
 
-/** Shows a toast in the mounted `ToastHost`. It does nothing when no UI is mounted. */
-export function showToast({ message, description, tone = 'success' }: ToastOptions) {
+let latestToastId = 0;
+
+/**
+ * Shows a toast in the mounted `ToastHost`, or nothing when no UI is mounted. The returned function
+ * hides this toast early, and has no effect once another has replaced it.
+ */
+export function showToast({ message, description, tone = 'success' }: ToastOptions): () => void {
+  latestToastId += 1;
+  const toastId = latestToastId;
   AccessibilityInfo.announceForAccessibility([message, description].filter(Boolean).join(' '));
   showMessage({
     message,
@@ -37,6 +44,9 @@ export function showToast({ message, description, tone = 'success' }: ToastOptio
     type: MESSAGE_TYPES[tone],
     duration: tone === 'error' ? ERROR_TOAST_DURATION_MS : TOAST_DURATION_MS,
   });
+  return () => {
+    if (toastId === latestToastId) hideToast();
+  };
 }
 
 export function hideToast() {
@@ -67,7 +77,9 @@ function ToastMessage({ message: toast }: MessageComponentProps) {
     return () => clearTimeout(timer);
   }, [toast]);
   return (
-    <Animated.View entering={FadeInUp.duration(durations.normal)}>
+    <Animated.View
+      entering={FadeInUp.duration(durations.normal)}
+      exiting={FadeOutUp.duration(durations.fast)}>
       <Pressable
         role="alert"
         onPress={hideToast}
