@@ -1,5 +1,5 @@
 import assetRegistry from '@react-native/assets-registry/registry';
-import { TextInput } from 'react-native';
+import { BackHandler, TextInput } from 'react-native';
 import { getAssetByID, registerAsset } from 'react-native-web/dist/modules/AssetRegistry';
 
 // Metro registers images with React Native's registry, and react-native-web reads its own.
@@ -7,3 +7,6 @@ Object.assign(assetRegistry, { getAssetByID, registerAsset });
 
 // The bottom sheet calls this on blur; react-native-web has it under its former name.
 TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
+
+// A browser has no hardware back button, and react-native-web logs an error for each listener.
+BackHandler.addEventListener = () => ({ remove() {} });

@@ -1,5 +1,5 @@
 import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { BackHandler, Keyboard } from 'react-native';
 
 import { Input } from '../Input';
 import { OptionSheet } from '../OptionSheet';
@@ -33,6 +33,17 @@ it('requests closing when the scrim is pressed', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Dismiss' }));
 
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+it('only dismisses an open keyboard when the scrim is pressed', async () => {
+  const onClose = renderSheet();
+  jest.spyOn(Keyboard, 'isVisible').mockReturnValue(true);
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await userEvent.press(screen.getByRole('button', { name: 'Dismiss' }));
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+  expect(onClose).not.toHaveBeenCalled();
 });
 
 it('requests closing on Android back', () => {

@@ -3,7 +3,7 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { memo, useEffect, useRef, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -77,6 +77,12 @@ export function SheetPanel({ isOpen, isDismissible, onClose, ...content }: Sheet
     }
   }, [isOpen]);
 
+  // The iOS number pad has no key that hides it, so this press must not discard what was typed.
+  function handleScrimPress() {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    else onClose();
+  }
+
   return (
     <View
       role="dialog"
@@ -90,7 +96,7 @@ export function SheetPanel({ isOpen, isDismissible, onClose, ...content }: Sheet
           role="button"
           aria-label="Dismiss"
           disabled={!isDismissible}
-          onPress={() => onClose()}
+          onPress={handleScrimPress}
           style={StyleSheet.absoluteFill}
         />
       </Animated.View>
