@@ -1,4 +1,6 @@
-import { authScreens } from './groups/authScreens';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { createAuthScreens } from './groups/authScreens';
 import { exploreScreens } from './groups/exploreScreens';
 import { flightsScreens } from './groups/flightsScreens';
 import { journeyScreens } from './groups/journeyScreens';
@@ -11,12 +13,13 @@ import { TabNavigator } from './TabNavigator';
 import { useDeepLinks } from './useDeepLinks';
 
 export function RootNavigator() {
+  const isMotionReduced = useReducedMotion();
   useDeepLinks();
 
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
-      {authScreens}
+      {createAuthScreens(isMotionReduced)}
       {exploreScreens}
       {flightsScreens}
       {journeyScreens}

@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 
 import type { AuthFlowParamList } from '../../screens/auth/authFlow';
 import { AuthNavigator } from '../../screens/auth/AuthNavigator';
+import { durations } from '../../theme';
 import { Stack } from '../Stack';
 
 export type AuthParamList = {
@@ -9,8 +10,12 @@ export type AuthParamList = {
 };
 
 // A native modal would cover sheets and toasts on iOS, so a card slides up in its place.
-export const authScreens = (
-  <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
-    <Stack.Screen name="Auth" component={AuthNavigator} />
-  </Stack.Group>
-);
+// Unlike the default push, iOS does not adapt that animation to the reduced-motion setting.
+export function createAuthScreens(isMotionReduced: boolean) {
+  const animation = isMotionReduced ? 'fade' : 'slide_from_bottom';
+  return (
+    <Stack.Group screenOptions={{ animation, animationDuration: durations.slow }}>
+      <Stack.Screen name="Auth" component={AuthNavigator} />
+    </Stack.Group>
+  );
+}
