@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 
-export type SignInReason = 'parking' | 'rewards' | 'offers' | 'sync' | 'alerts';
+export type SignInReason = 'parking' | 'offers' | 'alerts';
 
 export interface SignInPrompt {
   requireMember: (reason: SignInReason, action?: () => void) => void;

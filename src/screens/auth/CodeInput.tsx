@@ -33,8 +33,8 @@ export function CodeInput<Values extends FieldValues>({
 
   function handleChangeText(text: string) {
     const digits = text.replace(/\D/g, '');
-    // Digits added to a complete code start a new one, so a rejected code need not be deleted.
-    const isRestart = code.length === CODE_LENGTH && digits.length > CODE_LENGTH;
+    // Digits that overflow start a new code, so a rejected or partial one need not be deleted.
+    const isRestart = digits.length > CODE_LENGTH;
     const nextCode = (isRestart ? digits.replace(code, '') : digits).slice(0, CODE_LENGTH);
     if (nextCode === code) return;
     onChange(nextCode);

@@ -7,17 +7,9 @@ const SHEET_TEXT = {
     title: 'Sign in to book',
     message: 'Your booking and receipt stay in your account. We’ll keep what you’ve entered.',
   },
-  rewards: {
-    title: 'Sign in for rewards',
-    message: 'Earn points at the airport and turn them into vouchers.',
-  },
   offers: {
     title: 'Sign in for offers',
     message: 'Members get offers from the airport’s shops and eateries.',
-  },
-  sync: {
-    title: 'Sign in to keep your trips',
-    message: 'Your journeys follow you to any phone.',
   },
   alerts: {
     title: 'Sign in for email alerts',
@@ -44,7 +36,7 @@ export function SignInSheet({ reason, onContinue, onClose }: SignInSheetProps) {
       isOpen={reason !== null}
       onClose={onClose}
       overline={isInvitation ? 'free to join' : undefined}
-      {...SHEET_TEXT[reason ?? 'sync']}>
+      {...(reason ? SHEET_TEXT[reason] : { title: '' })}>
       {isInvitation && <MemberBenefitList />}
       <Button label="Sign in" onPress={() => onContinue('SignIn')} />
       {isInvitation ? (

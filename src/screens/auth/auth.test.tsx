@@ -82,6 +82,17 @@ describe('sign-up', () => {
     await screen.findByText('Welcome to Godwit');
     expect(http.getRequests('POST /auth/verify')).toMatchObject([{ body: { code: '482913' } }]);
   });
+
+  it('replaces a partly typed code with a pasted one', async () => {
+    const { http } = await submitSignUpForm(null);
+    const codeInput = await screen.findByLabelText('6-digit code');
+    fireEvent.changeText(codeInput, '48');
+
+    fireEvent.changeText(codeInput, '48482913');
+
+    await screen.findByText('Welcome to Godwit');
+    expect(http.getRequests('POST /auth/verify')).toMatchObject([{ body: { code: '482913' } }]);
+  });
 });
 
 describe('useRequireMember', () => {

@@ -2,9 +2,9 @@ import { useState } from 'react';
 
 import { getErrorMessage } from '../../api/apiError';
 import { usePreviewAccountDeletionQuery } from '../../api/generated';
-import { Button, ErrorState, Screen, ScreenHeader, Sheet, SkeletonRows } from '../../components';
+import { Button, ErrorState, Screen, ScreenHeader, SkeletonRows } from '../../components';
 import type { RootScreenProps } from '../../navigation/types';
-import { DeletionPasswordForm } from './DeletionPasswordForm';
+import { DeletionSheet } from './DeletionSheet';
 import { DeletionSummary } from './DeletionSummary';
 import { useMemberOrLeave } from './useMemberOrLeave';
 
@@ -39,13 +39,7 @@ export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccou
         />
       )}
       {preview && user && <DeletionSummary preview={preview} user={user} />}
-      <Sheet
-        isOpen={isConfirming}
-        onClose={() => setIsConfirming(false)}
-        title="Delete for good?"
-        message="Enter your password to delete your account. This can’t be undone.">
-        <DeletionPasswordForm onCancel={() => setIsConfirming(false)} />
-      </Sheet>
+      <DeletionSheet isOpen={isConfirming} onClose={() => setIsConfirming(false)} />
     </Screen>
   );
 }

@@ -9,11 +9,10 @@ import {
   ListCard,
   Screen,
   ScreenHeader,
-  Sheet,
   Text,
 } from '../../components';
 import type { RootScreenProps } from '../../navigation/types';
-import { AddPlateForm } from './AddPlateForm';
+import { AddPlateSheet } from './AddPlateSheet';
 import { SavedPlateRow } from './SavedPlateRow';
 import { useMemberOrLeave } from './useMemberOrLeave';
 
@@ -56,9 +55,7 @@ export function SavedPlatesScreen({ navigation }: RootScreenProps<'SavedPlates'>
           </Text>
         </>
       )}
-      <Sheet isOpen={isAdding} onClose={() => setIsAdding(false)} title="Add a plate">
-        <AddPlateForm savedPlates={plates} onSaved={() => setIsAdding(false)} />
-      </Sheet>
+      <AddPlateSheet isOpen={isAdding} savedPlates={plates} onClose={() => setIsAdding(false)} />
       <ConfirmSheet
         isOpen={plateToRemove !== null}
         onClose={closeRemovalSheet}

@@ -1,9 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildSignedInState, buildUser } from '../../../test/builders/user';
+import { createDeferred } from '../../../test/createDeferred';
 import { createTestServices } from '../../../test/createTestServices';
 import { buildProblem, NETWORK_ERROR } from '../../../test/FakeHttpServer';
 import { renderApp, renderWithProviders } from '../../../test/renderApp';
+import { signOut } from '../../store/session/sessionThunks';
 import { selectAppearance } from '../../store/settings/settingsSelectors';
 import { followFlight } from '../../store/trips/tripsThunks';
 import { EmailAlertSetting } from './EmailAlertSetting';
@@ -120,6 +122,21 @@ describe('SavedPlatesScreen', () => {
     expect(http.getRequests('PATCH /me')[0].body).toEqual({ savedPlates: ['KWI482', 'TUI731'] });
   });
 
+  it('keeps the sheet open for the result when it is dismissed during a save', async () => {
+    const { http, user } = await openMemberProfile();
+    const response = createDeferred();
+    http.on('PATCH /me', () => response.promise);
+    await pressButton(user, /Saved plates/);
+    await pressButton(user, /Add a plate/);
+    await user.paste(await screen.findByLabelText('Licence plate'), 'TUI731');
+    await pressButton(user, 'Save plate');
+
+    await pressButton(user, 'Dismiss');
+    await act(async () => response.resolve(NETWORK_ERROR));
+
+    expect(await screen.findByRole('alert', { name: /Check your connection/ })).toBeOnTheScreen();
+  });
+
   it('removes a plate after confirmation', async () => {
     const { user } = await openMemberProfile({ savedPlates: ['KWI482'] });
     await pressButton(user, /Saved plates/);
@@ -170,10 +187,40 @@ describe('DeleteAccountScreen', () => {
     expect(await screen.findByText('That isn’t your current password.')).toBeOnTheScreen();
   });
 
+  it('disables dismissal of the sheet during deletion', async () => {
+    await submitDeletion(() => createDeferred().promise);
+
+    expect(screen.getByRole('button', { name: 'Dismiss' })).toBeDisabled();
+  });
+
   it('returns to the guest Profile after deletion', async () => {
     const navigation = await submitDeletion(null);
 
     await screen.findByText('travelling as a guest');
+    expect(navigation.getCurrentRoute().name).toBe('Profile');
+  });
+});
+
+describe('when the session ends while another screen covers a member screen', () => {
+  async function signOutOnCoveringScreen() {
+    const result = await openMemberProfile();
+    await act(async () => result.navigation.navigate('ContactDetails'));
+    await act(async () => result.navigation.navigate('About'));
+    await act(() => result.store.dispatch(signOut()));
+    return result;
+  }
+
+  it('keeps the covering screen', async () => {
+    const { navigation } = await signOutOnCoveringScreen();
+
+    expect(navigation.getCurrentRoute().name).toBe('About');
+  });
+
+  it('skips the member screen on the way back', async () => {
+    const { navigation, user } = await signOutOnCoveringScreen();
+
+    await pressButton(user, 'Back');
+
     expect(navigation.getCurrentRoute().name).toBe('Profile');
   });
 });
