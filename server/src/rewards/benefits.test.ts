@@ -13,15 +13,22 @@ async function setUpBenefit(overrides = {}) {
 }
 
 describe('POST /benefits/{id}/use', () => {
-  it('counts the use and issues a code', async () => {
+  it('counts the use', async () => {
     const { member, benefit } = await setUpBenefit({ usesPerYear: 2 });
+
+    await member.requestBenefitPass(benefit.id);
+
+    expect((await member.getRewards()).benefits).toMatchObject([{ usedCount: 1, usesPerYear: 2 }]);
+  });
+
+  it('issues an active pass with a code', async () => {
+    const { member, benefit } = await setUpBenefit();
 
     const response = await member.requestBenefitPass(benefit.id);
 
-    expect(await member.getRewards()).toMatchObject({
-      benefits: [{ usedCount: 1, usesPerYear: 2 }],
-      benefitPasses: [{ title: 'Barista coffee', code: response.body.code, state: 'active' }],
-    });
+    expect((await member.getRewards()).benefitPasses).toMatchObject([
+      { title: 'Barista coffee', code: response.body.code, state: 'active' },
+    ]);
   });
 
   it('answers 409 when the year’s uses are spent', async () => {

@@ -8,7 +8,17 @@ async function setUpVoucher() {
   const member = await createRewardsMember(testContext, { pointsBalance: 2000 });
   const { code } = (await member.convertPoints(2000)).body;
   const { context, clock } = testContext;
-  return { context, database: context.database, now: clock.now(), member, code };
+  return { database: context.database, now: clock.now(), member, code };
+}
+
+async function redeemBenefitPass() {
+  const testContext = await createTestContext();
+  const { context, clock } = testContext;
+  const member = await createRewardsMember(testContext);
+  const benefit = await createBenefit(context);
+  const { code } = (await member.requestBenefitPass(benefit.id)).body;
+  await redeemRewardCode(context.database, code, clock.now());
+  return member;
 }
 
 describe('findRewardCode', () => {
@@ -64,16 +74,15 @@ describe('redeemRewardCode', () => {
     await expect(redemption).rejects.toMatchObject({ code: 'code_expired' });
   });
 
-  it('removes a benefit pass from the member’s list and keeps its use counted', async () => {
-    const { context, database, now, member } = await setUpVoucher();
-    const benefit = await createBenefit(context);
-    const { code } = (await member.requestBenefitPass(benefit.id)).body;
+  it('removes a benefit pass from the member’s list', async () => {
+    const member = await redeemBenefitPass();
 
-    await redeemRewardCode(database, code, now);
+    expect((await member.getRewards()).benefitPasses).toEqual([]);
+  });
 
-    expect(await member.getRewards()).toMatchObject({
-      benefits: [{ usedCount: 1 }],
-      benefitPasses: [],
-    });
+  it('keeps the use of a redeemed benefit pass counted', async () => {
+    const member = await redeemBenefitPass();
+
+    expect((await member.getRewards()).benefits).toMatchObject([{ usedCount: 1 }]);
   });
 });

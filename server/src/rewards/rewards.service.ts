@@ -1,6 +1,6 @@
 import type { ServerContext } from '../context.js';
-import { listActiveBenefitPasses, listMemberBenefits } from './benefits.service.js';
 import { getPointsAccount } from '../users/points-account.service.js';
+import { listActiveBenefitPasses, listMemberBenefits } from './benefits.service.js';
 import type { Rewards } from './rewards.dto.js';
 import { calculateNextTier } from './tiers.js';
 import { listDenominations, listVouchers } from './vouchers.service.js';

@@ -1,4 +1,4 @@
-import { desc, eq } from 'drizzle-orm';
+import { and, desc, eq, gte, inArray, isNull, not, or, sql } from 'drizzle-orm';
 import { getOnlyRow, type Executor } from '../database/database.js';
 import { recordPointsTransaction } from './points.service.js';
 import { issueRewardCode, toRewardCode } from './reward-codes.js';
@@ -6,6 +6,7 @@ import { VOUCHER_VALUES_CENTS, type Voucher, type VoucherDenomination } from './
 import { vouchers } from './rewards.table.js';
 
 const POINTS_PER_VOUCHER_CENT = 1;
+const MAX_LISTED_INACTIVE_VOUCHER_COUNT = 50;
 
 interface Conversion {
   userId: string;
@@ -48,16 +49,24 @@ export function convertPoints(
   });
 }
 
-/** Returns the member's vouchers in every state, newest first. */
+/** Returns every active voucher and those that were redeemed or expired last, newest first. */
 export async function listVouchers(
   executor: Executor,
   userId: string,
   now: Date,
 ): Promise<Voucher[]> {
+  const isOwned = eq(vouchers.userId, userId);
+  const isActive = sql`(${isNull(vouchers.redeemedAt)} and ${gte(vouchers.expiresAt, now)})`;
+  const recentInactiveIds = executor
+    .select({ id: vouchers.id })
+    .from(vouchers)
+    .where(and(isOwned, not(isActive)))
+    .orderBy(desc(sql`coalesce(${vouchers.redeemedAt}, ${vouchers.expiresAt})`), vouchers.id)
+    .limit(MAX_LISTED_INACTIVE_VOUCHER_COUNT);
   const rows = await executor
     .select()
     .from(vouchers)
-    .where(eq(vouchers.userId, userId))
+    .where(and(isOwned, or(isActive, inArray(vouchers.id, recentInactiveIds))))
     .orderBy(desc(vouchers.createdAt), vouchers.id);
   return rows.map(row => toVoucher(row, now));
 }

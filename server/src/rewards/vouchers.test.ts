@@ -3,11 +3,25 @@ import { describe, expect, it } from 'vitest';
 import { createRewardsMember } from '../../test/rewards-builders.js';
 import { sendConcurrently } from '../../test/send-concurrently.js';
 import { createTestContext } from '../../test/test-context.js';
+import { redeemRewardCode } from './redemption.service.js';
+import { issueRewardCode } from './reward-codes.js';
+import { vouchers } from './rewards.table.js';
 
 async function setUpMember(pointsBalance, tierPoints = 0) {
   const testContext = await createTestContext();
   const member = await createRewardsMember(testContext, { pointsBalance, tierPoints });
   return { ...testContext, member };
+}
+
+function insertVouchers({ context, member }, voucherCount, issuedAt, redeemedAt = null) {
+  const rows = Array.from({ length: voucherCount }, () => ({
+    ...issueRewardCode(new Date(issuedAt), 12),
+    userId: member.id,
+    valueCents: 2000,
+    pointsCost: 2000,
+    redeemedAt: redeemedAt && new Date(redeemedAt),
+  }));
+  return context.database.insert(vouchers).values(rows).returning();
 }
 
 describe('POST /vouchers/convert', () => {
@@ -120,6 +134,35 @@ describe('GET /rewards', () => {
     clock.set(time);
 
     expect((await member.getRewards()).vouchers).toMatchObject([{ state: expectedState }]);
+  });
+
+  it('lists at most 50 redeemed or expired vouchers', async () => {
+    const testContext = await setUpMember(0);
+    await insertVouchers(testContext, 30, '2025-06-01');
+    await insertVouchers(testContext, 30, '2026-06-01', '2026-07-01');
+
+    expect((await testContext.member.getRewards()).vouchers).toHaveLength(50);
+  });
+
+  it('lists every active voucher, however many newer ones were redeemed', async () => {
+    const testContext = await setUpMember(0);
+    await insertVouchers(testContext, 60, '2026-03-01');
+    await insertVouchers(testContext, 60, '2026-06-01', '2026-07-01');
+
+    const rewards = await testContext.member.getRewards();
+
+    expect(rewards.vouchers.filter(({ state }) => state === 'active')).toHaveLength(60);
+  });
+
+  it('lists an old voucher that was redeemed most recently', async () => {
+    const testContext = await setUpMember(0);
+    const [{ code }] = await insertVouchers(testContext, 1, '2026-03-01');
+    await insertVouchers(testContext, 50, '2026-06-01', '2026-07-01');
+
+    await redeemRewardCode(testContext.context.database, code, testContext.clock.now());
+
+    const rewards = await testContext.member.getRewards();
+    expect(rewards.vouchers.at(-1)).toMatchObject({ code, state: 'redeemed' });
   });
 
   it('omits another member’s vouchers', async () => {
