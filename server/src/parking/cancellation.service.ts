@@ -79,7 +79,9 @@ export async function markCancelled(transaction: Transaction, booking: BookingRo
     throw new ProblemError(409, 'booking_not_active', `Booking ${booking.id} is ${booking.state}`);
   }
   await releaseHold(transaction, booking);
-  await saveBooking(transaction, booking.id, { state: 'cancelled' });
+  // A deleted account's plate was kept only for the exit.
+  const plate = booking.userId === null ? null : booking.plate;
+  await saveBooking(transaction, booking.id, { state: 'cancelled', plate });
   await requestBookingRefunds(transaction, booking.id);
   await enqueueCancellationMail(transaction, booking);
 }

@@ -44,7 +44,11 @@ export async function fetchIntentStatus(
   payment: PaymentRow,
 ): Promise<IntentStatus | null> {
   const { intentId } = payment;
-  if (intentId === null) return 'awaiting_payment';
+  if (intentId === null) {
+    // Without a new `checkedAt`, such payments could fill every batch of `listPaymentsInState`.
+    await recordCheck(context, payment, payment.lastError);
+    return 'awaiting_payment';
+  }
   return callGateway(context, payment, gateway => gateway.getIntentStatus(intentId));
 }
 
@@ -86,9 +90,17 @@ async function callGateway<Result>(
     lastError = describeError(error);
     context.logger.warn({ err: error, paymentId: payment.id }, 'Payment gateway call failed');
   }
-  await context.database
-    .update(payments)
-    .set({ lastError, checkedAt: context.clock.now() })
-    .where(eq(payments.id, payment.id));
+  await recordCheck(context, payment, lastError);
   return result;
+}
+
+async function recordCheck(
+  { database, clock }: ServerContext,
+  { id }: PaymentRow,
+  lastError: string | null,
+): Promise<void> {
+  await database
+    .update(payments)
+    .set({ lastError, checkedAt: clock.now() })
+    .where(eq(payments.id, id));
 }
