@@ -124,6 +124,17 @@ test('the hours editor copies a split day to every day', async ({ adminPage }) =
   await expect(copiedInput).toHaveValue('17:00');
 });
 
+test('a gate range added after removing an unscreened one is screened', async ({ adminPage }) => {
+  await openSection(adminPage, 'Terminals');
+  await adminPage.getByRole('link', { name: 'Edit Domestic' }).click();
+  await adminPage.waitForLoadState();
+  await adminPage.getByRole('button', { name: 'Remove range 2' }).click();
+
+  await adminPage.getByRole('button', { name: 'Add a range' }).click();
+
+  await expect(adminPage.getByRole('switch', { name: 'Screened, range 2' })).toBeChecked();
+});
+
 test('leaving a form with unsaved input asks first', async ({ adminPage }) => {
   await openNewOutletForm(adminPage);
   await adminPage.getByLabel('Name').pressSequentially('Kea');

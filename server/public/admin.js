@@ -32,6 +32,8 @@ function addRow(group) {
 
 function removeRow(group, row) {
   for (const input of listTextInputs(row)) input.value = '';
+  // `addRow` reuses the row, and a new gate range must start as screened.
+  for (const checkbox of selectAll('[type=checkbox]', row)) checkbox.checked = true;
   hideBlankRows(group);
   group.querySelector('[data-add-row]').focus();
 }

@@ -268,7 +268,7 @@ body:has(:popover-open) {
 }
 
 .is-outdated::before {
-  content: 'Can’t reach the server, so this may be out of date.';
+  content: 'This has stopped updating and may be out of date. Reload the page.';
   position: static;
   width: auto;
   height: auto;

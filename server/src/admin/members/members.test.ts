@@ -134,12 +134,19 @@ describe('redeeming a code', () => {
     return { ...testContext, code: (await testContext.member.convertPoints(2000)).body.code };
   }
 
-  it('does not use a code that is only checked', async () => {
-    const { retailer, member, code } = await createVoucherContext();
+  it('shows that a code typed in lower case is valid', async () => {
+    const { retailer, code } = await createVoucherContext();
 
     const text = await retailer.getText(`/redeem?code=${code.toLowerCase()}`);
 
     expect(text).toContain(`$20.00 voucher ${code} Valid`);
+  });
+
+  it('does not use a code that is only checked', async () => {
+    const { retailer, member, code } = await createVoucherContext();
+
+    await retailer.get(`/redeem?code=${code}`).expect(200);
+
     expect((await member.getRewards()).vouchers[0].state).toBe('active');
   });
 

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { createAdminContext, getPageText } from '../../../test/admin-client.js';
 import { createMember } from '../../../test/create-member.js';
-import { createOffer } from '../../../test/rewards-builders.js';
+import { createOffer, createOutlet } from '../../../test/rewards-builders.js';
 import { hoursField } from '../forms/hours-field.js';
 
 const OUTLET = {
@@ -88,6 +88,21 @@ describe('offers', () => {
 
     expect((await api.get('/offers').set(member.headers)).body.offers).toMatchObject([
       { title: 'Free muffin', outletId: null, validTo: '2027-04-04T11:59:59.999Z' },
+    ]);
+  });
+
+  it('moves an offer between two outlets of one name and terminal', async () => {
+    const { operator, api, context } = await createAdminContext();
+    const member = await createMember(context);
+    const firstOutlet = await createOutlet(context, { locationDescription: 'Check-in hall' });
+    const secondOutlet = await createOutlet(context, { locationDescription: 'Near gate 10' });
+    const validTo = new Date('2027-04-04T23:59:59.999+12:00');
+    const { id } = await createOffer(context, { ...OFFER, validTo, outletId: firstOutlet.id });
+
+    await operator.post(`/offers/${id}`, { ...OFFER, outletId: secondOutlet.id, version: 1 });
+
+    expect((await api.get('/offers').set(member.headers)).body.offers).toMatchObject([
+      { outletId: secondOutlet.id },
     ]);
   });
 

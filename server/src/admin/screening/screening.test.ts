@@ -24,11 +24,18 @@ describe('publishing a wait', () => {
   });
 
   it('asks before a change of 31 minutes', async () => {
-    const { publishWait, getScreeningTime } = await createScreeningContext();
+    const { publishWait } = await createScreeningContext();
 
     const response = await publishWait({ typedWaitMin: '45' });
 
     expect(getPageText(response)).toContain('leave up to 31 minutes earlier');
+  });
+
+  it('does not apply an unconfirmed large change', async () => {
+    const { publishWait, getScreeningTime } = await createScreeningContext();
+
+    await publishWait({ typedWaitMin: '45' });
+
     expect((await getScreeningTime()).waitMin).toBe(14);
   });
 

@@ -44,12 +44,19 @@ describe('sign-in', () => {
     expect(response.headers.location).toBe('/admin/');
   });
 
-  it('keeps the email but not the password after a wrong password', async () => {
+  it('explains a wrong password', async () => {
     const { client } = await createSignInContext();
 
     const response = await client.post('/sign-in', { ...CREDENTIALS, password: 'wrong' });
 
     expect(getPageText(response)).toContain('do not match a staff account');
+  });
+
+  it('keeps only the email after a wrong password', async () => {
+    const { client } = await createSignInContext();
+
+    const response = await client.post('/sign-in', { ...CREDENTIALS, password: 'wrong' });
+
     expect(getInputValue(response, 'email')).toBe('aroha@example.com');
     expect(getInputValue(response, 'password')).toBe('');
   });
