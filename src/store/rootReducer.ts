@@ -14,6 +14,7 @@ import { createSessionReducer } from './session/sessionSlice';
 import * as filters from './storage/sliceFilters';
 import { createSyncReducer } from './sync/syncSlice';
 import { createTravelTimesReducer } from './travelTimes/travelTimesSlice';
+import { tripRefreshReducer } from './trips/tripRefreshSlice';
 import { createTripsReducer } from './trips/tripsSlice';
 
 export function createRootReducer(storage: KeyValueStorage) {
@@ -30,6 +31,7 @@ export function createRootReducer(storage: KeyValueStorage) {
     session: createSessionReducer(storage, filters.sessionFilters),
     sync: createSyncReducer(storage, filters.syncFilters),
     travelTimes: createTravelTimesReducer(storage, filters.travelTimesFilters),
+    tripRefresh: tripRefreshReducer,
     trips: createTripsReducer(storage, filters.tripsFilters),
   });
 }

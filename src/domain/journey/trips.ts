@@ -40,10 +40,15 @@ export function findNextTrip(trips: readonly Trip[], now: Date): Trip | undefine
     .at(0);
 }
 
+/** Returns the flight number and the start of the scheduled date, or null for a malformed id. */
+export function parseFlightId(flightId: string): { flightIata: string; date: Date } | null {
+  const [, flightIata, dateKey] = /^(\w+)-(\d{4}-\d{2}-\d{2})/.exec(flightId) ?? [];
+  return flightIata && dateKey ? { flightIata, date: getStartOfDate(dateKey) } : null;
+}
+
 /** Uses the date in the flight id when the flight is not cached, as when the server no longer has it. */
 export function isPastRetention(flightId: string, flight: Flight | undefined, now: Date): boolean {
-  const dateKey = /\d{4}-\d{2}-\d{2}/.exec(flightId)?.[0];
-  const flightTime = flight ? getMovementTime(flight) : dateKey && getStartOfDate(dateKey);
+  const flightTime = flight ? getMovementTime(flight) : parseFlightId(flightId)?.date;
   return !flightTime || now >= addHours(flightTime, ITINERARY_RETENTION_HOURS);
 }
 

@@ -15,6 +15,7 @@ const PLANNED_TRIPS = {
   itineraries: { [FLIGHT_ID]: buildItinerary() },
   rememberedSettings: {},
   recentStartPoints: [],
+  codeshares: {},
 };
 
 const GATE_CHANGE = {

@@ -3,12 +3,17 @@ import { act, screen } from '@testing-library/react-native';
 import { buildFlightDetail } from '../../../test/builders/flight';
 import { buildArrival, buildItinerary, parseTime } from '../../../test/builders/journey';
 import { buildSignedInState } from '../../../test/builders/user';
+import { createDeferred } from '../../../test/createDeferred';
 import { createJourneyServices } from '../../../test/createJourneyServices';
+import { buildProblem, NETWORK_ERROR } from '../../../test/FakeHttpServer';
 import { renderApp } from '../../../test/renderApp';
 import { renderJourney } from '../../../test/renderJourney';
 import { markStepDone, resetStepMinutes } from '../../domain/journey';
+import { codeshareChosen } from '../../store/trips/tripsSlice';
 import { followFlight, saveItinerary } from '../../store/trips/tripsThunks';
 import * as journeyText from '../journey/journeyText';
+
+const FLIGHT_ID = 'NZ101-2027-01-12-departure';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -92,4 +97,99 @@ it('shows no leave-by time for another follow whose travel time is unknown', asy
   await act(async () => store.dispatch(saveItinerary(resetStepMinutes(pickup, 'travel'))));
 
   expect(await screen.findByRole('button', { name: 'View journey' })).toBeOnTheScreen();
+});
+
+describe('the codeshare number that the user searched for', () => {
+  async function renderWithCodeshare(overrides) {
+    const flight = buildFlightDetail({ codeshareIatas: ['AC6094', 'SQ4281'], ...overrides });
+    const { store } = await renderJourney({ flight, route: null });
+    await act(async () =>
+      store.dispatch(codeshareChosen({ flightId: flight.id, codeshareIata: 'SQ4281' })),
+    );
+  }
+
+  it('shows on the main card', async () => {
+    await renderWithCodeshare({});
+
+    expect(screen.getByRole('button', { name: /NZ101 to Sydney/ })).toHaveTextContent(
+      /Also sold as SQ4281/,
+    );
+  });
+
+  it('shows in the list of follows', async () => {
+    await renderWithCodeshare({ status: 'active' });
+
+    expect(screen.getByLabelText(/^NZ101 to Sydney.*Also sold as SQ4281/)).toBeOnTheScreen();
+  });
+
+  it('is omitted once the flight is no longer sold under it', async () => {
+    await renderWithCodeshare({ codeshareIatas: ['AC6094'] });
+
+    expect(screen.queryByText(/Also sold as/)).toBeNull();
+  });
+});
+
+describe('a follow whose flight is not cached', () => {
+  async function followUncachedFlight(response) {
+    const services = createJourneyServices();
+    services.http.on(`GET /flights/${FLIGHT_ID}`, response);
+    const app = await renderApp({ services });
+    await screen.findByText('8 min');
+    await act(async () => app.store.dispatch(followFlight(FLIGHT_ID)));
+    return app;
+  }
+
+  it('shows a placeholder while the flight loads', async () => {
+    await followUncachedFlight(() => createDeferred().promise);
+
+    expect(screen.getByRole('progressbar', { name: 'Loading your flight' })).toBeOnTheScreen();
+  });
+
+  it('loads on Retry after a network failure', async () => {
+    const { user, services } = await followUncachedFlight(NETWORK_ERROR);
+    const retryButton = await screen.findByRole('button', { name: 'Retry' });
+    services.http.on(`GET /flights/${FLIGHT_ID}`, buildFlightDetail());
+
+    await user.press(retryButton);
+
+    expect(await screen.findByText('NZ101 to Sydney')).toBeOnTheScreen();
+  });
+
+  it('offers no Retry when the server has no such flight', async () => {
+    await followUncachedFlight(buildProblem(404, 'flight_not_found'));
+
+    await screen.findByText('We can’t find NZ101 on Tue 12 Jan. Check it with your airline.');
+
+    expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  });
+
+  it('can be removed when the server has no such flight', async () => {
+    const { user, store } = await followUncachedFlight(buildProblem(404, 'flight_not_found'));
+
+    await user.press(await screen.findByRole('button', { name: 'Remove' }));
+
+    expect(store.getState().trips.follows).toEqual({});
+  });
+});
+
+describe('on return to the foreground with a stale flight', () => {
+  async function returnToForeground(response) {
+    const { services } = await renderJourney({ route: null });
+    await act(async () => services.appState.isInForeground.set(false));
+    services.clock.set(parseTime('10:00'));
+    services.http.on(`GET /flights/${FLIGHT_ID}`, response);
+    await act(async () => services.appState.isInForeground.set(true));
+  }
+
+  it('gives the age without a banner while the refresh is in flight', async () => {
+    await returnToForeground(() => createDeferred().promise);
+
+    expect(await screen.findByText(/Last updated/)).toHaveTextContent('Last updated 09:41');
+  });
+
+  it('shows the banner once the refresh has failed', async () => {
+    await returnToForeground(NETWORK_ERROR);
+
+    expect(await screen.findByText('Times may have changed. Last updated 09:41')).toBeOnTheScreen();
+  });
 });

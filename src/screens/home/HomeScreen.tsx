@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { IconButton, Screen, ScreenHeader } from '../../components';
+import { ErrorState, IconButton, Screen, ScreenHeader } from '../../components';
 import { findNextTrip } from '../../domain/journey';
 import { useClockSelector } from '../../hooks/useClockSelector';
 import { formatDate, isDeviceZoneDifferent, joinDetails } from '../../lib';
@@ -8,14 +8,15 @@ import { selectFlightById, selectOldestFeedUpdatedAt } from '../../store/flights
 import { useAppSelector } from '../../store/hooks';
 import { selectCurrentUser } from '../../store/session/sessionSelectors';
 import { selectTrips } from '../../store/trips/journeySelectors';
+import { selectFlightFailure } from '../../store/trips/tripRefreshSelectors';
 import { selectFollows } from '../../store/trips/tripsSelectors';
 import type { RootState } from '../../store/types';
 import { DayOfAssistant } from '../explore/DayOfAssistant';
-import { StaleFlightsBanner } from '../flights/StaleFlightsBanner';
 import { useToday, useTripsRefresh } from '../journey/journeyHooks';
-import { JourneyUnavailable } from '../journey/JourneyUnavailable';
+import { StaleTripBanner, UpdatingTag } from '../journey/TripFreshness';
 import { FollowedFlights } from './FollowedFlights';
-import { NextTripCard } from './NextTripCard';
+import { MissingFlightBanner } from './MissingFlightBanner';
+import { NextTripCard, NextTripPlaceholder } from './NextTripCard';
 import { ScreeningWaits } from './ScreeningWaits';
 import { Shortcuts } from './Shortcuts';
 import { WelcomeCard } from './WelcomeCard';
@@ -23,10 +24,13 @@ import { WelcomeCard } from './WelcomeCard';
 function selectHomeTrips(state: RootState, now: Date) {
   const trips = selectTrips(state, now);
   const nextTrip = findNextTrip(trips, now);
+  const uncachedIds = Object.keys(selectFollows(state)).filter(id => !selectFlightById(state, id));
   return {
     nextTrip,
     otherTrips: trips.filter(trip => trip !== nextTrip),
-    hasUncachedFlight: Object.keys(selectFollows(state)).some(id => !selectFlightById(state, id)),
+    hasLoadingFlight: uncachedIds.some(id => !selectFlightFailure(state, id)),
+    hasFailedFlight: uncachedIds.some(id => selectFlightFailure(state, id) === 'failed'),
+    missingFlightIds: uncachedIds.filter(id => selectFlightFailure(state, id) === 'notFound'),
   };
 }
 
@@ -34,7 +38,8 @@ export function HomeScreen() {
   const navigation = useNavigation();
   const today = useToday();
   const firstName = useAppSelector(selectCurrentUser)?.name.trim().split(/\s+/)[0];
-  const { nextTrip, otherTrips, hasUncachedFlight } = useClockSelector(selectHomeTrips);
+  const { nextTrip, otherTrips, hasLoadingFlight, hasFailedFlight, missingFlightIds } =
+    useClockSelector(selectHomeTrips);
   const feedUpdatedAt = useAppSelector(state =>
     selectOldestFeedUpdatedAt(state, Object.keys(selectFollows(state))),
   );
@@ -42,8 +47,16 @@ export function HomeScreen() {
 
   function renderMainCard() {
     if (nextTrip) return <NextTripCard {...nextTrip} />;
-    if (hasUncachedFlight)
-      return <JourneyUnavailable isRefreshing={isRefreshing} onRetry={refresh} />;
+    if (hasLoadingFlight) return <NextTripPlaceholder />;
+    if (hasFailedFlight) {
+      return (
+        <ErrorState
+          title="We couldn’t load your flight"
+          isRetrying={isRefreshing}
+          onRetry={() => void refresh()}
+        />
+      );
+    }
     return <WelcomeCard />;
   }
 
@@ -51,24 +64,30 @@ export function HomeScreen() {
     <Screen
       onRefresh={refresh}
       header={
-        <ScreenHeader
-          title={firstName ? `Kia ora, ${firstName}` : 'Kia ora'}
-          subtitle={joinDetails(
-            formatDate(today),
-            isDeviceZoneDifferent(today) ? 'Auckland time' : 'Auckland',
-          )}
-          trailing={
-            <IconButton
-              icon="account-outline"
-              label="Profile"
-              onPress={() => navigation.navigate('Profile')}
-            />
-          }
-        />
+        <>
+          <ScreenHeader
+            title={firstName ? `Kia ora, ${firstName}` : 'Kia ora'}
+            subtitle={joinDetails(
+              formatDate(today),
+              isDeviceZoneDifferent(today) ? 'Auckland time' : 'Auckland',
+            )}
+            trailing={
+              <IconButton
+                icon="account-outline"
+                label="Profile"
+                onPress={() => navigation.navigate('Profile')}
+              />
+            }
+          />
+          <UpdatingTag feedUpdatedAt={feedUpdatedAt} />
+        </>
       }>
-      <StaleFlightsBanner feedUpdatedAt={feedUpdatedAt} onRetry={refresh} />
+      <StaleTripBanner feedUpdatedAt={feedUpdatedAt} onRetry={refresh} />
       {renderMainCard()}
       <Shortcuts nextTrip={nextTrip} />
+      {missingFlightIds.map(flightId => (
+        <MissingFlightBanner key={flightId} flightId={flightId} />
+      ))}
       {nextTrip && <DayOfAssistant flightId={nextTrip.flight.id} />}
       <FollowedFlights title={nextTrip ? 'Also following' : 'Following'} trips={otherTrips} />
       <ScreeningWaits isRefreshing={isRefreshing} onRetry={refresh} />

@@ -1,6 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Divider, HeroCard, HeroCardHeader, Icon, Stat, StatRow, Text } from '../../components';
+import {
+  Divider,
+  HeroCard,
+  HeroCardHeader,
+  Icon,
+  Shimmer,
+  Stat,
+  StatRow,
+  Text,
+} from '../../components';
 import { describeRoute, getShortTerminalName } from '../../domain/flights';
 import {
   findStepByType,
@@ -9,6 +18,8 @@ import {
   type Trip,
 } from '../../domain/journey';
 import { formatDuration, formatTimeWithDay } from '../../lib';
+import { useAppSelector } from '../../store/hooks';
+import { selectCodeshare } from '../../store/trips/tripsSelectors';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 import { FlightStatusTag } from '../flights/FlightStatusTag';
 import { useToday } from '../journey/journeyHooks';
@@ -17,6 +28,8 @@ import { JourneyBar } from './JourneyBar';
 import { useOpenTrip } from './useOpenTrip';
 
 const UNKNOWN_VALUE = 'TBC';
+/** The height of the card for an active journey. */
+const PLACEHOLDER_HEIGHT = 226;
 
 function formatScreeningStat({ completedAt, source, minutes }: TimelineStep): string {
   if (completedAt) return 'Done';
@@ -70,7 +83,16 @@ function CardAction({ label }: { label: string }) {
   );
 }
 
+export function NextTripPlaceholder() {
+  return (
+    <View accessible role="progressbar" aria-label="Loading your flight" aria-busy>
+      <Shimmer height={PLACEHOLDER_HEIGHT} radius={radii.hero} />
+    </View>
+  );
+}
+
 export function NextTripCard({ flight, journey }: Trip) {
+  const codeshareIata = useAppSelector(state => selectCodeshare(state, flight.id));
   const openTrip = useOpenTrip();
   const isDisrupted = flight.status === 'cancelled' || flight.status === 'diverted';
   const planLabel = flight.direction === 'arrival' ? 'Plan pick-up' : 'Plan journey';
@@ -78,9 +100,14 @@ export function NextTripCard({ flight, journey }: Trip) {
   return (
     <HeroCard onPress={() => openTrip({ flight, journey })}>
       <HeroCardHeader>
-        <Text variant="label" style={styles.shrinkable}>
-          {describeRoute(flight)}
-        </Text>
+        <View style={styles.shrinkable}>
+          <Text variant="label">{describeRoute(flight)}</Text>
+          {codeshareIata ? (
+            <Text variant="captionStrong" color="primary">
+              Also sold as {codeshareIata}
+            </Text>
+          ) : null}
+        </View>
         <FlightStatusTag isDetailed flight={flight} />
       </HeroCardHeader>
       <TripHeadline flight={flight} journey={journey} />

@@ -3,14 +3,27 @@ import { act, screen } from '@testing-library/react-native';
 import { buildFlightDetail } from '../../../test/builders/flight';
 import { buildArrival, buildItinerary, parseTime } from '../../../test/builders/journey';
 import { buildTravelTime, createJourneyServices } from '../../../test/createJourneyServices';
+import { buildProblem } from '../../../test/FakeHttpServer';
 import { renderJourney } from '../../../test/renderJourney';
 import { markStepDone } from '../../domain/journey';
+import { codeshareChosen } from '../../store/trips/tripsSlice';
 
 const getButton = name => screen.getByRole('button', { name });
 
 async function enterMinutes(user, text) {
   await user.paste(screen.getByLabelText('Minutes'), text);
 }
+
+it('shows the codeshare number that the user searched for beside the operating number', async () => {
+  const flight = buildFlightDetail({ codeshareIatas: ['SQ4281'] });
+  const { store } = await renderJourney({ flight });
+
+  await act(async () =>
+    store.dispatch(codeshareChosen({ flightId: flight.id, codeshareIata: 'SQ4281' })),
+  );
+
+  expect(screen.getByText(/^NZ101 \/ SQ4281 · Sydney · 14:00/)).toBeOnTheScreen();
+});
 
 describe('the timeline', () => {
   it("gives each step's time, minutes and source", async () => {
@@ -148,11 +161,19 @@ describe('editing', () => {
     expect(getButton(/^Leave home, 11:50/)).toBeOnTheScreen();
   });
 
-  it('deletes the journey only after confirmation', async () => {
+  it('keeps the journey until its deletion is confirmed', async () => {
+    const { user, getItinerary } = await renderJourney();
+    await user.press(getButton('Journey options'));
+
+    await user.press(getButton('Delete journey'));
+
+    expect(getItinerary()).toBeDefined();
+  });
+
+  it('deletes the journey after confirmation', async () => {
     const { user, getItinerary } = await renderJourney();
     await user.press(getButton('Journey options'));
     await user.press(getButton('Delete journey'));
-    expect(getItinerary()).toBeDefined();
 
     await user.press(getButton('Delete journey'));
 
@@ -179,6 +200,18 @@ describe('states', () => {
     await user.press(getButton('Finish planning'));
 
     expect(navigation.getCurrentRoute()?.name).toBe('JourneySetup');
+  });
+
+  it('says so when the server has no such flight', async () => {
+    const services = createJourneyServices();
+    services.http.on(
+      `GET /flights/${buildFlightDetail().id}`,
+      buildProblem(404, 'flight_not_found'),
+    );
+
+    await renderJourney({ services });
+
+    expect(screen.getByRole('heading', { name: 'We can’t find that flight' })).toBeOnTheScreen();
   });
 
   it('offers to plan when the journey has been deleted', async () => {

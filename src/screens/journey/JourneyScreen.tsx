@@ -17,7 +17,7 @@ export function JourneyScreen({ route, navigation }: RootScreenProps<'Journey'>)
   return (
     <Screen header={<ScreenHeader title="Journey" onBack={navigation.goBack} />}>
       {itinerary ? (
-        <JourneyUnavailable isRefreshing={isRefreshing} onRetry={refresh} />
+        <JourneyUnavailable flightId={flightId} isRefreshing={isRefreshing} onRetry={refresh} />
       ) : (
         <EmptyState
           icon="map-marker-path"

@@ -1,9 +1,14 @@
-import { ErrorState, Shimmer, SkeletonRows } from '../../components';
+import { useNavigation } from '@react-navigation/native';
+
+import { EmptyState, ErrorState, Shimmer, SkeletonRows } from '../../components';
+import { useAppSelector } from '../../store/hooks';
+import { selectFlightFailure } from '../../store/trips/tripRefreshSelectors';
 import { radii } from '../../theme';
 
 const HERO_HEIGHT = 150;
 
 interface JourneyUnavailableProps {
+  flightId: string;
   isRefreshing: boolean;
   /** Gives the shimmer the shape of Journey Setup instead of a hero card and timeline. */
   isForm?: boolean;
@@ -11,7 +16,29 @@ interface JourneyUnavailableProps {
 }
 
 /** Shown while the flight or the terminal timings are not on the device. */
-export function JourneyUnavailable({ isRefreshing, isForm, onRetry }: JourneyUnavailableProps) {
+export function JourneyUnavailable({
+  flightId,
+  isRefreshing,
+  isForm,
+  onRetry,
+}: JourneyUnavailableProps) {
+  const navigation = useNavigation();
+  const isMissing = useAppSelector(state => selectFlightFailure(state, flightId) === 'notFound');
+
+  if (isMissing) {
+    return (
+      <EmptyState
+        icon="airplane-search"
+        title="We can’t find that flight"
+        message="It’s no longer on the airport’s schedule. Check it with your airline."
+        action={{
+          label: 'Find another flight',
+          icon: 'magnify',
+          onPress: () => navigation.navigate('Tabs', { screen: 'Flights' }, { pop: true }),
+        }}
+      />
+    );
+  }
   if (!isRefreshing) {
     return <ErrorState title="We couldn’t load this flight" onRetry={() => void onRetry()} />;
   }

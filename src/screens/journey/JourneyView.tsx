@@ -8,13 +8,11 @@ import { selectFeedUpdatedAt } from '../../store/flights/flightsSelectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { editItinerary, type ItineraryEdit } from '../../store/trips/tripsThunks';
 import { AddOutletSheet } from '../explore/AddOutletSheet';
-import { StaleFlightsBanner } from '../flights/StaleFlightsBanner';
 import { JourneyBookingNotice } from '../parking/JourneyBookingNotice';
 import { AddStepButtons, type AddStepKind } from './AddStepButtons';
 import { JourneyHero } from './JourneyHero';
 import { useToday } from './journeyHooks';
 import { JourneyNotices } from './JourneyNotices';
-import { formatFlightSubtitle } from './journeyText';
 import { JourneyTimeline } from './JourneyTimeline';
 import { ProgressActions } from './ProgressActions';
 import { BufferSheet } from './sheets/BufferSheet';
@@ -29,6 +27,8 @@ import {
   buildTravellerRows,
   START_ROW_ID,
 } from './timelineRows';
+import { StaleTripBanner, UpdatingTag } from './TripFreshness';
+import { useFlightSubtitle } from './useFlightSubtitle';
 
 type OpenSheet =
   { type: 'menu' } | { type: 'add'; kind: AddStepKind } | { type: 'row'; id: string };
@@ -43,7 +43,11 @@ export function JourneyView({ journey, onRefresh }: JourneyViewProps) {
   const dispatch = useAppDispatch();
   const today = useToday();
   const isReadyToLeave = useClockSelector((_state, now) => isLeaveByNear(journey, now));
-  const feedUpdatedAt = useAppSelector(state => selectFeedUpdatedAt(state, journey.flight.id));
+  const subtitle = useFlightSubtitle(journey.flight);
+  // An expired journey's flight is no longer polled, so its age is not flagged.
+  const feedUpdatedAt = useAppSelector(state =>
+    journey.state === 'expired' ? null : selectFeedUpdatedAt(state, journey.flight.id),
+  );
   const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
 
   const { flight, state, kind } = journey;
@@ -81,22 +85,23 @@ export function JourneyView({ journey, onRefresh }: JourneyViewProps) {
       onRefresh={onRefresh}
       footer={renderFooter()}
       header={
-        <ScreenHeader
-          title={kind === 'pickup' ? 'Pick-up' : 'Journey'}
-          subtitle={formatFlightSubtitle(flight, today)}
-          onBack={() => navigation.goBack()}
-          trailing={
-            <IconButton
-              icon="dots-horizontal"
-              label="Journey options"
-              onPress={() => setOpenSheet({ type: 'menu' })}
-            />
-          }
-        />
+        <>
+          <ScreenHeader
+            title={kind === 'pickup' ? 'Pick-up' : 'Journey'}
+            subtitle={subtitle}
+            onBack={() => navigation.goBack()}
+            trailing={
+              <IconButton
+                icon="dots-horizontal"
+                label="Journey options"
+                onPress={() => setOpenSheet({ type: 'menu' })}
+              />
+            }
+          />
+          <UpdatingTag feedUpdatedAt={feedUpdatedAt} />
+        </>
       }>
-      {state !== 'expired' && (
-        <StaleFlightsBanner feedUpdatedAt={feedUpdatedAt} onRetry={onRefresh} />
-      )}
+      <StaleTripBanner feedUpdatedAt={feedUpdatedAt} onRetry={onRefresh} />
       <JourneyHero journey={journey} />
       <JourneyNotices journey={journey} />
       <JourneyBookingNotice flightId={flightId} />

@@ -1,14 +1,13 @@
 import type { Flight } from '../../api/generated';
 import type { IconName } from '../../components';
 import {
-  getMovementTime,
   isOutletStep,
   type Journey,
   type StartPoint,
   type TimelineStep,
   type TravelMode,
 } from '../../domain/journey';
-import { formatTime, formatTimeWithDay, isDeviceZoneDifferent, joinDetails } from '../../lib';
+import { formatTime, formatTimeWithDay, joinDetails } from '../../lib';
 import type { ColorName } from '../../theme';
 
 export const TRAVEL_MODE_ICONS: Record<TravelMode, IconName> = {
@@ -16,12 +15,6 @@ export const TRAVEL_MODE_ICONS: Record<TravelMode, IconName> = {
   dropoff: 'account-arrow-right-outline',
   transit: 'bus',
 };
-
-export function formatFlightSubtitle(flight: Flight, today: Date): string {
-  const time = formatTimeWithDay(getMovementTime(flight), today);
-  const zoneNote = isDeviceZoneDifferent(today) ? ' Auckland time' : '';
-  return joinDetails(flight.flightIata, flight.otherAirportCity, `${time}${zoneNote}`);
-}
 
 export function formatGate(flight: Flight): string {
   return flight.gate ? `gate ${flight.gate}` : 'the gate';

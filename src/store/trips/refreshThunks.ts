@@ -1,11 +1,13 @@
 import { hasFollowEnded, isPastRetention, isTravelPending } from '../../domain/journey';
 import { refreshAirport } from '../airport/airportThunks';
+import { selectIsForeground } from '../device/deviceSelectors';
 import { selectFlightById } from '../flights/flightsSelectors';
 import { refreshFlight } from '../flights/flightsThunks';
 import { refreshTravelTime } from '../travelTimes/travelTimesThunks';
 import type { AppThunk } from '../types';
 import { selectJourneys } from './journeySelectors';
-import { selectFollows, selectItineraries } from './tripsSelectors';
+import { followedFlightsRefreshed } from './tripRefreshSlice';
+import { selectCodeshares, selectFollows, selectItineraries } from './tripsSelectors';
 import { tripsPruned } from './tripsSlice';
 
 function pruneTrips(): AppThunk {
@@ -15,10 +17,13 @@ function pruneTrips(): AppThunk {
     const follows = Object.keys(selectFollows(state)).filter(flightId =>
       hasFollowEnded(flightId, selectFlightById(state, flightId), now),
     );
-    const itineraries = Object.keys(selectItineraries(state)).filter(flightId =>
-      isPastRetention(flightId, selectFlightById(state, flightId), now),
-    );
-    if (follows.length + itineraries.length > 0) dispatch(tripsPruned({ follows, itineraries }));
+    const isPrunable = (flightId: string) =>
+      isPastRetention(flightId, selectFlightById(state, flightId), now);
+    const itineraries = Object.keys(selectItineraries(state)).filter(isPrunable);
+    const codeshares = Object.keys(selectCodeshares(state)).filter(isPrunable);
+    if (follows.length + itineraries.length + codeshares.length > 0) {
+      dispatch(tripsPruned({ follows, itineraries, codeshares }));
+    }
   };
 }
 
@@ -28,6 +33,7 @@ export function refreshFollowedFlights(): AppThunk<Promise<void>> {
     const flightIds = Object.keys(selectFollows(getState()));
     await Promise.all(flightIds.map(flightId => dispatch(refreshFlight(flightId))));
     dispatch(pruneTrips());
+    if (selectIsForeground(getState())) dispatch(followedFlightsRefreshed());
   };
 }
 

@@ -3,12 +3,14 @@ import { buildItinerary, buildOutletVisit, parseTime } from '../../../test/build
 import { buildTravelTime, createJourneyServices } from '../../../test/createJourneyServices';
 import { NETWORK_ERROR } from '../../../test/FakeHttpServer';
 import { startTestRuntime } from '../../../test/startTestRuntime';
+import { readStoredSlice, writeStoredSlice } from '../../../test/storedState';
 import { createItinerary, getStartPoint } from '../../domain/journey';
 import { flightEventReceived } from '../events/eventActions';
 import { refreshFlight } from '../flights/flightsThunks';
 import { signedOut } from '../session/sessionActions';
 import { selectJourney } from './journeySelectors';
 import { refreshTrips } from './refreshThunks';
+import { codeshareChosen } from './tripsSlice';
 import {
   activateItinerary,
   addOutletToJourney,
@@ -194,22 +196,30 @@ describe('polling', () => {
 });
 
 describe('ending a trip', () => {
-  it('removes the follow 24 hours after the flight, and keeps the expired journey', async () => {
-    const { store, services, getTrips, getJourney } = await startJourney();
-    services.clock.set('2027-01-13T14:00:00+13:00');
+  async function refreshJourneyAt(instant) {
+    const app = await startJourney();
+    app.store.dispatch(codeshareChosen({ flightId: FLIGHT_ID, codeshareIata: 'SQ4281' }));
+    app.services.clock.set(instant);
+    await app.store.dispatch(refreshTrips());
+    return app;
+  }
 
-    await store.dispatch(refreshTrips());
+  it('removes the follow 24 hours after the flight', async () => {
+    const { getTrips } = await refreshJourneyAt('2027-01-13T14:00:00+13:00');
 
-    expect([getTrips().follows, getJourney()?.state]).toEqual([{}, 'expired']);
+    expect(getTrips().follows).toEqual({});
   });
 
-  it('removes the journey a week after the flight', async () => {
-    const { store, services, getTrips } = await startJourney();
-    services.clock.set('2027-01-19T14:00:00+13:00');
+  it('keeps the journey as expired 24 hours after the flight', async () => {
+    const { getJourney } = await refreshJourneyAt('2027-01-13T14:00:00+13:00');
 
-    await store.dispatch(refreshTrips());
+    expect(getJourney()?.state).toBe('expired');
+  });
 
-    expect(getTrips().itineraries).toEqual({});
+  it.each(['itineraries', 'codeshares'])('empties %s a week after the flight', async key => {
+    const { getTrips } = await refreshJourneyAt('2027-01-19T14:00:00+13:00');
+
+    expect(getTrips()[key]).toEqual({});
   });
 
   it('deletes the journey when its flight is unfollowed', async () => {
@@ -238,5 +248,25 @@ it('starts a draft when an outlet is added without a journey', async () => {
   expect(getJourney()).toMatchObject({
     state: 'draft',
     timeline: expect.arrayContaining([expect.objectContaining({ label: 'Harbour Roast' })]),
+  });
+});
+
+it('opens trips that version 1 of the slice stored', async () => {
+  const { services, flushStorage, stop } = await startJourney();
+  stop();
+  await flushStorage();
+  const { follows, itineraries, rememberedSettings, recentStartPoints } = readStoredSlice(
+    services.storage,
+    'godwit:trips',
+  );
+  const storedTrips = { follows, itineraries, rememberedSettings, recentStartPoints };
+  writeStoredSlice(services.storage, 'godwit:trips', { ...storedTrips, _persist: { version: 1 } });
+
+  const { store } = await startTestRuntime({ services });
+
+  expect(store.getState().trips).toEqual({
+    ...storedTrips,
+    codeshares: {},
+    _persist: { version: 2, rehydrated: true },
   });
 });

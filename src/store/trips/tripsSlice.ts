@@ -23,7 +23,12 @@ export interface TripsState {
   rememberedSettings: RememberedSettings;
   /** Searched addresses, newest first. */
   recentStartPoints: StartPoint[];
+  /** By flight id: the codeshare number through which the user found the flight. Not synced. */
+  codeshares: Record<string, string>;
 }
+
+/** The flight ids to remove from each record. */
+type PrunedFlightIds = Record<'follows' | 'itineraries' | 'codeshares', string[]>;
 
 const initialState: TripsState = {
   follows: {},
@@ -34,6 +39,7 @@ const initialState: TripsState = {
     bufferMin: DEFAULT_SETTINGS.bufferMin,
   },
   recentStartPoints: [],
+  codeshares: {},
 };
 
 function indexByFlightId<Item extends { flightId: string }>(items: Item[]): Record<string, Item> {
@@ -67,9 +73,13 @@ const tripsSlice = createSlice({
       state.itineraries = indexByFlightId(action.payload.itineraries);
     },
     /** Removes ended trips, by flight id, from this device only. */
-    tripsPruned(state, action: PayloadAction<{ follows: string[]; itineraries: string[] }>) {
+    tripsPruned(state, action: PayloadAction<PrunedFlightIds>) {
       for (const flightId of action.payload.follows) delete state.follows[flightId];
       for (const flightId of action.payload.itineraries) delete state.itineraries[flightId];
+      for (const flightId of action.payload.codeshares) delete state.codeshares[flightId];
+    },
+    codeshareChosen(state, action: PayloadAction<{ flightId: string; codeshareIata: string }>) {
+      state.codeshares[action.payload.flightId] = action.payload.codeshareIata;
     },
     settingsRemembered(state, action: PayloadAction<RememberedSettings>) {
       const { mode, bufferMin, startPrecision } = action.payload;
@@ -104,8 +114,12 @@ export const {
   itineraryDeleted,
   tripsReplaced,
   tripsPruned,
+  codeshareChosen,
   settingsRemembered,
   recentStartPointsCleared,
 } = tripsSlice.actions;
 
-export const createTripsReducer = persistSlice(tripsSlice, { version: 1 });
+export const createTripsReducer = persistSlice(tripsSlice, {
+  version: 2,
+  migrations: { 2: state => state && { ...state, codeshares: {} } },
+});

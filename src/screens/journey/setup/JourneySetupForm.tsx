@@ -25,9 +25,10 @@ import { useServices } from '../../../hooks/useServices';
 import { formatTimeWithDay } from '../../../lib';
 import type { ItineraryEdit } from '../../../store/trips/tripsThunks';
 import { useToday } from '../journeyHooks';
-import { formatFlightSubtitle, getLeaveByLabel } from '../journeyText';
+import { getLeaveByLabel } from '../journeyText';
 import { ParkingSheet } from '../sheets/ParkingSheet';
 import { StepSheet } from '../sheets/StepSheet';
+import { useFlightSubtitle } from '../useFlightSubtitle';
 import { AirportTimeCard } from './AirportTimeCard';
 import { GettingThereCard } from './GettingThereCard';
 import { StartPointField } from './StartPointField';
@@ -55,6 +56,7 @@ export function JourneySetupForm({ baseJourney }: { baseJourney: Journey }) {
   const navigation = useNavigation();
   const { clock } = useServices();
   const today = useToday();
+  const subtitle = useFlightSubtitle(baseJourney.flight);
   const scrollRef = useRef<ScrollView>(null);
   const [editedStepId, setEditedStepId] = useState<string | null>(null);
 
@@ -105,7 +107,7 @@ export function JourneySetupForm({ baseJourney }: { baseJourney: Journey }) {
       header={
         <ScreenHeader
           title={`Plan ${noun}`}
-          subtitle={formatFlightSubtitle(journey.flight, today)}
+          subtitle={subtitle}
           onBack={() => navigation.goBack()}
         />
       }

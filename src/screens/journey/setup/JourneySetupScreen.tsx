@@ -46,7 +46,12 @@ export function JourneySetupScreen({ route, navigation }: RootScreenProps<'Journ
           }}
         />
       ) : (
-        <JourneyUnavailable isForm isRefreshing={isRefreshing} onRetry={refresh} />
+        <JourneyUnavailable
+          isForm
+          flightId={flightId}
+          isRefreshing={isRefreshing}
+          onRetry={refresh}
+        />
       )}
     </Screen>
   );
