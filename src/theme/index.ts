@@ -11,4 +11,4 @@ export {
 } from './ThemeProvider';
 export { themes } from './themes';
 export { fonts, getMaximumFontScale, typography, type TextVariant } from './typography';
-export { useIsCompactLayout } from './useIsCompactLayout';
+export { useIsCompactLayout, useIsLargeTextLayout } from './useTextLayout';

@@ -1,6 +1,6 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { radii, sizes, spacing, tones, useTheme } from '../../theme';
+import { radii, sizes, spacing, tones, useIsLargeTextLayout, useTheme } from '../../theme';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -24,15 +24,22 @@ interface BannerProps {
 
 export function Banner({ message, title, tone = 'warning', icon, action, style }: BannerProps) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeTextLayout();
   const { foreground, background } = tones[tone];
   return (
-    <View style={[styles.banner, { backgroundColor: colors[background] }, style]}>
-      <Icon name={icon ?? DEFAULT_ICONS[tone]} size={19} color={foreground} />
+    <View
+      style={[
+        styles.banner,
+        !isLargeText && styles.row,
+        { backgroundColor: colors[background] },
+        style,
+      ]}>
+      {!isLargeText && <Icon name={icon ?? DEFAULT_ICONS[tone]} size={19} color={foreground} />}
       <View
         accessible
         role={tone === 'error' ? 'alert' : 'status'}
         aria-live="polite"
-        style={styles.text}>
+        style={[styles.text, !isLargeText && styles.rowText]}>
         {title ? (
           <Text variant="labelSmall" color={foreground}>
             {title}
@@ -43,7 +50,9 @@ export function Banner({ message, title, tone = 'warning', icon, action, style }
         </Text>
       </View>
       {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
+        <Touchable
+          onPress={() => action.onPress()}
+          style={[styles.action, isLargeText ? styles.stackedAction : styles.rowAction]}>
           <Text variant="labelSmall" color={foreground} align="right" style={styles.actionLabel}>
             {action.label}
           </Text>
@@ -54,19 +63,12 @@ export function Banner({ message, title, tone = 'warning', icon, action, style }
 }
 
 const styles = StyleSheet.create({
-  banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm + spacing.xxs,
-    paddingHorizontal: spacing.md + spacing.xxs,
-    borderRadius: radii.banner,
-  },
-  text: { flex: 1, paddingVertical: spacing.md },
-  action: {
-    justifyContent: 'center',
-    minWidth: sizes.touchTarget,
-    maxWidth: '35%',
-    minHeight: sizes.touchTarget,
-  },
+  banner: { paddingHorizontal: spacing.md + spacing.xxs, borderRadius: radii.banner },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm + spacing.xxs },
+  text: { paddingVertical: spacing.md },
+  rowText: { flex: 1 },
+  action: { justifyContent: 'center', minWidth: sizes.touchTarget, minHeight: sizes.touchTarget },
+  rowAction: { maxWidth: '35%' },
+  stackedAction: { alignSelf: 'flex-start', marginTop: -spacing.sm, marginBottom: spacing.sm },
   actionLabel: { textDecorationLine: 'underline' },
 });

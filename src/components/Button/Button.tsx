@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { radii, sizes, spacing, useTheme, type ColorName } from '../../theme';
+import { radii, sizes, spacing, useIsLargeTextLayout, useTheme, type ColorName } from '../../theme';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -52,6 +52,7 @@ export function Button({
   style,
 }: ButtonProps) {
   const { colors } = useTheme();
+  const hasRoomForIcon = !useIsLargeTextLayout();
   const isUnavailable = isDisabled || Boolean(disabledReason);
   const { foreground, background, border }: ButtonColors = isUnavailable
     ? DISABLED_COLORS
@@ -75,7 +76,7 @@ export function Button({
         {isLoading ? (
           <ActivityIndicator aria-hidden color={colors[foreground]} />
         ) : (
-          icon && <Icon name={icon} size={isLarge ? 20 : 17} color={foreground} />
+          icon && hasRoomForIcon && <Icon name={icon} size={isLarge ? 20 : 17} color={foreground} />
         )}
         <Text
           variant={isLarge ? 'label' : 'labelSmall'}
@@ -101,7 +102,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     paddingVertical: spacing.sm,
-    borderRadius: radii.pill,
+    // A pill on one line, with corners that clear a label of two.
+    borderRadius: radii.hero,
   },
   large: { minHeight: sizes.control, paddingHorizontal: spacing.lg, gap: spacing.sm },
   medium: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg, gap: spacing.xs },

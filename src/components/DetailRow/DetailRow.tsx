@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { spacing, type ColorName } from '../../theme';
+import { spacing, useIsLargeTextLayout, type ColorName } from '../../theme';
 import { Text } from '../Text';
 
 export interface DetailRowProps {
@@ -12,16 +12,17 @@ export interface DetailRowProps {
 }
 
 export function DetailRow({ label, value, valueColor, variant = 'detail' }: DetailRowProps) {
+  const isLargeText = useIsLargeTextLayout();
   return (
-    <View accessible style={[styles.row, styles[variant]]}>
-      <Text variant="caption" style={styles.label}>
+    <View accessible style={[!isLargeText && styles.row, styles[variant]]}>
+      <Text variant="caption" style={!isLargeText && styles.label}>
         {label}
       </Text>
       <Text
         variant={variant === 'detail' ? 'labelSmall' : 'metadata'}
         color={valueColor}
-        align="right"
-        style={styles.value}>
+        align={isLargeText ? 'left' : 'right'}
+        style={!isLargeText && styles.value}>
         {value}
       </Text>
     </View>

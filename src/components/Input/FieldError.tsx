@@ -1,16 +1,17 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../theme';
+import { spacing, useIsLargeTextLayout } from '../../theme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 
 /** A validation message beside its control, announced to screen readers when it appears. */
 export function FieldError({ message }: { message: string }) {
+  const isLargeText = useIsLargeTextLayout();
   useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
   return (
     <View accessible role="alert" style={styles.row}>
-      <Icon name="alert-circle-outline" size={17} color="error" />
+      {!isLargeText && <Icon name="alert-circle-outline" size={17} color="error" />}
       <Text variant="captionStrong" color="error" style={styles.message}>
         {message}
       </Text>

@@ -1,7 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createThemedStyles, radii, sizes, spacing, typography } from '../../theme';
+import {
+  createThemedStyles,
+  radii,
+  sizes,
+  spacing,
+  typography,
+  useIsLargeTextLayout,
+} from '../../theme';
 import { Icon, type IconName } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
@@ -14,6 +21,8 @@ export interface InputProps extends Omit<TextFieldProps, 'style' | 'secureTextEn
   /** Replaces `hint`. */
   error?: string | null;
   icon?: IconName;
+  /** Omitted when large text would cut it off, so `label` must be enough by itself. */
+  placeholder?: string;
   trailing?: ReactNode;
   /** `password` masks the text and adds a reveal button; `code` is monospaced. */
   variant?: 'text' | 'password' | 'code';
@@ -24,6 +33,7 @@ export function Input({
   hint,
   error,
   icon,
+  placeholder,
   trailing,
   variant = 'text',
   onFocus,
@@ -31,6 +41,7 @@ export function Input({
   ...props
 }: InputProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeTextLayout();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const isPassword = variant === 'password';
@@ -39,12 +50,13 @@ export function Input({
     <View style={styles.container}>
       <Text variant="labelSmall">{label}</Text>
       <View style={[styles.frame, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
-        {icon && <Icon name={icon} color="textSecondary" />}
+        {icon && !isLargeText && <Icon name={icon} color="textSecondary" />}
         <TextField
           aria-label={label}
           accessibilityHint={error ?? hint}
           autoCapitalize={isPassword ? 'none' : undefined}
           autoCorrect={variant === 'text'}
+          placeholder={isLargeText ? undefined : placeholder}
           secureTextEntry={isPassword && !isRevealed}
           style={[styles.field, variant === 'code' && styles.code]}
           onFocus={event => {

@@ -1,6 +1,6 @@
 import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-sheet';
 import type { ComponentType, Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { getMaximumFontScale, spacing, typography, useTheme } from '../../theme';
 
@@ -22,6 +22,8 @@ export function TextField({ style, ...props }: TextFieldProps) {
       keyboardAppearance={scheme}
       maxFontSizeMultiplier={getMaximumFontScale('input')}
       placeholderTextColor={colors.textSecondary}
+      // iOS takes the caret's colour from this. Android would draw an opaque highlight with it.
+      selectionColor={Platform.OS === 'ios' ? colors.primary : undefined}
       style={[styles.field, { color: colors.textPrimary }, style]}
       {...props}
     />

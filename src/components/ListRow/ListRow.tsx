@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { sizes, spacing, type ColorName, type Tone } from '../../theme';
+import { sizes, spacing, useIsLargeTextLayout, type ColorName, type Tone } from '../../theme';
 import { Icon, type IconName } from '../Icon';
 import { IconTile } from '../IconTile';
 import { SelectionMark } from '../SelectionMark';
@@ -18,7 +18,7 @@ export interface ListRowProps {
   subtitleColor?: ColorName;
   icon?: IconName;
   iconTone?: Tone;
-  /** Replaces `icon`. */
+  /** Replaces `icon`. Both are decorative, and are omitted when text is large. */
   leading?: ReactNode;
   /** Replaces the chevron or selection mark. It may be a control only if the row has no `onPress`. */
   trailing?: ReactNode;
@@ -50,9 +50,10 @@ export function ListRow({
   'aria-label': accessibleName,
 }: ListRowProps) {
   const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeTextLayout();
   const content = (
     <>
-      {leading ?? (icon && <IconTile icon={icon} tone={iconTone} />)}
+      {!isLargeText && (leading ?? (icon && <IconTile icon={icon} tone={iconTone} />))}
       <View style={styles.body}>
         <View style={[styles.text, { flexBasis: MINIMUM_TEXT_WIDTH * fontScale }]}>
           <Text variant="label" color={isDisabled ? 'textSecondary' : titleColor}>

@@ -31,10 +31,15 @@ export function Screen({
   const bottomInset = useBottomInset();
   const bottomClearance = useBottomClearance();
   const refreshControl = useRefreshControl(onRefresh);
+  // The keyboard covers the home indicator, so it may cover the footer's padding for it too.
+  const keyboardOffset = footer ? spacing.md - bottomInset : 0;
 
   return (
     // Android draws edge to edge and does not resize the window, so it needs the padding too.
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={keyboardOffset}
+      style={styles.screen}>
       <View style={[styles.body, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
         {header}
         {isScrollable ? (

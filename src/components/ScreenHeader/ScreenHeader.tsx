@@ -6,6 +6,9 @@ import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { Title } from '../Title';
 
+// The header is pinned, so at 200% it would take a third of a small phone from the content.
+const MAXIMUM_FONT_SCALE = 1.3;
+
 interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
@@ -22,10 +25,17 @@ export function ScreenHeader({ title, subtitle, onBack, onClose, trailing }: Scr
       {onBack && <IconButton icon="arrow-left" label="Back" onPress={onBack} />}
       {onClose && <IconButton icon="close" label="Close" onPress={onClose} />}
       <View style={styles.titles}>
-        <Title variant={onBack || onClose ? 'heading' : 'title'} numberOfLines={3}>
+        <Title
+          variant={onBack || onClose ? 'heading' : 'title'}
+          numberOfLines={3}
+          maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}>
           {title}
         </Title>
-        {subtitle ? <Text variant="metadata">{subtitle}</Text> : null}
+        {subtitle ? (
+          <Text variant="metadata" maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}>
+            {subtitle}
+          </Text>
+        ) : null}
       </View>
       {trailing}
     </View>

@@ -1,6 +1,13 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { createThemedStyles, radii, sizes, spacing, useIsCompactLayout } from '../../theme';
+import {
+  createThemedStyles,
+  radii,
+  sizes,
+  spacing,
+  useIsCompactLayout,
+  useIsLargeTextLayout,
+} from '../../theme';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -29,9 +36,17 @@ export function SegmentedControl<Value>({
   style,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
-  const hasRoomForIcons = !useIsCompactLayout() || options.length <= 2;
+  const isCompact = useIsCompactLayout();
+  const isLargeText = useIsLargeTextLayout();
+  const isPair = options.length <= 2;
+  const hasRoomForIcons = isPair ? !isLargeText : !isCompact;
+  // A pair wraps into a column by itself. More segments would wrap into uneven lines.
+  const largeTextStyle = isPair ? styles.wrappingTrack : styles.stackedTrack;
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, isLargeText && largeTextStyle, style]}>
       {options.map(option => {
         const isSelected = option.value === value;
         const color = isSelected ? 'primary' : 'textSecondary';
@@ -41,9 +56,13 @@ export function SegmentedControl<Value>({
             role="radio"
             aria-label={option.label}
             aria-checked={isSelected}
-            hitSlop={{ top: spacing.xs, bottom: spacing.xs }}
+            hitSlop={isLargeText ? undefined : { top: spacing.xs, bottom: spacing.xs }}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}>
+            style={[
+              styles.segment,
+              isLargeText && styles.largeSegment,
+              isSelected && styles.selected,
+            ]}>
             {option.icon && hasRoomForIcons && <Icon name={option.icon} size={18} color={color} />}
             <Text variant="labelSmall" color={color} align="center" style={styles.label}>
               {option.label}
@@ -58,13 +77,15 @@ export function SegmentedControl<Value>({
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   track: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     padding: spacing.xs,
     borderRadius: radii.card,
     backgroundColor: colors.surfaceMuted,
   },
+  wrappingTrack: { flexWrap: 'wrap' },
+  stackedTrack: { flexDirection: 'column' },
   segment: {
     flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -74,6 +95,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     paddingHorizontal: spacing.sm,
     borderRadius: radii.card - spacing.xs,
   },
+  largeSegment: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md },
   selected: { backgroundColor: colors.surface, boxShadow: shadows.card },
   label: { flexShrink: 1 },
 }));

@@ -5,6 +5,7 @@ import {
   createThemedStyles,
   spacing,
   useIsCompactLayout,
+  useIsLargeTextLayout,
   type ColorName,
   type Tone,
 } from '../../theme';
@@ -17,7 +18,7 @@ const TIME_COLUMN_WIDTH = 42;
 
 interface TimelineRowProps {
   time: string;
-  /** Shown under `time` when the row falls on another day. */
+  /** Shown with `time` when the row falls on another day. */
   day?: string | null;
   icon: IconName;
   tone?: Tone;
@@ -53,6 +54,13 @@ export function TimelineRow({
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const isCompact = useIsCompactLayout();
+  const isLargeText = useIsLargeTextLayout();
+  const timeText = (
+    <View style={isLargeText ? styles.timeLine : { minWidth: TIME_COLUMN_WIDTH * fontScale }}>
+      <Text variant="timeSmall">{time}</Text>
+      {day ? <Text variant="metadata">{day}</Text> : null}
+    </View>
+  );
   const valueText = value ? (
     <Text variant="metadata" color="textPrimary">
       {value}
@@ -60,16 +68,14 @@ export function TimelineRow({
   ) : null;
   const content = (
     <>
-      <View style={{ minWidth: TIME_COLUMN_WIDTH * fontScale }}>
-        <Text variant="timeSmall">{time}</Text>
-        {day ? <Text variant="metadata">{day}</Text> : null}
-      </View>
+      {!isLargeText && timeText}
       <View style={styles.rail}>
         <View style={[styles.connector, isFirst && styles.hidden]} />
         <IconTile icon={icon} tone={tone} shape="circle" size={32} />
         <View style={[styles.connector, isLast && styles.hidden]} />
       </View>
-      <View style={styles.text}>
+      <View style={[styles.text, isLargeText && styles.largeText]}>
+        {isLargeText && timeText}
         <Text variant="labelSmall">{title}</Text>
         {subtitle ? (
           <Text variant="caption" color={subtitleColor}>
@@ -107,8 +113,15 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingLeft: spacing.lg,
     paddingRight: spacing.md,
   },
+  timeLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
   rail: { alignSelf: 'stretch', alignItems: 'center' },
   connector: { flex: 1, width: 2, backgroundColor: colors.border },
   hidden: { opacity: 0 },
   text: { flex: 1, paddingVertical: spacing.xs + spacing.xxs },
+  largeText: { paddingVertical: spacing.md },
 }));

@@ -1,3 +1,4 @@
+import { getMaximumFontScale } from '../../theme';
 import { Text, type TextProps } from '../Text';
 
 interface TitleProps extends Omit<TextProps, 'children'> {
@@ -5,12 +6,18 @@ interface TitleProps extends Omit<TextProps, 'children'> {
 }
 
 /** A heading that ends in the accent dot, unless it has punctuation of its own. */
-export function Title({ variant = 'title', children, ...props }: TitleProps) {
+export function Title({
+  variant = 'title',
+  maxFontSizeMultiplier = getMaximumFontScale(variant),
+  children,
+  ...props
+}: TitleProps) {
+  const fontProps = { variant, maxFontSizeMultiplier };
   return (
-    <Text role="heading" aria-label={children} variant={variant} {...props}>
+    <Text role="heading" aria-label={children} {...fontProps} {...props}>
       {children}
       {!/[.?!…]$/.test(children) && (
-        <Text variant={variant} color="primary">
+        <Text {...fontProps} color="primary">
           .
         </Text>
       )}

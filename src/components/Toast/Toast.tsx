@@ -8,7 +8,7 @@ import FlashMessage, {
 import Animated, { FadeInUp, FadeOutUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createThemedStyles, durations, radii, spacing } from '../../theme';
+import { createThemedStyles, durations, radii, spacing, useIsLargeTextLayout } from '../../theme';
 import { IconTile } from '../IconTile';
 import { Text } from '../Text';
 
@@ -69,6 +69,7 @@ function ToastIcon({ type }: { type: string | undefined }) {
 function ToastMessage({ message: toast }: MessageComponentProps) {
   const { message, description, type } = toast;
   const styles = useStyles();
+  const isLargeText = useIsLargeTextLayout();
   const { top } = useSafeAreaInsets();
 
   // The library's own `autoHide` timer is not cleared when the host unmounts.
@@ -84,7 +85,7 @@ function ToastMessage({ message: toast }: MessageComponentProps) {
         role="alert"
         onPress={hideToast}
         style={[styles.toast, { marginTop: top + spacing.xs }]}>
-        <ToastIcon type={type} />
+        {!isLargeText && <ToastIcon type={type} />}
         <View style={styles.text}>
           <Text variant="labelSmall">{message}</Text>
           {description ? <Text variant="caption">{description}</Text> : null}

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { HeroCard, IconTile, Text, type IconName } from '../../components';
-import { spacing } from '../../theme';
+import { spacing, useIsLargeTextLayout } from '../../theme';
 
 interface AuthHeroProps {
   icon: IconName;
@@ -11,9 +11,10 @@ interface AuthHeroProps {
 
 /** Kept short, so that the first field stays visible above the keyboard on a small phone. */
 export function AuthHero({ icon, title, message }: AuthHeroProps) {
+  const isLargeText = useIsLargeTextLayout();
   return (
     <HeroCard style={styles.card}>
-      <IconTile icon={icon} size={48} />
+      {!isLargeText && <IconTile icon={icon} size={48} />}
       <View style={styles.text}>
         <Text variant="section">{title}</Text>
         <Text variant="caption">{message}</Text>

@@ -10,6 +10,9 @@ import { createThemedStyles, radii, spacing, useIsCompactLayout } from '../../th
 
 const AVATAR_SIZE = 56;
 
+// A 17-letter surname then fits on one line of a 320-point phone.
+const MAXIMUM_NAME_FONT_SCALE = 1.2;
+
 function formatMonogram(name: string): string {
   const [firstInitial = '', ...otherInitials] = name.split(' ').map(word => Array.from(word)[0]);
   return `${firstInitial}${otherInitials.pop() ?? ''}`.toUpperCase();
@@ -34,7 +37,9 @@ export function MemberCard({ user }: { user: User }) {
       <View style={isCompact ? styles.stackedIdentity : styles.identity}>
         <Avatar name={user.name} />
         <View style={styles.names}>
-          <Text variant="heading">{user.name}</Text>
+          <Text variant="heading" maxFontSizeMultiplier={MAXIMUM_NAME_FONT_SCALE}>
+            {user.name}
+          </Text>
           <Text variant="caption">{user.email}</Text>
         </View>
       </View>

@@ -1,13 +1,14 @@
 import { View } from 'react-native';
 
 import { IconButton, IconTile, Text } from '../../components';
-import { createThemedStyles, spacing } from '../../theme';
+import { createThemedStyles, spacing, useIsLargeTextLayout } from '../../theme';
 
 export function SavedPlateRow({ plate, onRemove }: { plate: string; onRemove: () => void }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeTextLayout();
   return (
     <View style={styles.row}>
-      <IconTile icon="car-outline" />
+      {!isLargeText && <IconTile icon="car-outline" />}
       <View style={styles.plateColumn}>
         <View style={styles.plate}>
           <Text variant="code">{plate}</Text>
