@@ -1,30 +1,37 @@
+import { addMinutes } from 'date-fns/addMinutes';
+import { useState } from 'react';
 import DatePicker from 'react-native-date-picker';
 
 import { showToast } from '../../components';
-import { getAirportOffsetMinutes, MILLISECONDS_PER_MINUTE, resolveWallTime } from '../../lib';
+import { getAirportOffsetMinutes, resolveWallTime } from '../../lib';
 import { useTheme } from '../../theme';
 import type { DateTimePickerProps } from '../dateTimePicker';
 
 const MINUTE_INTERVAL = 5;
 
-// The library takes one fixed offset, which is an hour wrong across a daylight-saving change. It
-// therefore runs in UTC, on dates whose UTC fields hold Auckland's wall time.
-function toPickerDate(instant: Date): Date {
-  return new Date(instant.getTime() + getAirportOffsetMinutes(instant) * MILLISECONDS_PER_MINUTE);
+// The library takes one fixed offset, which is an hour wrong across a daylight-saving change. A
+// picker date is therefore the date that shows Auckland's wall time at `pickerOffsetMinutes`.
+function toPickerDate(instant: Date, pickerOffsetMinutes: number): Date {
+  return addMinutes(instant, getAirportOffsetMinutes(instant) - pickerOffsetMinutes);
 }
 
-function toInstant(pickerDate: Date): Date | null {
+function toInstant(pickerDate: Date, pickerOffsetMinutes: number): Date | null {
+  const wallTime = addMinutes(pickerDate, pickerOffsetMinutes);
   return resolveWallTime({
-    year: pickerDate.getUTCFullYear(),
-    month: pickerDate.getUTCMonth() + 1,
-    day: pickerDate.getUTCDate(),
-    hour: pickerDate.getUTCHours(),
-    minute: pickerDate.getUTCMinutes(),
+    year: wallTime.getUTCFullYear(),
+    month: wallTime.getUTCMonth() + 1,
+    day: wallTime.getUTCDate(),
+    hour: wallTime.getUTCHours(),
+    minute: wallTime.getUTCMinutes(),
   });
 }
 
-export function NativeDateTimePicker({
-  isOpen,
+export function NativeDateTimePicker(props: DateTimePickerProps) {
+  // Each render of a mounted picker removes the Android listeners of every other one.
+  return props.isOpen ? <OpenPicker {...props} /> : null;
+}
+
+function OpenPicker({
   title,
   value,
   minimumDate,
@@ -33,9 +40,12 @@ export function NativeDateTimePicker({
   onCancel,
 }: DateTimePickerProps) {
   const { colors, scheme } = useTheme();
+  // This must be Auckland's own offset: iOS finds "Today" with it, and Android starts the list of
+  // days on the date of `minimumDate` in the phone's zone. An open picker keeps its first offset.
+  const [offsetMinutes] = useState(() => getAirportOffsetMinutes(minimumDate ?? value));
 
   function handleConfirm(pickerDate: Date) {
-    const instant = toInstant(pickerDate);
+    const instant = toInstant(pickerDate, offsetMinutes);
     if (instant) return onConfirm(instant);
     showToast({
       tone: 'error',
@@ -45,20 +55,17 @@ export function NativeDateTimePicker({
     onCancel();
   }
 
-  // Each render of a mounted picker removes the Android listeners of every other one.
-  if (!isOpen) return null;
-
   return (
     <DatePicker
       modal
       mode="datetime"
       open
       title={title}
-      date={toPickerDate(value)}
-      minimumDate={minimumDate && toPickerDate(minimumDate)}
-      maximumDate={maximumDate && toPickerDate(maximumDate)}
+      date={toPickerDate(value, offsetMinutes)}
+      minimumDate={minimumDate && toPickerDate(minimumDate, offsetMinutes)}
+      maximumDate={maximumDate && toPickerDate(maximumDate, offsetMinutes)}
       minuteInterval={MINUTE_INTERVAL}
-      timeZoneOffsetInMinutes={0}
+      timeZoneOffsetInMinutes={offsetMinutes}
       // en-NZ selects a 12-hour clock; en-GB has the same date order with 24 hours.
       locale="en-GB"
       is24hourSource="locale"
