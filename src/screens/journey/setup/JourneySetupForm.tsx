@@ -72,6 +72,7 @@ export function JourneySetupForm({ baseJourney }: { baseJourney: Journey }) {
   const hasLeaveBy = hasStart && journey.hasTravelTime;
   const hasParkingStep = journey.timeline.some(step => step.type === 'parking');
   const isLeaveByPast = useClockSelector((_state, now) => now > journey.leaveBy);
+  const isOverdue = hasLeaveBy && isLeaveByPast && !journey.progress;
   const noun = journey.kind === 'pickup' ? 'pick-up' : 'journey';
 
   useEffect(() => {
@@ -113,7 +114,7 @@ export function JourneySetupForm({ baseJourney }: { baseJourney: Journey }) {
       }
       footer={
         <FooterSummary
-          label={getLeaveByLabel(journey.itinerary)}
+          label={isOverdue ? 'time has passed' : getLeaveByLabel(journey.itinerary)}
           value={hasLeaveBy ? formatTimeWithDay(journey.leaveBy, today) : '—'}>
           <Button
             label={`Save ${noun}`}
@@ -142,7 +143,7 @@ export function JourneySetupForm({ baseJourney }: { baseJourney: Journey }) {
 
       <Overline>time at the airport</Overline>
       <AirportTimeCard journey={journey} onChange={changeSettings} />
-      {hasLeaveBy && isLeaveByPast && !journey.progress && (
+      {isOverdue && (
         <Banner message={`That leave-by time has passed. ${OVERDUE_ADVICE[journey.deadline]}`} />
       )}
 

@@ -2,7 +2,12 @@ import { act, screen } from '@testing-library/react-native';
 
 import { buildFlightDetail } from '../../../../test/builders/flight';
 import { buildItinerary } from '../../../../test/builders/journey';
-import { createJourneyServices, QUEEN_STREET } from '../../../../test/createJourneyServices';
+import { createDeferred } from '../../../../test/createDeferred';
+import {
+  buildTravelTime,
+  createJourneyServices,
+  QUEEN_STREET,
+} from '../../../../test/createJourneyServices';
 import { buildProblem, NETWORK_ERROR } from '../../../../test/FakeHttpServer';
 import { renderApp } from '../../../../test/renderApp';
 import { renderJourney } from '../../../../test/renderJourney';
@@ -112,16 +117,86 @@ it('warns about bag drop when it makes leave-by a past time', async () => {
   expect(screen.getByText(/Bag drop may close before you arrive/)).toBeOnTheScreen();
 });
 
-it('refuses a start more than 400 km away', async () => {
-  const { user, services, getItinerary } = await renderSetup();
-  services.http.on('POST /travel-times', buildProblem(422, 'start_too_far'));
-  await user.press(screen.getByRole('radio', { name: 'No' }));
+it('says beside the Save button that leave-by has passed', async () => {
+  await renderSetup({ itinerary: buildItinerary(), clockTime: '11:30' });
 
+  expect(screen.getByText('time has passed')).toBeOnTheScreen();
+});
+
+describe('a start more than 400 km away', () => {
+  async function saveDistantStart() {
+    const app = await renderSetup();
+    app.services.http.on('POST /travel-times', buildProblem(422, 'start_too_far'));
+    await app.user.press(screen.getByRole('radio', { name: 'No' }));
+    await app.user.press(getButton('Use current location'));
+    await app.user.press(getButton('Save journey'));
+    return app;
+  }
+
+  it('shows the reason', async () => {
+    await saveDistantStart();
+
+    expect(screen.getByText(/more than 400 km/)).toBeOnTheScreen();
+  });
+
+  it('is not saved', async () => {
+    const { getItinerary } = await saveDistantStart();
+
+    expect(getItinerary()).toBeUndefined();
+  });
+});
+
+describe('a save that is waiting for travel minutes', () => {
+  async function startSlowSave() {
+    const app = await renderSetup();
+    const response = createDeferred();
+    app.services.http.on('POST /travel-times', () => response.promise);
+    await app.user.press(screen.getByRole('radio', { name: 'No' }));
+    await app.user.press(getButton('Use current location'));
+    await app.user.press(getButton('Save journey'));
+    return { ...app, sendResponse: () => act(async () => response.resolve(buildTravelTime())) };
+  }
+
+  it('does not store a bag answer that the user has since changed', async () => {
+    const { user, sendResponse, getItinerary } = await startSlowSave();
+
+    await user.press(screen.getByRole('radio', { name: 'Yes' }));
+    await sendResponse();
+
+    expect(getItinerary()).toBeUndefined();
+  });
+
+  it('stores nothing after the user has discarded the form', async () => {
+    const { user, sendResponse, getItinerary } = await startSlowSave();
+
+    await user.press(getButton('Back'));
+    await user.press(getButton('Discard changes'));
+    await sendResponse();
+
+    expect(getItinerary()).toBeUndefined();
+  });
+
+  it('completes when the minutes arrive', async () => {
+    const { sendResponse, getItinerary } = await startSlowSave();
+
+    await sendResponse();
+
+    expect(getItinerary()?.state).toBe('active');
+  });
+});
+
+it('keeps an address that was typed while the position was being found', async () => {
+  const { user, services } = await renderSetup();
+  const position = createDeferred();
+  jest.spyOn(services.location, 'getCurrentLocation').mockReturnValue(position.promise);
   await user.press(getButton('Use current location'));
-  await user.press(getButton('Save journey'));
 
-  expect(screen.getByText(/more than 400 km/)).toBeOnTheScreen();
-  expect(getItinerary()).toBeUndefined();
+  await typeAddress(user, '7 Beach Road');
+  await act(async () =>
+    position.resolve({ status: 'found', coordinates: { lat: -36.9, lng: 174.8 } }),
+  );
+
+  expect(screen.getByLabelText('Start address')).toHaveDisplayValue('7 Beach Road');
 });
 
 it('asks for travel minutes while offline, then completes the save', async () => {
@@ -137,14 +212,22 @@ it('asks for travel minutes while offline, then completes the save', async () =>
   expect(getItinerary().leaveBy).toBe('2027-01-11T22:10:00.000Z');
 });
 
-it('starts from the remembered address and mode', async () => {
-  const { store, navigation } = await renderSetup({ route: null });
-  await act(async () => store.dispatch(settingsRemembered(buildItinerary({ mode: 'transit' }))));
+describe('after an earlier journey', () => {
+  beforeEach(async () => {
+    const { store, navigation } = await renderSetup({ route: null });
+    await act(async () => store.dispatch(settingsRemembered(buildItinerary({ mode: 'transit' }))));
+    await act(async () =>
+      navigation.navigate('JourneySetup', { flightId: buildFlightDetail().id }),
+    );
+  });
 
-  await act(async () => navigation.navigate('JourneySetup', { flightId: buildFlightDetail().id }));
+  it('starts from the remembered address', () => {
+    expect(screen.getByText('12 Queen Street')).toBeOnTheScreen();
+  });
 
-  expect(screen.getByText('12 Queen Street')).toBeOnTheScreen();
-  expect(screen.getByRole('radio', { name: 'Public transport' })).toBeChecked();
+  it('selects the remembered mode', () => {
+    expect(screen.getByRole('radio', { name: 'Public transport' })).toBeChecked();
+  });
 });
 
 it('asks before discarding changes', async () => {

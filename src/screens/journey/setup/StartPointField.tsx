@@ -88,7 +88,10 @@ export function StartPointField({
           value={query}
           error={error}
           trailing={locateButton}
-          onChangeText={onChangeQuery}
+          onChangeText={text => {
+            resetLocation();
+            onChangeQuery(text);
+          }}
         />
       )}
       {status === 'denied' && !query && (

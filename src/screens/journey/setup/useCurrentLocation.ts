@@ -37,7 +37,7 @@ export function useCurrentLocation(
   return {
     status,
     requestLocation: () => setStatus('locating'),
-    /** Discards a pending position, so that it cannot replace an address chosen in the meantime. */
+    /** Discards a pending position, so that it cannot replace an address entered in the meantime. */
     resetLocation: () => setStatus('idle'),
   };
 }

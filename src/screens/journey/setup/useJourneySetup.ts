@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import type { Itinerary } from '../../../api/generated';
 import {
@@ -44,6 +44,8 @@ export function useJourneySetup(baseJourney: Journey, onSaved: () => void) {
   const [query, setQuery] = useState(baseJourney.itinerary.startLabel ? null : '');
   const [problem, setProblem] = useState<SetupProblem | null>(null);
   const [isSaving, setIsSaving] = useState(false);
+  const saveController = useRef<AbortController>(null);
+  useEffect(() => () => saveController.current?.abort(), []);
 
   const itinerary = edits.reduce((edited, edit) => edit(edited), baseJourney.itinerary);
   const journey = useJourney(itinerary) ?? baseJourney;
@@ -51,27 +53,44 @@ export function useJourneySetup(baseJourney: Journey, onSaved: () => void) {
   const isBagUnanswered = ({ hasCheckedBag }: Itinerary) =>
     journey.kind === 'departure' && hasCheckedBag === null;
 
+  /** A save that is waiting for the server holds the earlier values, so any change cancels it. */
+  function cancelSave() {
+    saveController.current?.abort();
+    setIsSaving(false);
+  }
+
   function addEdit(edit: SetupEdit) {
+    cancelSave();
     setEdits(current => [...current, edit]);
   }
 
-  function selectStartPoint(startPoint: StartPoint) {
-    addEdit(edited => applySettings(edited, startPoint));
+  function setStartPoint(startPoint: StartPoint) {
+    setEdits(current => [...current, edited => applySettings(edited, startPoint)]);
     setQuery(null);
     setProblem(null);
   }
 
+  function selectStartPoint(startPoint: StartPoint) {
+    cancelSave();
+    setStartPoint(startPoint);
+  }
+
   function changeQuery(text: string) {
+    cancelSave();
     setQuery(text);
     setProblem(null);
   }
 
-  async function trySave(edited: Itinerary): Promise<SetupProblem | null> {
+  /** Resolves to the itinerary to store, or to what is missing from it. */
+  async function completeItinerary(
+    edited: Itinerary,
+    signal: AbortSignal,
+  ): Promise<Itinerary | SetupProblem> {
     let candidate = edited;
     if (query?.trim()) {
       const startOrProblem = await dispatch(resolveTypedAddress(query));
       if (typeof startOrProblem === 'string') return startOrProblem;
-      selectStartPoint(startOrProblem);
+      if (!signal.aborted) setStartPoint(startOrProblem);
       candidate = applySettings(candidate, startOrProblem);
     } else if (query !== null) {
       return 'startMissing';
@@ -79,10 +98,7 @@ export function useJourneySetup(baseJourney: Journey, onSaved: () => void) {
 
     const travelProblem = await dispatch(findTravelProblem(candidate));
     if (travelProblem) return travelProblem;
-    if (isBagUnanswered(candidate)) return 'bag';
-
-    dispatch(activateItinerary(candidate));
-    return null;
+    return isBagUnanswered(candidate) ? 'bag' : candidate;
   }
 
   /** @param answer The edit that answers the current problem. */
@@ -90,14 +106,23 @@ export function useJourneySetup(baseJourney: Journey, onSaved: () => void) {
     if (answer) addEdit(answer);
     setProblem(null);
     setIsSaving(true);
-    const nextProblem = await trySave(answer ? answer(itinerary) : itinerary);
+    saveController.current = new AbortController();
+    const { signal } = saveController.current;
+
+    const result = await completeItinerary(answer ? answer(itinerary) : itinerary, signal);
+    if (signal.aborted) return;
     setIsSaving(false);
-    setProblem(nextProblem);
-    if (!nextProblem) onSaved();
+    if (typeof result === 'string') {
+      setProblem(result);
+      return;
+    }
+    dispatch(activateItinerary(result));
+    onSaved();
   }
 
   /** Stores the form so that a booking can link to it: as active if it is complete, else as a draft. */
   function saveForBooking() {
+    cancelSave();
     const isComplete = query === null && journey.hasTravelTime && !isBagUnanswered(itinerary);
     if (!isComplete && itinerary.state !== 'draft') return;
 
