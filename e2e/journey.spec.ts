@@ -83,6 +83,27 @@ test('a journey is on Home after a restart without a network', async ({ app, pag
   await expect(page.getByText(/Last updated/)).toBeVisible();
 });
 
+test('Home does not move when the first response replaces stale data', async ({
+  app,
+  page,
+  server,
+}) => {
+  await app.open();
+  await planJourney(app);
+  await page.getByRole('button', { name: 'Back' }).click();
+  await app.setForeground(false);
+  await app.setTime('2027-01-12T10:00:00+13:00');
+  await server.api.put('/dev/feed', { mode: 'normal' });
+  const card = page.getByRole('button', { name: /NZ101 to Sydney/ });
+  await expect(page.getByText(/Last updated/)).toBeVisible();
+  const staleBounds = await card.boundingBox();
+
+  await app.setForeground(true);
+  await expect(page.getByText(/Last updated/)).toBeHidden();
+
+  expect(await card.boundingBox()).toEqual(staleBounds);
+});
+
 test('an unreachable server leaves planning working', async ({ app, page, server }) => {
   await app.open();
   await app.navigate('JourneySetup', { flightId: NZ101_ID });

@@ -94,8 +94,11 @@ test('the day of travel', async ({ app, page, server, captureScreen }) => {
   await server.api.put('/dev/traffic', { fixedMinutes: 85 });
   await changeFlight({ delayMinutes: 60 });
   await setTime('12T10:15');
-  await expect(page.getByText('Traffic is heavy')).toBeVisible();
+  await expect(page.getByText('Heavy traffic, live')).toBeVisible();
   await captureScreen('journey-delayed-heavy-traffic');
+  await pressButton(page, 'Back');
+  await captureScreen('home-delayed');
+  await app.navigate('Journey', { flightId: NZ101_ID });
 
   await changeFlight({ status: 'cancelled' });
   await expect(page.getByText('Your reminders have stopped').last()).toBeVisible();

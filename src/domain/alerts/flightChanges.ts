@@ -6,7 +6,7 @@ import { getMovementTime, hasFlightDeparted } from '../journey';
 
 const TIME_THRESHOLD_MINUTES = 10;
 /** A departure or landing that is received later than this produces no alert. */
-const MOVEMENT_NEWS_HOURS = 3;
+const MAX_MOVEMENT_AGE_HOURS = 3;
 
 type AlertStatus = Exclude<FlightStatus, 'delayed'>;
 
@@ -30,11 +30,13 @@ function getAlertStatus({ status }: Flight, previousStatus?: AlertStatus): Alert
   return previousStatus === 'active' ? 'active' : 'scheduled';
 }
 
-function isStatusNews(flight: Flight, status: AlertStatus, previous: AlertStatus, now: Date) {
+function isStatusReportable(flight: Flight, status: AlertStatus, previous: AlertStatus, now: Date) {
   if (status === previous) return false;
   if (status === 'scheduled') return previous === 'cancelled' || previous === 'diverted';
   const isMovementHere = status === (flight.direction === 'departure' ? 'active' : 'landed');
-  return !isMovementHere || differenceInHours(now, getMovementTime(flight)) < MOVEMENT_NEWS_HOURS;
+  return (
+    !isMovementHere || differenceInHours(now, getMovementTime(flight)) < MAX_MOVEMENT_AGE_HOURS
+  );
 }
 
 function isAwaitingMovement(flight: Flight): boolean {
@@ -57,7 +59,8 @@ export function detectFlightChanges(
   if (!baseline) return { baseline: current, changes: [] };
 
   const changes: FlightChange[] = [];
-  if (isStatusNews(flight, status, baseline.status, now)) changes.push({ kind: 'status', status });
+  if (isStatusReportable(flight, status, baseline.status, now))
+    changes.push({ kind: 'status', status });
   if (!isAwaitingMovement(flight)) return { baseline: current, changes };
 
   const hasTimeMoved = Math.abs(differenceInMinutes(time, baseline.time)) >= TIME_THRESHOLD_MINUTES;

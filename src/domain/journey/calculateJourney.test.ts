@@ -88,9 +88,9 @@ describe('a departure with a bag', () => {
   });
 
   it('names the gate as the deadline when it needs the earlier start', () => {
-    const longLunch = { ...itinerary, shoppingDiningMin: 60 };
+    const longDiningItinerary = { ...itinerary, shoppingDiningMin: 60 };
 
-    expect(buildJourney({ itinerary: longLunch })).toMatchObject({
+    expect(buildJourney({ itinerary: longDiningItinerary })).toMatchObject({
       deadline: 'gate',
       leaveBy: parseTime('10:50'),
     });
@@ -103,10 +103,10 @@ describe('a departure with a bag', () => {
   });
 
   it('counts a stop on the way towards the cut-off', () => {
-    const stop = { label: 'Petrol', minutes: 10, placement: 'onTheWay' } as const;
+    const customStep = { label: 'Petrol', minutes: 10, placement: 'onTheWay' } as const;
 
     const journey = buildJourney({
-      itinerary: addCustomStep(itinerary, stop),
+      itinerary: addCustomStep(itinerary, customStep),
       flight: delayedFlight,
     });
 
@@ -150,8 +150,10 @@ describe('a pick-up', () => {
 
   it('spends the buffer on an outlet before leaving earlier', () => {
     const visit = buildOutletVisit({ isAirside: false, minutes: 20 });
-    const withCoffee = addOutletStep({ ...itinerary, bufferMin: 15 }, visit);
+    const itineraryWithVisit = addOutletStep({ ...itinerary, bufferMin: 15 }, visit);
 
-    expect(formatTime(buildJourney({ flight, itinerary: withCoffee }).leaveBy)).toBe('00:55');
+    expect(formatTime(buildJourney({ flight, itinerary: itineraryWithVisit }).leaveBy)).toBe(
+      '00:55',
+    );
   });
 });

@@ -84,11 +84,13 @@ describe('adding an outlet', () => {
   });
 
   it('twice changes its minutes without a second step', () => {
-    const once = addOutletStep(buildItinerary(), buildOutletVisit({ minutes: 15 }));
+    const firstItinerary = addOutletStep(buildItinerary(), buildOutletVisit({ minutes: 15 }));
 
-    const twice = addOutletStep(once, buildOutletVisit({ minutes: 25 }));
+    const secondItinerary = addOutletStep(firstItinerary, buildOutletVisit({ minutes: 25 }));
 
-    expect(twice.steps.filter(step => step.refId).map(step => step.minutes)).toEqual([25]);
+    expect(secondItinerary.steps.filter(step => step.refId).map(step => step.minutes)).toEqual([
+      25,
+    ]);
   });
 
   it('and removing it restores the itinerary', () => {

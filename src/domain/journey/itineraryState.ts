@@ -1,7 +1,7 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import type { Flight } from '../../api/generated';
 import { getMovementTime, hasFlightDeparted, hasFlightExpired } from './flightTimes';
-import type { ItineraryState } from './types';
+import type { ItineraryState, Journey } from './types';
 
 /** A pick-up stays active after landing, because its leave-by time can be later than the landing. */
 const PICKUP_GRACE_MINUTES = 120;
@@ -29,4 +29,9 @@ export function calculateItineraryState(
   }
 
   return savedState === 'draft' ? 'draft' : 'active';
+}
+
+/** A journey that has departed, been cancelled or expired is read-only and no longer refreshed. */
+export function isJourneyEditable({ state }: Journey): boolean {
+  return state === 'active' || state === 'draft';
 }

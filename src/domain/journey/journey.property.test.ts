@@ -114,18 +114,23 @@ it('gives the same leave-by on a device that has only the synced itinerary', () 
 
 it('always fits the plan after the offered shortening', () => {
   fc.assert(
-    fc.property(inputsArbitrary, minutesArbitrary, fc.nat(20), (inputs, lateBy, elapsed) => {
-      const checkIn = calculateJourney(inputs, NOW).timeline.find(({ id }) => id === 'checkin');
-      const markTime = addMinutes(checkIn.endTime, inputs.itinerary.bufferMin + lateBy);
-      const now = addMinutes(markTime, elapsed);
-      const itinerary = markStepDone(inputs.itinerary, 'checkin', markTime);
-      const journey = calculateJourney({ ...inputs, itinerary }, now);
-      fc.pre(journey.progress.status === 'tight');
+    fc.property(
+      inputsArbitrary,
+      minutesArbitrary,
+      fc.nat(20),
+      (inputs, lateMinutes, elapsedMinutes) => {
+        const checkIn = calculateJourney(inputs, NOW).timeline.find(({ id }) => id === 'checkin');
+        const markTime = addMinutes(checkIn.endTime, inputs.itinerary.bufferMin + lateMinutes);
+        const now = addMinutes(markTime, elapsedMinutes);
+        const itinerary = markStepDone(inputs.itinerary, 'checkin', markTime);
+        const journey = calculateJourney({ ...inputs, itinerary }, now);
+        fc.pre(journey.progress.status === 'tight');
 
-      const shortened = { ...inputs, itinerary: shortenShoppingDining(journey) };
+        const shortened = { ...inputs, itinerary: shortenShoppingDining(journey) };
 
-      expect(calculateJourney(shortened, now).progress.status).toBe('onTrack');
-    }),
+        expect(calculateJourney(shortened, now).progress.status).toBe('onTrack');
+      },
+    ),
     OPTIONS,
   );
 });

@@ -47,9 +47,9 @@ describe('through security at 12:55, with gate time 13:20, walk 10 and dining 30
   });
 
   it('shortens unassigned minutes before an outlet visit', () => {
-    const withLunch = addOutletStep(itinerary, buildOutletVisit({ minutes: 20 }));
+    const itineraryWithVisit = addOutletStep(itinerary, buildOutletVisit({ minutes: 20 }));
 
-    const shortened = shortenShoppingDining(buildJourney(withLunch, '12:55'));
+    const shortened = shortenShoppingDining(buildJourney(itineraryWithVisit, '12:55'));
 
     const remainingSteps = buildJourney(shortened, '12:55').timeline.slice(3);
     expect(remainingSteps.map(({ id, minutes }) => [id, minutes])).toEqual([
@@ -76,10 +76,10 @@ describe('through security at 12:55, with gate time 13:20, walk 10 and dining 30
 });
 
 describe('on the road', () => {
-  const leftOnTime = markLeft(buildItinerary(), parseTime('11:20'));
+  const punctualItinerary = markLeft(buildItinerary(), parseTime('11:20'));
 
   it('has the buffer to spare after leaving on time', () => {
-    expect(buildJourney(leftOnTime, '11:40').progress).toMatchObject({
+    expect(buildJourney(punctualItinerary, '11:40').progress).toMatchObject({
       status: 'onTrack',
       spareMinutes: 15,
       currentStep: { id: 'travel' },
@@ -87,13 +87,13 @@ describe('on the road', () => {
   });
 
   it('loses a minute for each minute that the current step overruns', () => {
-    expect(buildJourney(leftOnTime, '12:06').progress?.spareMinutes).toBe(9);
+    expect(buildJourney(punctualItinerary, '12:06').progress?.spareMinutes).toBe(9);
   });
 
   it('is behind for bag drop, which less dining cannot fix', () => {
-    const leftLate = markLeft(buildItinerary({ hasCheckedBag: true }), parseTime('11:40'));
+    const lateItinerary = markLeft(buildItinerary({ hasCheckedBag: true }), parseTime('11:40'));
 
-    expect(buildJourney(leftLate, '11:40').progress).toMatchObject({
+    expect(buildJourney(lateItinerary, '11:40').progress).toMatchObject({
       status: 'behind',
       deadline: 'bagDrop',
       behindMinutes: 5,
@@ -101,8 +101,8 @@ describe('on the road', () => {
   });
 
   it('is finished once the last step is marked', () => {
-    const atGate = markStepDone(leftOnTime, 'walk', parseTime('13:00'));
+    const finishedItinerary = markStepDone(punctualItinerary, 'walk', parseTime('13:00'));
 
-    expect(buildJourney(atGate, '13:30').progress?.status).toBe('finished');
+    expect(buildJourney(finishedItinerary, '13:30').progress?.status).toBe('finished');
   });
 });

@@ -1,4 +1,5 @@
 import { subHours } from 'date-fns/subHours';
+import { isJourneyEditable } from './itineraryState';
 import type { Journey } from './types';
 
 const REFRESH_WINDOW_HOURS = 3;
@@ -15,5 +16,5 @@ export function isInRefreshWindow(journey: Journey, now: Date): boolean {
 /** Travel minutes stop changing once the user has arrived, or the flight no longer needs them. */
 export function isTravelPending(journey: Journey): boolean {
   const hasArrived = journey.timeline.some(step => step.type === 'travel' && step.completedAt);
-  return (journey.state === 'active' || journey.state === 'draft') && !hasArrived;
+  return isJourneyEditable(journey) && !hasArrived;
 }

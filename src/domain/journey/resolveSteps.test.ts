@@ -119,7 +119,7 @@ describe('travel', () => {
 
 describe('parking', () => {
   const booking = { id: 'booking-1', code: 'K7M2', productName: 'Long stay', transferMinutes: 25 };
-  const withOwnMinutes = buildItinerary({ stepMinutes: { parking: 5 } });
+  const userMinutesItinerary = buildItinerary({ stepMinutes: { parking: 5 } });
 
   it('is omitted by default', () => {
     expect(resolveStep('parking')).toBeUndefined();
@@ -130,11 +130,11 @@ describe('parking', () => {
   });
 
   it("takes a driver's minutes without a booking", () => {
-    expect(resolveStep('parking', { itinerary: withOwnMinutes })?.minutes).toBe(5);
+    expect(resolveStep('parking', { itinerary: userMinutesItinerary })?.minutes).toBe(5);
   });
 
   it('prefers a later booking to minutes entered without one', () => {
-    expect(resolveStep('parking', { itinerary: withOwnMinutes, booking })?.minutes).toBe(25);
+    expect(resolveStep('parking', { itinerary: userMinutesItinerary, booking })?.minutes).toBe(25);
   });
 
   it('keeps minutes entered for the booking', () => {

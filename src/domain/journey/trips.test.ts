@@ -25,7 +25,7 @@ describe('findNextTrip', () => {
   });
 
   it('skips a flight that has departed', () => {
-    expect(findNextFlightId(buildTrip('gone', '08:50', { status: 'active' }))).toBeUndefined();
+    expect(findNextFlightId(buildTrip('departed', '08:50', { status: 'active' }))).toBeUndefined();
   });
 
   it('prefers a replacement flight to an earlier cancelled one', () => {

@@ -1,4 +1,4 @@
 export * from './leaveByMove';
 export * from './reminderSchedule';
-export { getReminderIds, isReminderId } from './reminderText';
+export { describeLeaveByMove, getReminderIds, isReminderId } from './reminderText';
 export type * from './types';

@@ -1,5 +1,5 @@
 import { buildFlight } from '../../../test/builders/flight';
-import { buildJourneyInputs, parseTime } from '../../../test/builders/journey';
+import { buildItinerary, buildJourneyInputs, parseTime } from '../../../test/builders/journey';
 import { calculateJourney } from '../journey';
 import { findOverdueReminder, listExpectedReminders } from './reminderSchedule';
 
@@ -21,6 +21,21 @@ describe('listExpectedReminders', () => {
 
     expect(reminders).toHaveLength(49);
     expect(reminders[48].id).toBe('reminder:NZ101-2027-02-25-departure:early');
+  });
+
+  it('names the bag-drop cut-off when it sets leave-by for a delayed flight', () => {
+    const now = parseTime('09:00');
+    const inputs = buildJourneyInputs({
+      flight: buildFlight({ estimated: parseTime('16:00').toISOString() }),
+      itinerary: buildItinerary({ hasCheckedBag: true }),
+    });
+    const source = { journey: calculateJourney(inputs, now), dataTime: now.toISOString() };
+
+    const [, leaveReminder] = listExpectedReminders([source], now);
+
+    expect(leaveReminder.body).toBe(
+      'Bag drop closes at 12:30. NZ101 to Sydney now departs at 16:00. Based on information from 09:00.',
+    );
   });
 
   it('names the day of data that is older than the day of the reminder', () => {

@@ -16,12 +16,17 @@ export function isReminderId(id: string): boolean {
 
 /** Times name their day unless it is the day of `shownAt`. The lock screen shows no address. */
 function describeBasis({ journey, dataTime }: ReminderSource, shownAt: Instant): string {
-  const { flight, kind } = journey;
+  const { flight, kind, deadline, bagDropCutoff } = journey;
   const departureVerb = flight.estimated ? 'now departs' : 'departs';
   const arrivalVerb = flight.actual ? 'landed' : 'lands';
   const verb = kind === 'pickup' ? arrivalVerb : departureVerb;
   const time = formatTimeWithDay(getMovementTime(flight), shownAt);
-  return `${describeRoute(flight)} ${verb} at ${time}. Based on information from ${formatTimeWithDay(dataTime, shownAt)}.`;
+  // Without the cut-off, a delayed departure time would suggest that the reminder is too early.
+  const bagDropNote =
+    deadline === 'bagDrop' && bagDropCutoff
+      ? `Bag drop closes at ${formatTimeWithDay(bagDropCutoff, shownAt)}. `
+      : '';
+  return `${bagDropNote}${describeRoute(flight)} ${verb} at ${time}. Based on information from ${formatTimeWithDay(dataTime, shownAt)}.`;
 }
 
 function describePurpose({ journey }: ReminderSource): string {
@@ -57,17 +62,22 @@ export function createLeaveMessage(source: ReminderSource, shownAt: Instant): No
   };
 }
 
-/** `moveMinutes` is positive when leave-by has moved later. */
+/** Returns "Leave by 12:05, 30 min later". `moveMinutes` is negative for an earlier time. */
+export function describeLeaveByMove(leaveBy: Date, moveMinutes: number, now: Date): string {
+  const text = `Leave by ${formatTimeWithDay(leaveBy, now)}`;
+  if (moveMinutes === 0) return text;
+  return `${text}, ${formatDuration(Math.abs(moveMinutes))} ${moveMinutes > 0 ? 'later' : 'earlier'}`;
+}
+
 export function createMoveMessage(
   source: ReminderSource,
   moveMinutes: number,
   now: Date,
 ): NotificationMessage {
   const { leaveBy, flight } = source.journey;
-  const move = `${formatDuration(Math.abs(moveMinutes))} ${moveMinutes > 0 ? 'later' : 'earlier'}`;
   return {
     id: `leave-by:${flight.id}`,
-    title: `Leave by ${formatTimeWithDay(leaveBy, now)}, ${move}`,
+    title: describeLeaveByMove(leaveBy, moveMinutes, now),
     body: describeBasis(source, now),
     url: createJourneyUrl(source),
   };

@@ -61,6 +61,22 @@ it('replaces the screening wait once the user is through security', async () => 
   expect(screen.getByRole('button', { name: /NZ101 to Sydney/ })).toHaveTextContent(/securityDone/);
 });
 
+it('does not show "On time" beside the user’s own progress', async () => {
+  const itinerary = markStepDone(buildItinerary(), 'screening', parseTime('12:55'));
+
+  await renderJourney({ itinerary, route: null, clockTime: '13:15' });
+
+  expect(screen.queryByText('On time')).toBeNull();
+});
+
+it('says that bag drop sets leave-by for a delayed flight', async () => {
+  const flight = buildFlightDetail({ estimated: parseTime('16:00').toISOString() });
+
+  await renderJourney({ flight, itinerary: buildItinerary({ hasCheckedBag: true }), route: null });
+
+  expect(screen.getByText('To drop your bag by 12:30')).toBeOnTheScreen();
+});
+
 it('lists a followed arrival under the main card', async () => {
   const arrival = buildFlightDetail(buildArrival());
   const services = createJourneyServices([buildFlightDetail(), arrival]);

@@ -17,13 +17,15 @@ import {
   type TimelineStep,
   type Trip,
 } from '../../domain/journey';
+import { isLeavePending } from '../../domain/reminders';
 import { formatDuration, formatTimeWithDay } from '../../lib';
 import { useAppSelector } from '../../store/hooks';
 import { selectCodeshare } from '../../store/trips/tripsSelectors';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
-import { FlightStatusTag } from '../flights/FlightStatusTag';
 import { useToday } from '../journey/journeyHooks';
+import { formatDeadline } from '../journey/journeyText';
 import { TripHeadline } from '../journey/TripHeadline';
+import { TripStatusTag } from '../journey/TripStatusTag';
 import { JourneyBar } from './JourneyBar';
 import { useOpenTrip } from './useOpenTrip';
 
@@ -108,9 +110,15 @@ export function NextTripCard({ flight, journey }: Trip) {
             </Text>
           ) : null}
         </View>
-        <FlightStatusTag isDetailed flight={flight} />
+        <TripStatusTag flight={flight} journey={journey} />
       </HeroCardHeader>
-      <TripHeadline flight={flight} journey={journey} />
+      <View>
+        {' '}
+        <TripHeadline flight={flight} journey={journey} />
+        {journey?.deadline === 'bagDrop' && isLeavePending(journey) && (
+          <Text variant="caption">{formatDeadline(journey)}</Text>
+        )}
+      </View>
       {journey?.state === 'active' ? <JourneyBar journey={journey} /> : <Divider isDashed />}
       {isDisrupted ? (
         <Text color="textSecondary">

@@ -6,7 +6,7 @@ import { useClockSelector } from '../../hooks/useClockSelector';
 import { formatDuration, formatTime } from '../../lib';
 import { selectScreeningByTerminal, selectTerminals } from '../../store/airport/airportSelectors';
 import type { RootState } from '../../store/types';
-import { radii, spacing } from '../../theme';
+import { radii, spacing, useIsLargeTextLayout } from '../../theme';
 
 const CARD_HEIGHT = 94;
 
@@ -29,13 +29,14 @@ interface ScreeningWaitsProps {
 
 export function ScreeningWaits({ isRefreshing, onRetry }: ScreeningWaitsProps) {
   const waits = useClockSelector(selectScreeningWaits);
+  const isLargeText = useIsLargeTextLayout();
 
   function renderWaits() {
     if (waits.length > 0) {
       return (
-        <View style={styles.row}>
+        <View style={[styles.cards, !isLargeText && styles.row]}>
           {waits.map(wait => (
-            <Card accessible key={wait.name} style={styles.card}>
+            <Card accessible key={wait.name} style={!isLargeText && styles.card}>
               <Text variant="caption">{wait.name}</Text>
               <Text variant="heading">{formatDuration(wait.minutes)}</Text>
               <Text variant="metadata" color={wait.basis === 'lastKnown' ? 'warning' : undefined}>
@@ -66,6 +67,7 @@ export function ScreeningWaits({ isRefreshing, onRetry }: ScreeningWaitsProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
+  cards: { gap: spacing.md },
+  row: { flexDirection: 'row' },
   card: { flex: 1 },
 });

@@ -18,14 +18,14 @@ interface ShortcutProps {
 
 function Shortcut({ label, icon, onPress }: ShortcutProps) {
   const styles = useStyles();
-  const isCompact = useIsCompactLayout();
+  const tileSize = useIsCompactLayout() ? COMPACT_TILE_SIZE : TILE_SIZE;
   const { fontScale } = useWindowDimensions();
   return (
     <Touchable
       aria-label={label}
       onPress={() => onPress()}
-      style={[styles.shortcut, { minWidth: TILE_SIZE * fontScale }]}>
-      <View style={[styles.tile, isCompact && styles.compactTile]}>
+      style={[styles.shortcut, { minWidth: tileSize * fontScale }]}>
+      <View style={[styles.tile, { width: tileSize, height: tileSize }]}>
         <Icon name={icon} size={24} color="primary" />
       </View>
       <Text variant="captionStrong">{label}</Text>
@@ -72,16 +72,13 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     rowGap: spacing.md,
     marginVertical: spacing.xxs,
   },
-  compactRow: { justifyContent: 'space-evenly' },
+  compactRow: { justifyContent: 'space-around' },
   shortcut: { alignItems: 'center', gap: spacing.xs + spacing.xxs },
   tile: {
-    width: TILE_SIZE,
-    height: TILE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.banner + spacing.xxs,
     backgroundColor: colors.surface,
     boxShadow: shadows.card,
   },
-  compactTile: { width: COMPACT_TILE_SIZE, height: COMPACT_TILE_SIZE },
 }));

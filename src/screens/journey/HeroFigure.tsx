@@ -43,8 +43,12 @@ export function HeroFigure({
       <View style={styles.valueRow}>
         <Text variant={isWords ? 'title' : figureVariant} color={color} style={styles.text}>
           {prefix ? <Text variant="heading">{`${prefix} `}</Text> : null}
-          {value}
-          {suffix ? <Text variant="heading" color={color ?? 'primary'}>{` ${suffix}`}</Text> : null}
+          {suffix ? `${value} ` : value}
+          {suffix ? (
+            <Text variant="heading" color={color ?? 'primary'}>
+              {suffix}
+            </Text>
+          ) : null}
         </Text>
         {note}
       </View>

@@ -4,10 +4,10 @@ import { HeroCard, Text } from '../../components';
 import type { Journey } from '../../domain/journey';
 import { formatTime } from '../../lib';
 import { spacing } from '../../theme';
-import { FlightStatusTag } from '../flights/FlightStatusTag';
 import { ReminderToggle } from '../notifications/ReminderToggle';
 import { formatDeadline, formatGate } from './journeyText';
 import { TripHeadline } from './TripHeadline';
+import { TripStatusTag } from './TripStatusTag';
 
 function getProgressSummary({
   progress,
@@ -45,17 +45,14 @@ function getSummary(journey: Journey): string {
 }
 
 export function JourneyHero({ journey }: { journey: Journey }) {
-  const { flight, progress } = journey;
-  // Beside the user's own progress, the flight's "On time" would read as a verdict on them.
-  const hasTag = !progress || flight.status !== 'scheduled';
-
+  const { flight } = journey;
   return (
     <HeroCard style={styles.card}>
       <View style={styles.headline}>
         <TripHeadline
           flight={flight}
           journey={journey}
-          tag={hasTag && <FlightStatusTag isDetailed flight={flight} />}
+          tag={<TripStatusTag flight={flight} journey={journey} />}
         />
         <Text variant="caption">{getSummary(journey)}</Text>
       </View>

@@ -75,9 +75,6 @@ export function JourneyNotices({ journey }: { journey: Journey }) {
           message="Few buses and trains run at this hour. Check the timetable, or plan a ride instead."
         />
       )}
-      {!progress && journey.isHeavyTraffic && (
-        <Banner icon="car-multiple" message="Traffic is heavy. We’ve allowed for it." />
-      )}
     </>
   );
 }

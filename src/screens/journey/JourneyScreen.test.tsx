@@ -44,7 +44,7 @@ describe('the timeline', () => {
 
     await renderJourney({ services });
 
-    expect(screen.getByText(/Traffic is heavy/)).toBeOnTheScreen();
+    expect(getButton('Drive, 11:20, 40 min, Heavy traffic, live')).toBeOnTheScreen();
   });
 
   it('flags an approximate start', async () => {
@@ -191,6 +191,14 @@ describe('states', () => {
     await renderJourney({ flight: buildFlightDetail(overrides) });
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('gives the scheduled time of a flight that was delayed and then cancelled', async () => {
+    const estimated = parseTime('15:00').toISOString();
+
+    await renderJourney({ flight: buildFlightDetail({ status: 'cancelled', estimated }) });
+
+    expect(screen.getByText(/^NZ101 · Sydney · 14:00/)).toBeOnTheScreen();
   });
 
   it('continues a draft in Journey Setup', async () => {

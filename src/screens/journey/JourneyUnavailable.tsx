@@ -5,7 +5,8 @@ import { useAppSelector } from '../../store/hooks';
 import { selectFlightFailure } from '../../store/trips/tripRefreshSelectors';
 import { radii } from '../../theme';
 
-const HERO_HEIGHT = 150;
+/** The height of the hero card of an active journey. */
+const HERO_HEIGHT = 197;
 
 interface JourneyUnavailableProps {
   flightId: string;

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { Button, IconButton, Screen, ScreenHeader, SectionHeader } from '../../components';
-import { isLeaveByNear, type Journey } from '../../domain/journey';
+import { isJourneyEditable, isLeaveByNear, type Journey } from '../../domain/journey';
 import { useClockSelector } from '../../hooks/useClockSelector';
 import { selectFeedUpdatedAt } from '../../store/flights/flightsSelectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -52,7 +52,7 @@ export function JourneyView({ journey, onRefresh }: JourneyViewProps) {
 
   const { flight, state, kind } = journey;
   const flightId = flight.id;
-  const isEditable = state === 'active' || state === 'draft';
+  const isEditable = isJourneyEditable(journey);
   const rowId = openSheet?.type === 'row' ? openSheet.id : null;
   const addKind = openSheet?.type === 'add' ? openSheet.kind : null;
 

@@ -77,9 +77,10 @@ export function TripHeadline({ flight, journey, tag }: Trip & { tag?: ReactNode 
       />
     );
   }
+  const arrivalLabel = flight.status === 'landed' ? 'landed' : 'lands';
   return (
     <HeroFigure
-      label={isArrival ? 'lands' : 'departs'}
+      label={isArrival ? arrivalLabel : 'departs'}
       note={<Countdown target={movementTime} />}
       {...getTimeProps(movementTime)}
     />

@@ -1,6 +1,7 @@
 import type { Flight } from '../../api/generated';
 import type { IconName } from '../../components';
 import {
+  isJourneyEditable,
   isOutletStep,
   type Journey,
   type StartPoint,
@@ -113,10 +114,10 @@ export function getStepSource(step: TimelineStep, journey: Journey, today: Date)
       return journey.isHeavyTraffic
         ? { text: 'Heavy traffic, live', color: 'warning' }
         : { text: 'Live traffic', color: 'primary' };
-    case 'lastKnown': {
-      const origin = step.measuredAt ? formatTimeWithDay(step.measuredAt, today) : 'your last edit';
-      return { text: `Estimate, from ${origin}`, color: 'warning' };
-    }
+    case 'lastKnown':
+      return step.measuredAt
+        ? { text: `Estimate, from ${formatTimeWithDay(step.measuredAt, today)}`, color: 'warning' }
+        : { text: 'Saved estimate', color: 'warning' };
     case 'typical':
       return { text: step.type === 'travel' ? 'Estimate for this hour' : 'Estimate' };
     case 'longestWalk':
@@ -134,8 +135,7 @@ export function getStepDetail(step: TimelineStep, journey: Journey, today: Date)
     return { text: `Done by ${formatTime(step.completedAt)}`, color: 'primary' };
   }
   // Nothing is refreshed for a journey that is over, so staleness is no longer worth a warning.
-  const isOver = journey.state !== 'active' && journey.state !== 'draft';
-  if (isOver && step.source !== 'user') return { text: 'Estimate' };
+  if (!isJourneyEditable(journey) && step.source !== 'user') return { text: 'Estimate' };
 
   const source = getStepSource(step, journey, today);
   const { booking, bagDropCutoff } = journey;

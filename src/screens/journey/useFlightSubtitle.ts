@@ -1,5 +1,5 @@
 import type { Flight } from '../../api/generated';
-import { getMovementTime } from '../../domain/journey';
+import { getDisplayedTime } from '../../domain/flights';
 import { formatTimeWithDay, isDeviceZoneDifferent, joinDetails } from '../../lib';
 import { useAppSelector } from '../../store/hooks';
 import { selectCodeshare } from '../../store/trips/tripsSelectors';
@@ -11,7 +11,7 @@ export function useFlightSubtitle(flight: Flight): string {
   const codeshareIata = useAppSelector(state => selectCodeshare(state, flight.id));
 
   const numbers = codeshareIata ? `${flight.flightIata} / ${codeshareIata}` : flight.flightIata;
-  const time = formatTimeWithDay(getMovementTime(flight), today);
+  const time = formatTimeWithDay(getDisplayedTime(flight).time, today);
   const zoneNote = isDeviceZoneDifferent(today) ? ' Auckland time' : '';
   return joinDetails(numbers, flight.otherAirportCity, `${time}${zoneNote}`);
 }

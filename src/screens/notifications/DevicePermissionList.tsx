@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 
 import { ListCard, ListRow, Tag, type IconName } from '../../components';
 import { useServices } from '../../hooks/useServices';
@@ -56,13 +57,15 @@ export function DevicePermissionList() {
         isAllowed={isGranted}
         onPress={isGranted ? actions.openNotificationSettings : actions.enable}
       />
-      <PermissionRow
-        icon="alarm"
-        title="Exact alarms"
-        subtitle="Reminders arrive on the minute"
-        isAllowed={canScheduleExactAlarms}
-        onPress={canScheduleExactAlarms ? undefined : actions.openExactAlarmSettings}
-      />
+      {Platform.OS !== 'ios' && (
+        <PermissionRow
+          icon="alarm"
+          title="Exact alarms"
+          subtitle="Reminders arrive on the minute"
+          isAllowed={canScheduleExactAlarms}
+          onPress={canScheduleExactAlarms ? undefined : actions.openExactAlarmSettings}
+        />
+      )}
       <PermissionRow
         icon="refresh"
         title="Background refresh"

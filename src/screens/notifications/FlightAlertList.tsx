@@ -1,6 +1,5 @@
 import { ListCard, ListRow, ToggleRow } from '../../components';
-import { describeRoute } from '../../domain/flights';
-import { getMovementTime } from '../../domain/journey';
+import { describeRoute, getDisplayedTime } from '../../domain/flights';
 import { useClockSelector } from '../../hooks/useClockSelector';
 import { formatDateTime } from '../../lib';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -30,7 +29,7 @@ export function FlightAlertList() {
           key={flight.id}
           icon={flight.direction === 'departure' ? 'airplane-takeoff' : 'airplane-landing'}
           title={describeRoute(flight)}
-          subtitle={formatDateTime(getMovementTime(flight))}
+          subtitle={formatDateTime(getDisplayedTime(flight).time)}
           value={follows[flight.id]?.notify ?? false}
           onChange={notify => dispatch(followNotifyChanged({ flightId: flight.id, notify }))}
         />

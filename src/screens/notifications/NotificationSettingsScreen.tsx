@@ -1,7 +1,9 @@
 import { Banner, Button, Overline, Screen, ScreenHeader } from '../../components';
+import { isDeviceZoneDifferent } from '../../lib';
 import type { RootScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectPermissionState } from '../../store/notifications/notificationsSelectors';
+import { useToday } from '../journey/journeyHooks';
 import { EmailAlertSetting } from '../profile/EmailAlertSetting';
 import { DeliveryWarning } from './DeliveryWarning';
 import { DevicePermissionList } from './DevicePermissionList';
@@ -14,9 +16,13 @@ export function NotificationSettingsScreen({
 }: RootScreenProps<'NotificationSettings'>) {
   const isGranted = useAppSelector(selectPermissionState) === 'granted';
   const { sendTestReminder } = useNotificationActions();
+  const zoneNote = isDeviceZoneDifferent(useToday()) ? 'Auckland time' : undefined;
 
   return (
-    <Screen header={<ScreenHeader title="Notifications" onBack={navigation.goBack} />}>
+    <Screen
+      header={
+        <ScreenHeader title="Notifications" subtitle={zoneNote} onBack={navigation.goBack} />
+      }>
       <DeliveryWarning purpose="reminders" />
 
       <Overline>on this phone</Overline>

@@ -9,7 +9,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectJourney } from '../../store/trips/journeySelectors';
 import { selectItinerary } from '../../store/trips/tripsSelectors';
 import { editItinerary } from '../../store/trips/tripsThunks';
-import { spacing } from '../../theme';
+import { spacing, useIsLargeTextLayout } from '../../theme';
 import { DeliveryWarning } from './DeliveryWarning';
 import { PermissionSheet } from './PermissionSheet';
 
@@ -25,6 +25,7 @@ function describeReminders(journey: Journey | undefined, now: Date): string | nu
 /** The last row of a journey's hero card. */
 export function ReminderToggle({ flightId }: { flightId: string }) {
   const dispatch = useAppDispatch();
+  const isLargeText = useIsLargeTextLayout();
   const isOn = useAppSelector(state => selectItinerary(state, flightId)?.remindersOn ?? false);
   const description = useClockSelector((state, now) =>
     describeReminders(selectJourney(state, flightId, now), now),
@@ -35,7 +36,9 @@ export function ReminderToggle({ flightId }: { flightId: string }) {
     <View style={styles.section}>
       <Divider isDashed />
       <View style={styles.row}>
-        <Icon name={isOn ? 'bell-outline' : 'bell-off-outline'} size={22} color="primary" />
+        {!isLargeText && (
+          <Icon name={isOn ? 'bell-outline' : 'bell-off-outline'} size={22} color="primary" />
+        )}
         <Text variant="body" style={styles.description}>
           {description}
         </Text>

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { ListCard, ListRow } from '../../components';
 import { parseDeepLink } from '../../domain/deepLinks';
 import { useNow } from '../../hooks/useNow';
-import { formatRelativeDate, formatTime, isDeviceZoneDifferent, toEpochMs } from '../../lib';
+import { formatRelativeDate, formatTime, toEpochMs } from '../../lib';
 import { useAppSelector } from '../../store/hooks';
 import {
   selectPermissionState,
@@ -18,7 +18,6 @@ export function ScheduledReminderList() {
   const reminders = useAppSelector(selectScheduledReminders).filter(
     ({ triggerAt }) => toEpochMs(triggerAt) > now.getTime(),
   );
-  const zoneSuffix = isDeviceZoneDifferent(now) ? ' Auckland time' : '';
 
   if (reminders.length === 0) {
     return (
@@ -45,7 +44,7 @@ export function ScheduledReminderList() {
           <ListRow
             key={id}
             icon="clock-outline"
-            title={`${formatRelativeDate(triggerAt, now)}, ${formatTime(triggerAt)}${zoneSuffix}`}
+            title={`${formatRelativeDate(triggerAt, now)}, ${formatTime(triggerAt)}`}
             subtitle={title}
             onPress={flightId ? () => navigation.navigate('Journey', { flightId }) : undefined}
           />

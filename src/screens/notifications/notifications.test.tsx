@@ -72,21 +72,33 @@ describe('the reminder toggle on Journey', () => {
 describe('the permission request', () => {
   const permissions = { status: 'undetermined' };
 
-  it('gives its reason, and schedules the reminders once allowed', async () => {
-    const { user, notifications } = await openScreen('Journey', { permissions });
-    expect(await screen.findByText('15 minutes before, and when it’s time')).toBeOnTheScreen();
+  it('gives its reason', async () => {
+    await openScreen('Journey', { permissions });
 
-    await user.press(screen.getByRole('button', { name: 'Allow notifications' }));
+    expect(await screen.findByText('15 minutes before, and when it’s time')).toBeOnTheScreen();
+  });
+
+  it('schedules the reminders once allowed', async () => {
+    const { user, notifications } = await openScreen('Journey', { permissions });
+
+    await user.press(await screen.findByRole('button', { name: 'Allow notifications' }));
 
     await waitFor(() => expect(notifications.scheduled.get()).toHaveLength(2));
   });
 
-  it('leaves a warning, and the system prompt unused, after "Not now"', async () => {
-    const { user, notifications } = await openScreen('Journey', { permissions });
+  it('leaves a warning after "Not now"', async () => {
+    const { user } = await openScreen('Journey', { permissions });
 
     await user.press(await screen.findByRole('button', { name: 'Not now' }));
 
     expect(await screen.findByText(/reminders can’t reach you/)).toBeOnTheScreen();
+  });
+
+  it('does not show the system prompt after "Not now"', async () => {
+    const { user, notifications } = await openScreen('Journey', { permissions });
+
+    await user.press(await screen.findByRole('button', { name: 'Not now' }));
+
     expect(notifications.permissions.get().status).toBe('undetermined');
   });
 
@@ -125,8 +137,14 @@ describe('Notification settings', () => {
   it('lists the reminders that the device holds', async () => {
     await openScreen('NotificationSettings');
 
-    expect(await screen.findByText('Today, 11:20', { exact: false })).toBeOnTheScreen();
+    expect(await screen.findByText('Today, 11:20')).toBeOnTheScreen();
     expect(screen.getByText('Leave now for NZ101')).toBeOnTheScreen();
+  });
+
+  it('omits the exact-alarm setting on iOS, which has none', async () => {
+    await openScreen('NotificationSettings');
+
+    expect(screen.queryByText('Exact alarms')).toBeNull();
   });
 
   it('says how to get a reminder when there is none', async () => {

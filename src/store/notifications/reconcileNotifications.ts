@@ -1,8 +1,13 @@
 import { shallowEqual } from 'react-redux';
 
 import { createLateReturnAlert, planImmediateNotifications } from '../../domain/alerts';
-import { getReminderIds, isReminderId, listExpectedReminders } from '../../domain/reminders';
-import { toEpochMs } from '../../lib';
+import {
+  getReminderIds,
+  isReminderId,
+  listExpectedReminders,
+  type NotificationMessage,
+} from '../../domain/reminders';
+import { isDeviceZoneDifferent, toEpochMs } from '../../lib';
 import type { NotificationService, ScheduledNotification } from '../../services';
 import { selectLateReturnBookings } from '../parking/parkingSelectors';
 import type { AppThunk, RootState } from '../types';
@@ -59,11 +64,18 @@ function runPass(): AppThunk<Promise<boolean>> {
     const expected = isGranted ? listDeviceReminders(state, pendingReminders, now) : [];
     const obsolete = pendingReminders.filter(({ id }) => !expected.some(item => item.id === id));
     const outdated = expected.filter(
-      reminder => mustRescheduleAll || !pendingReminders.some(item => isSame(item, reminder)),
+      reminder =>
+        mustRescheduleAll || !pendingReminders.some(item => isSameReminder(item, reminder)),
     );
     const immediate = [
-      ...plan.alerts.map(alert => ({ ...alert, channel: 'flightAlerts' as const })),
-      ...plan.reminders.map(reminder => ({ ...reminder, channel: 'reminders' as const })),
+      ...plan.alerts.map(alert => ({
+        ...addZoneNote(alert, now),
+        channel: 'flightAlerts' as const,
+      })),
+      ...plan.reminders.map(reminder => ({
+        ...addZoneNote(reminder, now),
+        channel: 'reminders' as const,
+      })),
     ];
 
     // Cancel first: it frees pending slots, and a due trigger shares its id with its replacement.
@@ -85,6 +97,12 @@ function runPass(): AppThunk<Promise<boolean>> {
     }
     return hasCancelled && hasDisplayed && hasScheduled;
   };
+}
+
+/** A notification appears beside the device's own clock, which can be in another time zone. */
+function addZoneNote<Message extends NotificationMessage>(message: Message, now: Date): Message {
+  if (!isDeviceZoneDifferent(now)) return message;
+  return { ...message, body: `${message.body} All times are Auckland time.` };
 }
 
 /** Waits for every call, and resolves to whether all of them succeeded. */
@@ -112,7 +130,7 @@ function listDeviceReminders(
   );
   return [
     ...listExpectedReminders(sources, now).map(item => ({
-      ...item,
+      ...addZoneNote(item, now),
       channel: 'reminders' as const,
     })),
     ...pendingReminders.filter(
@@ -121,7 +139,7 @@ function listDeviceReminders(
   ];
 }
 
-function isSame(first: ScheduledNotification, second: ScheduledNotification): boolean {
+function isSameReminder(first: ScheduledNotification, second: ScheduledNotification): boolean {
   return (
     first.id === second.id &&
     first.title === second.title &&

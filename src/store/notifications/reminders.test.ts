@@ -17,6 +17,36 @@ const { id: flightId } = buildFlight();
 const editWith = changes => editItinerary(flightId, itinerary => ({ ...itinerary, ...changes }));
 const estimateAt = clockTime => ({ estimated: parseTime(clockTime).toISOString() });
 
+/** Simulates a device clock that is `hours` ahead of UTC, whatever the zone of the test process. */
+function setDeviceUtcOffset(hours) {
+  jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(-hours * 60);
+}
+
+beforeEach(() => setDeviceUtcOffset(13));
+afterEach(() => jest.restoreAllMocks());
+
+describe('on a device in another time zone', () => {
+  beforeEach(() => setDeviceUtcOffset(-8));
+
+  it('a scheduled reminder says that it uses Auckland time', async () => {
+    const app = await startNotificationRuntime();
+
+    expect(app.services.notifications.scheduled.get()[1].body).toBe(
+      'NZ101 to Sydney departs at 14:00. Based on information from 09:41. All times are Auckland time.',
+    );
+  });
+
+  it('an alert says that it uses Auckland time', async () => {
+    const app = await startNotificationRuntime();
+
+    await app.changeFlight({ gate: '15' });
+
+    expect(app.services.notifications.displayed.get()[0].body).toBe(
+      'It was gate 12. Departs at 14:00. All times are Auckland time.',
+    );
+  });
+});
+
 describe('scheduled reminders', () => {
   it('are set 15 minutes before leave-by and at leave-by', async () => {
     const app = await startNotificationRuntime();
@@ -38,6 +68,11 @@ describe('scheduled reminders', () => {
     const app = await startNotificationRuntime({ now: parseTime('11:25') });
 
     expect(app.getTriggerTimes()).toEqual([parseTime('11:35')]);
+  });
+
+  it('do not display a trigger that was past when the journey was saved', async () => {
+    const app = await startNotificationRuntime({ now: parseTime('11:25') });
+
     expect(app.getDisplayedTitles()).toEqual([]);
   });
 
@@ -96,18 +131,6 @@ describe('scheduled reminders', () => {
     });
 
     expect(app.getTriggerTimes()).toEqual([new Date(early), new Date(leave)]);
-  });
-
-  it('serve a pick-up that is delayed past midnight', async () => {
-    const flight = buildArrival();
-    const stepMinutes = { travel: 25, parking: 10 };
-    const itinerary = buildItinerary({ flight, stepMinutes, bufferMin: 0 });
-    const app = await startNotificationRuntime({ flight, itinerary });
-
-    await app.changeFlight({ status: 'delayed', estimated: '2027-01-13T01:20:00+13:00' });
-
-    expect(app.getTriggerTimes()[1]).toEqual(new Date('2027-01-13T01:15:00+13:00'));
-    expect(app.getDisplayedTitles()).toEqual(['Leave by Wed 01:15, 1 h 30 min later']);
   });
 
   it('survive an offline start with a corrupt flight cache', async () => {
@@ -204,6 +227,29 @@ describe('a move of leave-by', () => {
   });
 });
 
+describe('a pick-up that is delayed past midnight', () => {
+  async function delayPickup() {
+    const flight = buildArrival();
+    const stepMinutes = { travel: 25, parking: 10 };
+    const itinerary = buildItinerary({ flight, stepMinutes, bufferMin: 0 });
+    const app = await startNotificationRuntime({ flight, itinerary });
+    await app.changeFlight({ status: 'delayed', estimated: '2027-01-13T01:20:00+13:00' });
+    return app;
+  }
+
+  it('moves its reminder to the next day', async () => {
+    const app = await delayPickup();
+
+    expect(app.getTriggerTimes()[1]).toEqual(new Date('2027-01-13T01:15:00+13:00'));
+  });
+
+  it('names the day in its notification', async () => {
+    const app = await delayPickup();
+
+    expect(app.getDisplayedTitles()).toEqual(['Leave by Wed 01:15, 1 h 30 min later']);
+  });
+});
+
 describe('the early reminder', () => {
   it('shows at once when a small change moves it into the past', async () => {
     const app = await startNotificationRuntime();
@@ -253,6 +299,14 @@ describe('"Leave now"', () => {
     await app.dispatch(reconcileNotifications());
 
     expect(app.getDisplayedTitles()).toEqual(['Leave now for NZ101']);
+  });
+
+  it('cancels a trigger that the OS is late with', async () => {
+    const app = await startNotificationRuntime();
+    app.services.clock.set(parseTime('11:38'));
+
+    await app.dispatch(reconcileNotifications());
+
     expect(app.getTriggerTimes()).toEqual([]);
   });
 });

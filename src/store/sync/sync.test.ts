@@ -54,13 +54,22 @@ describe('the merge on sign-in', () => {
     return { store, http: services.http };
   }
 
-  it("uploads the guest's follows and shows the merged list", async () => {
+  it('shows the merged list', async () => {
     const { store, http } = await startGuestWithFollow();
     serveFollows(http, [buildFollow(SYDNEY_ID), buildFollow(WELLINGTON_ID)]);
 
     await signInTestUser(store);
 
     await waitFor(() => expect(listFollowedIds(store)).toEqual([SYDNEY_ID, WELLINGTON_ID]));
+  });
+
+  it("uploads the guest's follows", async () => {
+    const { store, http } = await startGuestWithFollow();
+    serveFollows(http, [buildFollow(SYDNEY_ID)]);
+
+    await signInTestUser(store);
+    await store.dispatch(syncTrips());
+
     expect(http.getRequests('POST /follows/merge')).toMatchObject([
       { body: { follows: [{ flightId: SYDNEY_ID }] } },
     ]);

@@ -4,7 +4,7 @@ import { Button, FormInput, SegmentedControl, Sheet, type Segment } from '../../
 import { addCustomStep, MAX_STEP_MINUTES, type StepPlacement } from '../../../domain/journey';
 import { getMinutesError, MinutesInput, parseMinutes } from './MinutesInput';
 import type { EditSheetProps } from './types';
-import { useLeaveByEffect } from './useLeaveByEffect';
+import { useLeaveByPreview } from './useLeaveByPreview';
 
 const MAX_LABEL_LENGTH = 40;
 const RANGE = { min: 1, max: MAX_STEP_MINUTES };
@@ -31,7 +31,7 @@ function CustomStepForm({ journey, onClose, onEdit }: EditSheetProps) {
   });
   const [minutesText, placement] = useWatch({ control, name: ['minutes', 'placement'] });
   const minutes = parseMinutes(minutesText, RANGE);
-  const effect = useLeaveByEffect(
+  const leaveByPreview = useLeaveByPreview(
     journey,
     minutes === null
       ? undefined
@@ -74,7 +74,7 @@ function CustomStepForm({ journey, onClose, onEdit }: EditSheetProps) {
           <MinutesInput
             value={field.value}
             range={RANGE}
-            hint={effect}
+            hint={leaveByPreview}
             error={fieldState.error?.message}
             onChange={field.onChange}
             onSubmit={() => void submit()}

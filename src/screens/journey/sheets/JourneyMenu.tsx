@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { ConfirmSheet, OptionSheet, showToast, type SheetOption } from '../../../components';
 import { describeRoute } from '../../../domain/flights';
+import { isJourneyEditable } from '../../../domain/journey';
 import { useAppDispatch } from '../../../store/hooks';
 import { itineraryDeleted } from '../../../store/trips/tripsSlice';
 import type { EditSheetProps } from './types';
@@ -13,7 +14,7 @@ export function JourneyMenu({ journey, isOpen, onClose }: Omit<EditSheetProps, '
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const [isConfirming, setIsConfirming] = useState(false);
-  const { flight, state, booking } = journey;
+  const { flight, booking } = journey;
   const flightId = flight.id;
 
   const editOption: SheetOption<MenuAction> = {
@@ -23,7 +24,7 @@ export function JourneyMenu({ journey, isOpen, onClose }: Omit<EditSheetProps, '
     description: `Start, mode${journey.kind === 'pickup' ? '' : ', bag'} and buffer`,
   };
   const options: SheetOption<MenuAction>[] = [
-    ...(state === 'active' || state === 'draft' ? [editOption] : []),
+    ...(isJourneyEditable(journey) ? [editOption] : []),
     { value: 'flight', icon: 'airplane', label: 'Flight details' },
     { value: 'delete', icon: 'trash-can-outline', label: 'Delete journey', isDestructive: true },
   ];

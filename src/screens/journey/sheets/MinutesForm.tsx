@@ -6,7 +6,7 @@ import { MAX_STEP_MINUTES, type Journey } from '../../../domain/journey';
 import { formatDuration } from '../../../lib';
 import type { ItineraryEdit } from '../../../store/trips/tripsThunks';
 import { getMinutesError, MinutesInput, parseMinutes, type MinutesRange } from './MinutesInput';
-import { useLeaveByEffect } from './useLeaveByEffect';
+import { useLeaveByPreview } from './useLeaveByPreview';
 
 const DEFAULT_RANGE: MinutesRange = { min: 0, max: MAX_STEP_MINUTES };
 
@@ -34,7 +34,7 @@ export function MinutesForm({
     defaultValues: { minutes: String(initialMinutes ?? '') },
   });
   const minutes = parseMinutes(useWatch({ control, name: 'minutes' }), range);
-  const effect = useLeaveByEffect(
+  const leaveByPreview = useLeaveByPreview(
     journey,
     minutes === null ? undefined : applyMinutes(journey.itinerary, minutes),
   );
@@ -63,7 +63,7 @@ export function MinutesForm({
           <MinutesInput
             value={field.value}
             range={range}
-            hint={effect}
+            hint={leaveByPreview}
             error={fieldState.error?.message}
             onChange={field.onChange}
             onSubmit={() => void submit()}

@@ -2,11 +2,11 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 import type { Itinerary } from '../../../api/generated';
 import type { Journey } from '../../../domain/journey';
-import { formatDuration, formatTimeWithDay } from '../../../lib';
+import { describeLeaveByMove } from '../../../domain/reminders';
 import { useJourney, useToday } from '../journeyHooks';
 
 /** Describes how `editedItinerary` would move leave-by: "Leave by 11:05, 15 min earlier". */
-export function useLeaveByEffect(
+export function useLeaveByPreview(
   journey: Journey,
   editedItinerary: Itinerary | undefined,
 ): string | undefined {
@@ -14,8 +14,8 @@ export function useLeaveByEffect(
   const edited = useJourney(editedItinerary);
   if (!edited?.hasTravelTime || edited.progress) return undefined;
 
-  const leaveBy = `Leave by ${formatTimeWithDay(edited.leaveBy, today)}`;
-  const shiftMinutes = differenceInMinutes(edited.leaveBy, journey.leaveBy);
-  if (shiftMinutes === 0 || !journey.hasTravelTime) return leaveBy;
-  return `${leaveBy}, ${formatDuration(Math.abs(shiftMinutes))} ${shiftMinutes < 0 ? 'earlier' : 'later'}`;
+  const moveMinutes = journey.hasTravelTime
+    ? differenceInMinutes(edited.leaveBy, journey.leaveBy)
+    : 0;
+  return describeLeaveByMove(edited.leaveBy, moveMinutes, today);
 }
