@@ -5,6 +5,7 @@ import type { Database } from './database/database.js';
 import type { NotificationListener } from './database/notifications.js';
 import type { EventBroadcaster } from './events/event-broadcaster.js';
 import type { FlightBoardCache } from './flights/flight-board-cache.js';
+import type { ProcessRateLimiter } from './http/rate-limit.js';
 import type { Clock } from './lib/clock.js';
 import type { PaymentGateway } from './payments/payment-gateway.js';
 import type { TravelTimeProvider } from './travel-times/travel-time-provider.js';
@@ -29,4 +30,5 @@ export interface ServerContext extends ServerDependencies {
   notifications: NotificationListener;
   flightBoardCache: FlightBoardCache;
   eventBroadcaster: EventBroadcaster;
+  processRateLimiter: ProcessRateLimiter;
 }

@@ -2,6 +2,7 @@ import type { ServerContext, ServerDependencies } from './context.js';
 import { NotificationListener } from './database/notifications.js';
 import { EventBroadcaster } from './events/event-broadcaster.js';
 import { FlightBoardCache } from './flights/flight-board-cache.js';
+import { ProcessRateLimiter } from './http/rate-limit.js';
 
 export async function createContext(dependencies: ServerDependencies): Promise<ServerContext> {
   const notifications = new NotificationListener(
@@ -13,6 +14,7 @@ export async function createContext(dependencies: ServerDependencies): Promise<S
     notifications,
     flightBoardCache: new FlightBoardCache(dependencies, notifications),
     eventBroadcaster: new EventBroadcaster(dependencies, notifications),
+    processRateLimiter: new ProcessRateLimiter(),
   };
   await notifications.connect();
   return context;

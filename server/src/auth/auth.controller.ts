@@ -1,6 +1,6 @@
 import type { Request } from 'express';
 import type { ServerContext } from '../context.js';
-import { enforceRateLimit } from '../http/rate-limit.js';
+import { enforceRateLimit, getIpAddress, RATE_LIMITED } from '../http/rate-limit.js';
 import { defineMemberRoute, defineRoute } from '../http/route.js';
 import { AUTH_REQUESTS_PER_IP_ADDRESS } from './auth-rate-limits.js';
 import {
@@ -23,11 +23,10 @@ import {
 } from './auth.service.js';
 import { refreshSession, revokeSession } from './sessions.service.js';
 
-const RATE_LIMITED = { 429: 'Too many attempts. `Retry-After` gives the delay.' };
 const INVALID_CODE = { 400: 'The input is invalid, or the code is wrong, expired or used.' };
 
 function enforceIpAddressLimit(context: ServerContext, request: Request): Promise<void> {
-  return enforceRateLimit(context, AUTH_REQUESTS_PER_IP_ADDRESS, request.ip ?? 'unknown');
+  return enforceRateLimit(context, AUTH_REQUESTS_PER_IP_ADDRESS, getIpAddress(request));
 }
 
 export const authRoutes = [

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { createTestContext } from '../../test/test-context.js';
-import { enforceRateLimit } from './rate-limit.js';
+import { enforceRateLimit, ProcessRateLimiter } from './rate-limit.js';
 
 const limit = { name: 'example', maxRequestCount: 1, windowSeconds: 3600 };
 
@@ -22,5 +22,16 @@ describe('enforceRateLimit', () => {
     await enforceRateLimit(context, limit, 'sam@example.com');
 
     await expect(enforceRateLimit(context, limit, 'kim@example.com')).resolves.toBeUndefined();
+  });
+});
+
+describe('ProcessRateLimiter', () => {
+  it('counts each limit separately', async () => {
+    const limiter = new ProcessRateLimiter();
+    await limiter.enforce(limit, '192.0.2.1');
+
+    const otherRequest = limiter.enforce({ ...limit, name: 'other' }, '192.0.2.1');
+
+    await expect(otherRequest).resolves.toBeUndefined();
   });
 });

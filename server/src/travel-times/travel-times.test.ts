@@ -1,5 +1,7 @@
 import { describe, expect, it, vi } from 'vitest';
+import { exhaustRateLimit } from '../../test/exhaust-rate-limit.js';
 import { createTestContext } from '../../test/test-context.js';
+import { ESTIMATES_PER_IP_ADDRESS } from './travel-times.controller.js';
 
 // 17.4 km from the international terminal: 32 minutes with no traffic, 42 on a weekday morning.
 const REQUEST = {
@@ -99,5 +101,14 @@ describe('POST /travel-times', () => {
     const { status, body } = await requestTravelTime(null, { lat: -41.29, lng: 174.78 });
 
     expect({ status, code: body.code }).toEqual({ status: 422, code: 'start_too_far' });
+  });
+
+  it('answers 429 to an IP address that has reached its limit', async () => {
+    const { api, context } = await createTestContext();
+    await exhaustRateLimit(context, ESTIMATES_PER_IP_ADDRESS, '127.0.0.1');
+
+    const response = await api.post('/travel-times').send(REQUEST);
+
+    expect(response.body).toMatchObject({ status: 429, code: 'rate_limited' });
   });
 });
