@@ -35,7 +35,6 @@ const COSTS = {
   prefix: 0.4,
   correction: 1,
   unmatchedShortWord: 1,
-  unmatchedWord: 3,
   omittedFirstWord: 1,
   omittedWord: 0.2,
   neighbouringSuburb: 0.5,
@@ -48,6 +47,7 @@ const COSTS = {
 
 /** Below a correction's cost: a new house on the typed street outranks one on a similar street. */
 export const MISSING_NUMBER_COST = 0.9;
+export const UNMATCHED_WORD_COST = 3;
 export const MAX_COST_ABOVE_BEST = 2.5;
 
 /** People often name the next suburb, and a long street can be the boundary between two. */
@@ -94,7 +94,7 @@ function matchTerms(terms: SearchTerm[], area: AreaCandidate): TermMatch {
       usedIndexes.add(index);
     } else if (!OPTIONAL_WORD.test(term.word)) {
       unmatchedWords.push(term.word);
-      cost += term.word.length <= 2 ? COSTS.unmatchedShortWord : COSTS.unmatchedWord;
+      cost += term.word.length <= 2 ? COSTS.unmatchedShortWord : UNMATCHED_WORD_COST;
     }
   }
 

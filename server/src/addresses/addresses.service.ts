@@ -6,17 +6,19 @@ import {
   findSuburbs,
   type AddressRow,
 } from './address-lookup.js';
-import { parseAddressQuery } from './address-query.js';
+import { parseAddressQuery, type AddressQuery } from './address-query.js';
 import {
   calculateBuildingCost,
   MAX_COST_ABOVE_BEST,
   MISSING_NUMBER_COST,
   rankStreets,
   rankSuburbs,
+  UNMATCHED_WORD_COST,
   type RankedArea,
 } from './address-ranking.js';
 import type { AddressMatch } from './addresses.dto.js';
 import { formatHouseNumber, type HouseNumber } from './house-number.js';
+import { splitJoinedWords } from './joined-words.js';
 
 const MAX_MATCH_COUNT = 5;
 
@@ -24,11 +26,33 @@ interface RankedMatch extends AddressMatch {
   cost: number;
 }
 
-/** Returns the best matches for `query`: addresses, or else streets, or else suburbs. */
-export async function searchAddresses(executor: Executor, query: string): Promise<AddressMatch[]> {
-  const { houseNumber, words } = parseAddressQuery(query);
-  if (words.length === 0) return [];
+/** Returns the best matches for `text`: addresses, or else streets, or else suburbs. */
+export async function searchAddresses(executor: Executor, text: string): Promise<AddressMatch[]> {
+  const query = parseAddressQuery(text);
+  if (query.words.length === 0) return [];
 
+  const matches = await findMatches(executor, query);
+  const isAddressFound = matches[0]?.matchPrecision === 'address';
+  return matches
+    .filter(({ matchPrecision }) => !isAddressFound || matchPrecision === 'address')
+    .slice(0, MAX_MATCH_COUNT)
+    .map(({ label, lat, lng, matchPrecision }) => ({ label, lat, lng, matchPrecision }));
+}
+
+/** Matches `query` as typed. Without a close address, it tries splitting words like `greylynn`. */
+async function findMatches(executor: Executor, query: AddressQuery): Promise<RankedMatch[]> {
+  const { terms, areas, matches } = await matchQuery(executor, query);
+  const [bestMatch] = matches;
+  if (bestMatch?.matchPrecision === 'address' && bestMatch.cost < UNMATCHED_WORD_COST) {
+    return matches;
+  }
+
+  const words = await splitJoinedWords(executor, terms, areas);
+  if (words.length === query.words.length) return matches;
+  return (await matchQuery(executor, { ...query, words })).matches;
+}
+
+async function matchQuery(executor: Executor, { houseNumber, words }: AddressQuery) {
   const terms = await buildSearchTerms(executor, words);
   const [suburbs, streets] = await Promise.all([
     findSuburbs(executor, terms),
@@ -42,11 +66,7 @@ export async function searchAddresses(executor: Executor, query: string): Promis
   const suburbMatches = rankedSuburbs.map(suburb => toAreaMatch(suburb, 'suburb'));
 
   const matches = filterLowestCosts([...suburbMatches, ...streetMatches]);
-  const isAddressFound = matches[0]?.matchPrecision === 'address';
-  return matches
-    .filter(({ matchPrecision }) => !isAddressFound || matchPrecision === 'address')
-    .slice(0, MAX_MATCH_COUNT)
-    .map(({ label, lat, lng, matchPrecision }) => ({ label, lat, lng, matchPrecision }));
+  return { terms, areas: [...suburbs, ...streets], matches };
 }
 
 /** Returns the items within MAX_COST_ABOVE_BEST of the lowest cost, in ascending order. */

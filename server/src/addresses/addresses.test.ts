@@ -1,8 +1,10 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { seedAddresses } from '../../dev/seed/addresses.seed.js';
+import { exhaustRateLimit } from '../../test/exhaust-rate-limit.js';
 import { importAddresses } from '../../test/linz-csv.js';
 import { createTestContext } from '../../test/test-context.js';
+import { SEARCHES_PER_IP_ADDRESS } from './addresses.controller.js';
 
 const ADDRESSES = [
   ['12 Queen Street, Levin', -40.62, 175.28],
@@ -56,6 +58,8 @@ describe('POST /addresses/search', () => {
     ['a number inside a range', '24 st heliers bay rd st heliers', '20-30 St Heliers Bay Road'],
     ['a suffix', '7a kauri rd mt eden', '7A Kauri Road'],
     ['a name written as one word', '20 greenlane west', '20 Green Lane West'],
+    ['the street and its type run together', '118 ponsonbyrd', '118 Ponsonby Road'],
+    ['three words run together', '20 stheliersbay rd', '20-30 St Heliers Bay Road'],
     ['a named unit', 'Flat 2, 7 Kauri Road', '2/7 Kauri Road'],
     ['an unlisted unit', '9/7 Kauri Road', '7 Kauri Road'],
     ['a building that lists only units', '175 queen st', '175 Queen Street'],
@@ -91,6 +95,22 @@ describe('POST /addresses/search', () => {
     const { search } = await createSearchContext();
 
     expect((await search(query))[0]).toMatchObject({ label, matchPrecision });
+  });
+
+  it.each([
+    ['greylynn', 'Grey Lynn, Auckland'],
+    ['mteden', 'Mount Eden, Auckland'],
+    ['8 Unbuilt Lane, missionbay', 'Mission Bay, Auckland'],
+  ])('reads the run-together suburb in "%s"', async (query, expectedLabel) => {
+    const { search } = await createSearchContext();
+
+    expect((await search(query))[0].label).toBe(expectedLabel);
+  });
+
+  it('does not split a word into parts of two different names', async () => {
+    const { search } = await createSearchContext();
+
+    expect(await search('7 kaurimill rd')).toEqual([]);
   });
 
   it('does not read a street type as the start of a suburb', async () => {
@@ -129,6 +149,27 @@ describe('POST /addresses/search', () => {
     await api.post('/addresses/search').send({ query: '118 ponsonby rd' }).expect(500);
 
     expect(logLines.join('\n')).not.toMatch(/ponsonby/i);
+  });
+});
+
+describe('after an IP address has reached the search limit', () => {
+  async function searchFrom(ipAddress) {
+    const { api, context } = await createTestContext({ environment: { TRUST_PROXY: '1' } });
+    await exhaustRateLimit(context, SEARCHES_PER_IP_ADDRESS, '192.0.2.1');
+    return api.post('/addresses/search').set('X-Forwarded-For', ipAddress).send({ query: 'queen' });
+  }
+
+  it('its next search gets 429 with Retry-After', async () => {
+    const response = await searchFrom('192.0.2.1');
+
+    expect(response).toMatchObject({
+      status: 429,
+      headers: { 'retry-after': expect.stringMatching(/^\d+$/) },
+    });
+  });
+
+  it('another address behind the same proxy can search', async () => {
+    expect((await searchFrom('192.0.2.2')).status).toBe(200);
   });
 });
 
