@@ -37,6 +37,11 @@ export async function startServer(
 }
 
 async function closeHttpServer(httpServer: Server): Promise<void> {
+  // `close` leaves a busy keep-alive connection open. A proxy would keep sending requests on it,
+  // until the timeout aborted one.
+  httpServer.prependListener('request', (_request, response) => {
+    response.setHeader('Connection', 'close');
+  });
   const timeout = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
   await once(httpServer.close(), 'close');
   clearTimeout(timeout);
