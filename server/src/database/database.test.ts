@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { createTestContext } from '../../test/test-context.js';
 import { createLogger } from '../lib/logger.js';
-import { connectDatabase } from './database.js';
+import { connectDatabase, isDatabaseUnavailable } from './database.js';
 
 describe('connectDatabase', () => {
   it('names DATABASE_URL, the host and the cause when PostgreSQL is unreachable', async () => {
@@ -13,6 +13,12 @@ describe('connectDatabase', () => {
     await expect(connection).rejects.toThrow(
       'Cannot connect to PostgreSQL at 127.0.0.1:1 (DATABASE_URL): connect ECONNREFUSED 127.0.0.1:1',
     );
+  });
+});
+
+describe('isDatabaseUnavailable', () => {
+  it.each(['EHOSTUNREACH', 'ENETUNREACH'])('is true when the connection fails with %s', code => {
+    expect(isDatabaseUnavailable(Object.assign(new Error('connect failed'), { code }))).toBe(true);
   });
 });
 

@@ -57,7 +57,7 @@ export function createConnectionError(databaseUrl: string, cause: unknown): Erro
 
 // Socket errors, then SQLSTATE connection exceptions, shutdown states and too_many_connections.
 const UNAVAILABLE_CODE_PATTERN =
-  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|08...|57P0[123]|53300)$/;
+  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN|08...|57P0[123]|53300)$/;
 // These errors have no code, or one that other failures share.
 const UNAVAILABLE_MESSAGE_PATTERN =
   /^Connection terminated|^timeout exceeded when trying to connect|is not queryable$|not currently accepting connections$/;
