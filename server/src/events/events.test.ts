@@ -99,7 +99,7 @@ describe('GET /events', () => {
     await expect.poll(() => stream.heartbeat).toEqual([{}, {}]);
   });
 
-  it('forgets a client that disconnects', async () => {
+  it('removes the stream of a client that disconnects', async () => {
     const { baseUrl, context } = await createTestContext();
     const response = await requestStream(baseUrl);
 
@@ -108,7 +108,7 @@ describe('GET /events', () => {
     await expect.poll(() => context.eventBroadcaster.streamCount).toBe(0);
   });
 
-  it('drops a client that stops reading', async () => {
+  it('disconnects a client that stops reading', async () => {
     const { baseUrl, context } = await createTestContext();
     await insertFlight(context, { airlineName: 'A'.repeat(1_000_000) });
     await requestStream(baseUrl);

@@ -1,26 +1,12 @@
 import { once } from 'node:events';
 import { sql } from 'drizzle-orm';
-import pg from 'pg';
-import { describe, expect, it, onTestFinished } from 'vitest';
-import { replaceDatabaseName } from '../../dev/database-admin.js';
+import { describe, expect, it } from 'vitest';
 import { buildLiveRecord, createFeedTestContext } from '../../test/feed-fixtures.js';
 import { insertFlight } from '../../test/insert-flight.js';
 import { createTestContext } from '../../test/test-context.js';
+import { disconnectDatabase } from '../../test/test-database.js';
 
 const BOARD_PATH = '/flights?direction=departure';
-
-/** Closes the test database's connections and refuses new ones, as a stopped server does. */
-async function stopDatabase(databaseUrl) {
-  const databaseName = new URL(databaseUrl).pathname.slice(1);
-  const client = new pg.Client(replaceDatabaseName(databaseUrl, 'postgres'));
-  await client.connect();
-  onTestFinished(() => client.end());
-  await client.query(`alter database ${databaseName} allow_connections false`);
-  await client.query(
-    'select pg_terminate_backend(pid, 10000) from pg_stat_activity where datname = $1',
-    [databaseName],
-  );
-}
 
 describe('the board response', () => {
   it.each([
@@ -123,7 +109,7 @@ describe('FlightBoardCache', () => {
     await insertFlight(context);
     await api.get(BOARD_PATH);
 
-    await stopDatabase(context.config.DATABASE_URL);
+    await disconnectDatabase(context.config.DATABASE_URL);
     clock.advanceMinutes(10);
 
     expect((await api.get(BOARD_PATH)).body.flights).toMatchObject([{ flightIata: 'NZ101' }]);

@@ -86,13 +86,20 @@ describe('follows', () => {
 });
 
 describe('itineraries', () => {
-  it('returns a saved itinerary unchanged, and follows its flight', async () => {
+  it('returns a saved itinerary unchanged', async () => {
     const { client } = await setUpTrips();
     const itinerary = buildItinerary();
 
     await client.saveItinerary(itinerary).expect(204);
 
     expect(await client.listItineraries()).toEqual([itinerary]);
+  });
+
+  it('follows the flight of a saved itinerary', async () => {
+    const { client } = await setUpTrips();
+
+    await client.saveItinerary(buildItinerary()).expect(204);
+
     expect(await client.listFollows()).toMatchObject([{ flightId: FLIGHT_ID, notify: true }]);
   });
 

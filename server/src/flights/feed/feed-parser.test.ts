@@ -122,10 +122,14 @@ describe('parseScheduleRecords', () => {
     ]);
   });
 
-  it('converts codes to upper case and an empty gate to null', () => {
+  it('converts codes to upper case', () => {
     expect(parse(buildScheduleRecord())).toMatchObject([
-      { flightIata: 'NZ101', otherAirportIata: 'SYD', terminal: 'I', gate: null },
+      { flightIata: 'NZ101', otherAirportIata: 'SYD', terminal: 'I' },
     ]);
+  });
+
+  it('reads an empty gate as null', () => {
+    expect(parse(buildScheduleRecord({ gate: '' }))).toMatchObject([{ gate: null }]);
   });
 
   it('collapses codeshares into the operating flight', () => {

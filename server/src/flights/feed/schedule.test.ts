@@ -28,13 +28,16 @@ describe('refreshSchedule', () => {
     });
   });
 
-  it('continues after a refused date, and marks that date as unavailable', async () => {
+  it('continues after a refused date', async () => {
     const { getBoard } = await createContextWithSchedule({ '2027-01-14': [buildScheduleRecord()] });
 
-    expect(await getBoard({ date: TOMORROW })).toMatchObject({
-      isScheduleAvailable: false,
-      lastScheduleDate: '2027-01-14',
-    });
+    expect((await getBoard({ date: TOMORROW })).lastScheduleDate).toBe('2027-01-14');
+  });
+
+  it('marks a refused date as unavailable', async () => {
+    const { getBoard } = await createContextWithSchedule({ '2027-01-14': [buildScheduleRecord()] });
+
+    expect((await getBoard({ date: TOMORROW })).isScheduleAvailable).toBe(false);
   });
 
   it('keeps a date that the provider later refuses', async () => {
