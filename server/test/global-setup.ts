@@ -1,14 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import {
-  createDatabaseIfMissing,
-  dropDatabase,
-  replaceDatabaseName,
-} from '../dev/database-admin.js';
+import { dropDatabase, replaceDatabaseName } from '../dev/database-admin.js';
 import { DEFAULT_DATABASE_URL } from '../dev/dev-environment.js';
 import { loadEnvironment } from '../src/config.js';
-import { connectDatabase } from '../src/database/database.js';
-import { migrateDatabase } from '../src/database/migrate.js';
-import { createLogger } from '../src/lib/logger.js';
+import { createMigratedDatabase } from './create-migrated-database.js';
 
 /** Migrates one template database, which each test copies. */
 export default async function createTemplateDatabase(project) {
@@ -17,12 +11,7 @@ export default async function createTemplateDatabase(project) {
     loadEnvironment().DATABASE_URL ?? DEFAULT_DATABASE_URL,
     templateName,
   );
-  const logger = createLogger('warn');
-
-  await createDatabaseIfMissing(templateUrl);
-  const database = await connectDatabase(templateUrl, logger);
-  await migrateDatabase(database, logger);
-  await database.$client.end();
+  await createMigratedDatabase(templateUrl);
 
   project.provide('templateDatabase', { templateName, templateUrl });
   return () => dropDatabase(templateUrl);

@@ -11,7 +11,7 @@ export const POLL_INTERVAL_SECONDS = 2;
 
 /** One database, feed and SMTP server, for any number of processes of the release entry. */
 export async function createReleaseCluster(environment = {}) {
-  const { context } = await createTestContext({ clock: systemClock });
+  const { context } = await createTestContext({ clock: systemClock, environment });
   const databaseUrl = context.config.DATABASE_URL;
   const smtpInbox = await startSmtpInbox();
   const feed = await startFeedSimulator(systemClock);
