@@ -113,6 +113,16 @@ test('a voucher that staff redeem shows as redeemed in the app', async ({
   await expect(page.getByText('Redeemed', { exact: true }).last()).toBeInViewport();
 });
 
+test('a scan replaces a code that was not found', async ({ adminPage, server }) => {
+  // Chromium logs the page's 404 status as a console error.
+  adminPage.removeAllListeners('console');
+  await adminPage.goto(`${server.url}/admin/redeem?code=ABCD`);
+
+  await adminPage.keyboard.type('K7M2-9QXD-35CD');
+
+  await expect(adminPage.getByLabel('Voucher or benefit code')).toHaveValue('K7M2-9QXD-35CD');
+});
+
 test('the hours editor copies a split day to every day', async ({ adminPage }) => {
   await openNewOutletForm(adminPage);
   await adminPage.getByRole('button', { name: 'Add a period on Monday' }).click();

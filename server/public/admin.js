@@ -2,6 +2,7 @@
 // Progressive enhancement: every page and form also works without this script.
 
 const LIVE_REFRESH_INTERVAL_MS = 30_000;
+const LIVE_REFRESH_TIMEOUT_MS = 10_000;
 
 function selectAll(selector, root = document) {
   return [...root.querySelectorAll(selector)];
@@ -86,14 +87,20 @@ function ignoreRepeatedSubmission(event) {
   else event.submitter?.setAttribute('aria-busy', 'true');
 }
 
+/** Rejects on a redirect, which means that the session has ended. */
+async function fetchCurrentPage() {
+  const signal = AbortSignal.timeout(LIVE_REFRESH_TIMEOUT_MS);
+  const response = await fetch(window.location.pathname, { redirect: 'error', signal });
+  return new DOMParser().parseFromString(await response.text(), 'text/html');
+}
+
 async function refreshLiveRegions() {
   const regions = selectAll('[data-live]');
   if (regions.length === 0 || document.hidden) return;
 
-  const response = await fetch(window.location.pathname, { redirect: 'error' }).catch(() => null);
-  const page = response?.ok && new DOMParser().parseFromString(await response.text(), 'text/html');
+  const page = await fetchCurrentPage().catch(() => null);
   for (const region of regions) {
-    const currentRegion = page && page.getElementById(region.id);
+    const currentRegion = page?.getElementById(region.id);
     region.classList.toggle('is-outdated', !currentRegion);
     const isInUse = region.querySelector(':focus-visible, :popover-open, [aria-busy=true]');
     if (currentRegion && !isInUse) region.replaceWith(currentRegion);
@@ -105,6 +112,8 @@ selectAll('[data-guard-unsaved]').forEach(guardUnsavedChanges);
 selectAll('[data-wait-form]').forEach(enhanceWaitForm);
 selectAll('[data-submit-on-change]').forEach(submitOnChange);
 selectAll('[popover][data-open]').forEach(popover => popover.showPopover());
+// A scanner types into the input, so its next scan must replace a value that was not found.
+document.querySelector('#lookup')?.select();
 
 document.addEventListener('submit', ignoreRepeatedSubmission);
 // The back button can restore a page whose button still shows progress.

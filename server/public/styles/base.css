@@ -97,6 +97,7 @@ body {
     system-ui,
     sans-serif;
   overflow-wrap: break-word;
+  text-wrap: pretty;
   -webkit-tap-highlight-color: transparent;
 }
 

@@ -57,6 +57,11 @@
   color: var(--text-primary);
 }
 
+.hero .tone-neutral {
+  background: rgb(255 255 255 / 16%);
+  color: var(--on-hero);
+}
+
 .tone-info {
   background: var(--info-container);
   color: var(--info);
@@ -168,6 +173,7 @@
   max-width: min(100%, 26em);
   margin-bottom: 8px;
   color: var(--text-secondary);
+  text-wrap: balance;
 }
 
 .segments {
@@ -196,6 +202,7 @@
 
 .details > div {
   display: flex;
+  align-items: baseline;
   justify-content: space-between;
   gap: 16px;
   padding-block: 10px;

@@ -5,7 +5,8 @@
   min-width: 0;
 }
 
-.narrow {
+.narrow,
+.page:has(> .narrow) > .banner {
   width: 100%;
   max-width: 600px;
 }

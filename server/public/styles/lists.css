@@ -128,6 +128,12 @@ thead th {
   font-size: 0.84375rem;
 }
 
+@media (width < 900px) {
+  .audit-entry p > strong {
+    display: block;
+  }
+}
+
 @media (width >= 900px) {
   .list td:not(:first-child, .whole-line) {
     white-space: nowrap;

@@ -160,6 +160,7 @@
 
 @media (width < 900px) {
   .sidebar {
+    gap: 2px;
     inset: 12px;
     width: auto;
   }

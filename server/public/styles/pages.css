@@ -84,6 +84,10 @@
   border-radius: var(--radius-hero);
 }
 
+.card.screening-card + .screening-card {
+  scroll-margin-top: 52px;
+}
+
 .screening-card > form {
   padding: clamp(12px, 1.5vw, 20px);
 }

@@ -53,7 +53,7 @@ async function loadOfferFields(
     description: descriptionField,
     outletId: createOutletField(
       outlets.filter(({ id, archivedAt }) => !archivedAt || id === offer?.outletId),
-      'Leave blank for an airport-wide offer.',
+      'Choose None for an airport-wide offer.',
     ),
     validTo: createLastDayField(clock.now(), offer),
     minTier: createChoiceField(
@@ -85,7 +85,7 @@ const offerRoutes = createCollectionRoutes<OfferRow, OfferValues>({
     { title: 'Availability', fieldNames: ['outletId', 'validTo', 'minTier'] },
   ],
   archiving: { ...ARCHIVE_WORDING, consequence: 'Members stop seeing it in the app.' },
-  columnTitles: ['For', 'Last day'],
+  columnTitles: ['For', 'Valid'],
   async summarize(offers, { database, clock }) {
     const outlets = await listAllOutlets(database);
     return offers.map(offer => {
@@ -96,7 +96,7 @@ const offerRoutes = createCollectionRoutes<OfferRow, OfferValues>({
         subtitle: outlet?.name ?? 'Airport-wide',
         cells: [
           offer.minTier === 'Base' ? 'All members' : `From ${offer.minTier}`,
-          formatAirportDay(offer.validTo),
+          `Until ${formatAirportDay(offer.validTo)}`,
         ],
         tag: getOfferTag(offer, outlet, clock.now()),
       };

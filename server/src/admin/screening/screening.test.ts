@@ -64,6 +64,14 @@ describe('publishing a wait', () => {
     expect(getPageText(response)).toContain('Choose a wait, or type one.');
   });
 
+  it('says that an invalid wait was not published', async () => {
+    const { publishWait } = await createScreeningContext();
+
+    const response = await publishWait({ typedWaitMin: '2.5' }).expect(400);
+
+    expect(getPageText(response)).toContain('Not published. Enter a whole number from 0 to 240.');
+  });
+
   it('records the previous and the new wait', async () => {
     const { publishWait, listAuditEntries } = await createScreeningContext();
 
