@@ -1,4 +1,5 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { radii, sizes, spacing, tones, useIsLargeTextLayout, useTheme } from '../../theme';
 import { Icon, type IconName } from '../Icon';
@@ -26,6 +27,12 @@ export function Banner({ message, title, tone = 'warning', icon, action, style }
   const { colors } = useTheme();
   const isLargeText = useIsLargeTextLayout();
   const { foreground, background } = tones[tone];
+
+  // iOS has no live regions, and its alert role announces nothing.
+  useEffect(() => {
+    if (tone === 'error') AccessibilityInfo.announceForAccessibility(message);
+  }, [tone, message]);
+
   return (
     <View
       style={[
