@@ -2,7 +2,17 @@ import { useState } from 'react';
 
 import { getErrorMessage } from '../../api/apiError';
 import { usePreviewAccountDeletionQuery } from '../../api/generated';
-import { Button, ErrorState, Screen, ScreenHeader, SkeletonRows } from '../../components';
+import {
+  Banner,
+  Button,
+  ErrorState,
+  Overline,
+  Screen,
+  ScreenHeader,
+  SkeletonRows,
+} from '../../components';
+import { useNow } from '../../hooks/useNow';
+import { isDeviceZoneDifferent, MILLISECONDS_PER_HOUR } from '../../lib';
 import type { RootScreenProps } from '../../navigation/types';
 import { DeletionSheet } from './DeletionSheet';
 import { DeletionSummary } from './DeletionSummary';
@@ -10,6 +20,7 @@ import { useMemberOrLeave } from './useMemberOrLeave';
 
 export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccount'>) {
   const user = useMemberOrLeave();
+  const now = useNow(MILLISECONDS_PER_HOUR);
   const [isConfirming, setIsConfirming] = useState(false);
   const { data, error, isFetching, refetch } = usePreviewAccountDeletionQuery(undefined, {
     refetchOnMountOrArgChange: true,
@@ -17,10 +28,17 @@ export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccou
   });
   // A cached preview can omit a booking or voucher, so only a current one is shown.
   const preview = isFetching || error ? undefined : data;
+  const hasFailed = Boolean(error) && !isFetching;
 
   return (
     <Screen
-      header={<ScreenHeader title="Delete account" onBack={() => navigation.goBack()} />}
+      header={
+        <ScreenHeader
+          title="Delete account"
+          subtitle={isDeviceZoneDifferent(now) ? 'Auckland time' : undefined}
+          onBack={() => navigation.goBack()}
+        />
+      }
       footer={
         preview && (
           <Button
@@ -30,8 +48,16 @@ export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccou
           />
         )
       }>
-      {isFetching && <SkeletonRows label="Checking your bookings and rewards" rowCount={4} />}
-      {error && !isFetching && (
+      {!hasFailed && (
+        <Banner message="Deleting your account is permanent. Check what happens first." />
+      )}
+      {isFetching && (
+        <>
+          <Overline>checking your account</Overline>
+          <SkeletonRows label="Checking your bookings and rewards" rowCount={4} />
+        </>
+      )}
+      {hasFailed && (
         <ErrorState
           title="We couldn’t check your account"
           message={getErrorMessage(error)}

@@ -1,5 +1,5 @@
 import type { AccountDeletionPreview, User } from '../../api/generated';
-import { Banner, ListCard, ListRow, Overline, Text } from '../../components';
+import { ListCard, ListRow, Overline, Text } from '../../components';
 import { formatCount, formatDateTime, formatMoney, joinDetails } from '../../lib';
 
 interface DeletionSummaryProps {
@@ -11,8 +11,6 @@ export function DeletionSummary({ preview, user }: DeletionSummaryProps) {
   const { refundedBookings, parkedBookings } = preview;
   return (
     <>
-      <Banner message="Deleting your account is permanent. Check what happens first." />
-
       {refundedBookings.length > 0 && (
         <>
           <Overline>cancelled and refunded</Overline>

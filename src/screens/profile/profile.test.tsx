@@ -169,6 +169,16 @@ describe('DeleteAccountScreen', () => {
     expect(screen.getByText('1 unspent voucher')).toBeOnTheScreen();
   });
 
+  it('says that its times are Auckland’s on a phone in another zone', async () => {
+    const { user } = await openMemberProfile();
+    const getTimezoneOffset = jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(480);
+
+    await pressButton(user, /Delete account/);
+
+    expect(await screen.findByText('Auckland time')).toBeOnTheScreen();
+    getTimezoneOffset.mockRestore();
+  });
+
   it('offers no deletion while the preview is unavailable', async () => {
     const { http, user } = await openMemberProfile();
     http.on('GET /me/deletion-preview', NETWORK_ERROR);
