@@ -60,6 +60,7 @@ export function SegmentedControl<Value>({
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
+              option.label.includes(' ') && styles.multiwordSegment,
               isLargeText && styles.largeSegment,
               isSelected && styles.selected,
             ]}>
@@ -85,16 +86,18 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   stackedTrack: { flexDirection: 'column' },
   segment: {
     flexGrow: 1,
-    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.xs + spacing.xxs,
+    gap: spacing.xs,
     minWidth: sizes.control,
     minHeight: sizes.touchTarget - 2 * spacing.xs,
+    paddingVertical: spacing.xs,
     paddingHorizontal: spacing.sm,
     borderRadius: radii.card - spacing.xs,
   },
+  // Shrinking a one-word label would break the word.
+  multiwordSegment: { flexShrink: 1 },
   largeSegment: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md },
   selected: { backgroundColor: colors.surface, boxShadow: shadows.card },
   label: { flexShrink: 1 },

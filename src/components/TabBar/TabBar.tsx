@@ -1,7 +1,14 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { View } from 'react-native';
 
-import { createThemedStyles, radii, sizes, spacing, useIsCompactLayout } from '../../theme';
+import {
+  createThemedStyles,
+  radii,
+  sizes,
+  spacing,
+  useIsCompactLayout,
+  useIsLargeTextLayout,
+} from '../../theme';
 import { Icon, type IconName } from '../Icon';
 import { useBottomInset } from '../Screen';
 import { Text } from '../Text';
@@ -9,7 +16,8 @@ import { Touchable } from '../Touchable';
 import { TabBarFade } from './TabBarFade';
 
 // Five 44-point targets and one label must fit in 320 points.
-const MAXIMUM_LABEL_FONT_SCALE = 1.2;
+const MAXIMUM_FONT_SCALE_WITH_ICON = 1.1;
+const MAXIMUM_FONT_SCALE_WITHOUT_ICON = 1.5;
 
 interface TabBarProps extends BottomTabBarProps {
   /** The icon of each route, by route name. The route name is also its label. */
@@ -20,6 +28,10 @@ export function TabBar({ state, navigation, icons }: TabBarProps) {
   const styles = useStyles();
   const bottomInset = useBottomInset();
   const margin = useIsCompactLayout() ? spacing.md : spacing.xl;
+  const isLargeText = useIsLargeTextLayout();
+  const maximumFontScale = isLargeText
+    ? MAXIMUM_FONT_SCALE_WITHOUT_ICON
+    : MAXIMUM_FONT_SCALE_WITH_ICON;
 
   return (
     <>
@@ -51,13 +63,13 @@ export function TabBar({ state, navigation, icons }: TabBarProps) {
               aria-selected={isSelected}
               onPress={selectTab}
               style={[styles.tab, isSelected && styles.selectedTab]}>
-              {icon && <Icon name={icon} color={color} />}
+              {icon && !(isSelected && isLargeText) && <Icon name={icon} color={color} />}
               {isSelected && (
                 <Text
                   variant="labelSmall"
                   color={color}
                   numberOfLines={1}
-                  maxFontSizeMultiplier={MAXIMUM_LABEL_FONT_SCALE}
+                  maxFontSizeMultiplier={maximumFontScale}
                   style={styles.label}>
                   {route.name}
                 </Text>
