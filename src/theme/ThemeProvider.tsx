@@ -25,7 +25,7 @@ export function ThemeProvider({
   );
 }
 
-/** Gives `children` the colours for a hero card's dark ground. */
+/** Gives `children` the colours for a hero card's dark background. */
 export function HeroThemeProvider({ children }: PropsWithChildren) {
   const { scheme } = useTheme();
   return <ThemeContext value={heroThemes[scheme]}>{children}</ThemeContext>;

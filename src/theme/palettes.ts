@@ -25,7 +25,7 @@ const lightPalette = {
   heroAccent: '#6FE3B4',
   shimmerHighlight: '#F5F8F6',
   scrim: '#000000',
-  /** Scanners need dark modules on a light ground, so both themes share these two. */
+  /** Scanners need dark modules on a light background, so both themes share these two. */
   qrModule: '#15201B',
   qrBackground: '#FFFFFF',
 };

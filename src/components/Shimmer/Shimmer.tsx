@@ -6,10 +6,10 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { radii, useTheme } from '../../theme';
 
-const SWEEP_DURATION_MS = 1400;
-const FULL_WIDTH_SWEEP_DISTANCE = 400;
+const CYCLE_DURATION_MS = 1400;
+const FULL_WIDTH_TRANSLATION = 400;
 
-/** The gradient that the placeholder sweeps. Its `LinearGradient` prop accepts only a class. */
+/** The placeholder's moving gradient. Its `LinearGradient` prop accepts only a class. */
 class ShimmerGradient extends PureComponent<{ colors: string[]; style: StyleProp<ViewStyle> }> {
   override render() {
     const { colors, style } = this.props;
@@ -44,9 +44,9 @@ export function Shimmer({ width, height = 14, radius = radii.pill }: ShimmerProp
   return (
     <ShimmerPlaceholder
       LinearGradient={ShimmerGradient}
-      width={width ?? FULL_WIDTH_SWEEP_DISTANCE}
+      width={width ?? FULL_WIDTH_TRANSLATION}
       height={height}
-      duration={SWEEP_DURATION_MS}
+      duration={CYCLE_DURATION_MS}
       isInteraction={false}
       stopAutoRun={isMotionReduced}
       shimmerColors={[colors.surfaceMuted, colors.shimmerHighlight, colors.surfaceMuted]}

@@ -4,7 +4,7 @@ import type { Booking } from '../../api/generated';
 import { selectIsForeground } from '../device/deviceSelectors';
 import { appForegrounded, appStarted, connectionRestored } from '../device/deviceSlice';
 import { selectFlightById } from '../flights/flightsSelectors';
-import { signedIn } from '../session/sessionSlice';
+import { signedIn } from '../session/sessionActions';
 import { followFlight } from '../trips/tripsThunks';
 import type { AppStartListening, RootState } from '../types';
 import { selectBookingById, selectBookings } from './parkingSelectors';

@@ -44,6 +44,5 @@ const sessionSlice = createSlice({
   },
 });
 
-export { signedIn, signedOut };
 export const { revocationNoticeDismissed } = sessionSlice.actions;
 export const createSessionReducer = persistSlice(sessionSlice, { version: 1 });
