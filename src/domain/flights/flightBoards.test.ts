@@ -1,7 +1,13 @@
 import fc from 'fast-check';
 
 import { buildFlight } from '../../../test/builders/flight';
-import { getBoardStartMs, listAlternativeBoards, listBoardDates, splitBoard } from './flightBoards';
+import {
+  getBoardStartMs,
+  listAlternativeBoards,
+  listBoardDates,
+  searchBoard,
+  splitBoard,
+} from './flightBoards';
 
 const NOW = '2027-01-12T09:41:00+13:00';
 const START_MS = getBoardStartMs('departure', NOW);
@@ -49,6 +55,37 @@ describe('splitBoard', () => {
       }),
       { seed: 2027 },
     );
+  });
+});
+
+describe('searchBoard', () => {
+  /** Searches flights to Sydney numbered NZ1, NZ2 and so on, one for each of `hours`. */
+  function searchNumbers(hours, query) {
+    const flights = hours.map((hour, index) =>
+      buildFlight({ flightIata: `NZ${index + 1}`, scheduled: `2027-01-12T${hour}:00:00+13:00` }),
+    );
+    return searchBoard(flights, query, START_MS).listedFlights.map(flight => flight.flightIata);
+  }
+
+  it('starts seven matches at the next flight', () => {
+    expect(searchNumbers(['04', '05', '06', '07', '08', '10', '11'], 'sydney')).toEqual([
+      'NZ6',
+      'NZ7',
+    ]);
+  });
+
+  it('hides none of six matches', () => {
+    expect(searchNumbers(['05', '06', '07', '08', '10', '11'], 'sydney')).toHaveLength(6);
+  });
+
+  it('hides no match when all are earlier', () => {
+    expect(searchNumbers(['02', '03', '04', '05', '06', '07', '08'], 'sydney')).toHaveLength(7);
+  });
+
+  it('keeps an earlier flight that is searched by number', () => {
+    const hours = ['06', ...Array(18).fill('12')];
+
+    expect(searchNumbers(hours, 'nz1')[0]).toBe('NZ1');
   });
 });
 

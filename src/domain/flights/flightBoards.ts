@@ -7,12 +7,16 @@ import {
   type DateKey,
   type Instant,
 } from '../../lib';
+import { searchFlights } from './flightSearch';
 import { getDisplayedTime } from './flightStatus';
 
 /** How long a flight stays in view after it moves. Greeters still wait for a landed flight. */
 const RECENT_MINUTES = { departure: 15, arrival: 45 };
 
 const EARLIER_STEP_MS = 2 * MILLISECONDS_PER_HOUR;
+
+/** A search with at most this many matches fits on one screen. */
+const SHORT_RESULT_COUNT = 6;
 
 export interface BoardQuery {
   direction: FlightDirection;
@@ -43,6 +47,19 @@ export function splitBoard(flights: Flight[], startMs: number) {
   const earlierStartMs =
     earlierTimes.length > 0 ? Math.max(...earlierTimes) - EARLIER_STEP_MS : null;
   return { listedFlights, earlierStartMs };
+}
+
+/**
+ * Splits the matches for `query` as `splitBoard` does, so that a busy route opens at its next flight.
+ * Hides no match if `query` holds a flight number, the matches are few, or all are before `startMs`.
+ */
+export function searchBoard(flights: Flight[], query: string, startMs: number) {
+  const matches = searchFlights(flights, query);
+  const wholeResult = { listedFlights: matches, earlierStartMs: null };
+  if (/\d/.test(query) || matches.length <= SHORT_RESULT_COUNT) return wholeResult;
+
+  const split = splitBoard(matches, startMs);
+  return split.listedFlights.length > 0 ? split : wholeResult;
 }
 
 /** Returns the boards on which a flight missing from `query`'s board most likely is. */

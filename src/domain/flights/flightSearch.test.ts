@@ -30,6 +30,7 @@ describe('searchFlights', () => {
     ['an airline', 'qan', ['QF140', 'QF152']],
     ['an airline and a city together', 'qantas sydney', ['QF140']],
     ['nothing for an unknown city', 'Paris', []],
+    ['nothing for a city in another script', '上海', []],
   ])('finds %s', (_name, query, expected) => {
     expect(searchNumbers(query)).toEqual(expected);
   });

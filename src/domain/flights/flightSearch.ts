@@ -29,6 +29,9 @@ function hasTermWithPrefix(terms: string[], prefix: string): boolean {
  * An exact flight number sorts first; the order is otherwise unchanged.
  */
 export function searchFlights(flights: Flight[], query: string): Flight[] {
+  // Terms are in Latin script, and a query in another would normalise to a prefix of them all.
+  if (!/[a-z0-9]/.test(foldText(query))) return [];
+
   const phrase = normalizeQuery(query);
   const phraseMatches = flights.filter(flight => hasTermWithPrefix(flight.searchTerms, phrase));
   if (phraseMatches.length === 0) {
@@ -64,7 +67,7 @@ export function findMatchedCodeshares(flights: Flight[], query: string): Record<
     /\d|../.test(prefix),
   );
   const codesharesById: Record<string, string> = {};
-  for (const flight of flights) {
+  for (const flight of flights.filter(({ codeshareIatas }) => codeshareIatas.length > 0)) {
     const matchedNumber = findMatchedNumber(flight, prefixes);
     if (matchedNumber !== null && matchedNumber !== flight.flightIata) {
       codesharesById[flight.id] = matchedNumber;

@@ -5,7 +5,7 @@ import type { Flight } from '../../../api/generated';
 import {
   findMatchedCodeshares,
   getBoardStartMs,
-  searchFlights,
+  searchBoard,
   splitBoard,
   type BoardQuery,
 } from '../../../domain/flights';
@@ -22,7 +22,7 @@ export interface BoardListing {
   flights: Flight[];
   /** By flight id, the codeshare number that the search matched. */
   matchedCodeshares: Record<string, string>;
-  /** Null while searching, and when no earlier flight is hidden. */
+  /** Null when no earlier flight is hidden. */
   onShowEarlier: (() => void) | null;
 }
 
@@ -52,23 +52,21 @@ function useBoardStart(boardQuery: BoardQuery) {
 }
 
 /**
- * Lists the matches for `searchText`, or without one the flights from the time at which the board
- * was opened. `boardQuery` must keep its identity until the user selects another board.
+ * Lists the flights that match `searchText`, from the time at which the board was opened.
+ * `boardQuery` must keep its identity until the user selects another board.
  */
 export function useListedFlights(boardQuery: BoardQuery, searchText: string): BoardListing {
   const boardFlights = useAppSelector(state => selectBoardFlights(state, boardQuery));
   const { startMs, setStartMs } = useBoardStart(boardQuery);
 
-  const { flights, earlierStartMs, matchedCodeshares } = useMemo(() => {
-    if (searchText === '') {
-      const { listedFlights, ...split } = splitBoard(boardFlights, startMs);
-      return { ...split, flights: listedFlights, matchedCodeshares: {} };
-    }
-    const matches = searchFlights(boardFlights, searchText);
+  const { listedFlights, earlierStartMs, matchedCodeshares } = useMemo(() => {
+    const listing =
+      searchText === ''
+        ? splitBoard(boardFlights, startMs)
+        : searchBoard(boardFlights, searchText, startMs);
     return {
-      flights: matches,
-      earlierStartMs: null,
-      matchedCodeshares: findMatchedCodeshares(matches, searchText),
+      ...listing,
+      matchedCodeshares: findMatchedCodeshares(listing.listedFlights, searchText),
     };
   }, [boardFlights, searchText, startMs]);
 
@@ -77,7 +75,7 @@ export function useListedFlights(boardQuery: BoardQuery, searchText: string): Bo
   }, [earlierStartMs, setStartMs]);
 
   return {
-    flights: useStableValue(flights),
+    flights: useStableValue(listedFlights),
     matchedCodeshares: useStableValue(matchedCodeshares),
     onShowEarlier: earlierStartMs === null ? null : showEarlier,
   };
