@@ -1,7 +1,7 @@
 import { memo, useState } from 'react';
 import { View } from 'react-native';
 
-import { createThemedStyles, radii, spacing } from '../../theme';
+import { createThemedStyles, radii, spacing, useIsLargeTextLayout } from '../../theme';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { TextField, type TextFieldProps } from '../Input';
@@ -31,12 +31,14 @@ const ClearButton = memo(function ClearButton({
 
 export const SearchField = memo(function SearchField({
   label,
+  placeholder,
   value,
   onChangeText,
   onFocusChange,
   ...props
 }: SearchFieldProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeTextLayout();
   const [isFocused, setIsFocused] = useState(false);
 
   function changeFocus(hasFocus: boolean) {
@@ -55,13 +57,17 @@ export const SearchField = memo(function SearchField({
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={MAXIMUM_QUERY_LENGTH}
+        placeholder={isLargeText ? 'Search' : placeholder}
         value={value}
         onChangeText={onChangeText}
         onFocus={() => changeFocus(true)}
         onBlur={() => changeFocus(false)}
         {...props}
       />
-      {value !== '' && <ClearButton onChangeText={onChangeText} />}
+      {/* Hidden, not unmounted: mounting its animation would slow the first keystroke. */}
+      <View style={value === '' && styles.hidden}>
+        <ClearButton onChangeText={onChangeText} />
+      </View>
     </View>
   );
 });
@@ -80,5 +86,6 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     backgroundColor: colors.surface,
     boxShadow: shadows.card,
   },
+  hidden: { display: 'none' },
   focused: { borderColor: colors.primary },
 }));

@@ -6,6 +6,9 @@ import { timings, useTheme } from '../../theme';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
+/** A touch that becomes a scroll within this time shows no press feedback. */
+const PRESS_DELAY_MS = 60;
+
 export interface TouchableProps extends Omit<
   PressableProps,
   'style' | 'children' | 'onPressIn' | 'onPressOut'
@@ -43,9 +46,6 @@ function HighlightPressable({ style, ...props }: Omit<TouchableProps, 'feedback'
 }
 
 export function Touchable({ feedback = 'scale', role = 'button', ...props }: TouchableProps) {
-  return feedback === 'scale' ? (
-    <ScalePressable role={role} {...props} />
-  ) : (
-    <HighlightPressable role={role} {...props} />
-  );
+  const FeedbackPressable = feedback === 'scale' ? ScalePressable : HighlightPressable;
+  return <FeedbackPressable role={role} unstable_pressDelay={PRESS_DELAY_MS} {...props} />;
 }
