@@ -12,6 +12,9 @@ test('flight board', async ({ app, page, server, captureScreen }) => {
   await expect(page.getByRole('button', { name: 'Earlier flights' })).toBeVisible();
   await captureScreen('flights-departures');
 
+  await searchField.fill('Wellington');
+  await captureScreen('flights-search');
+
   await searchField.fill('sq 4281');
   await expect(page.getByText('Also sold as SQ4281')).toBeVisible();
   await captureScreen('flights-codeshare');
@@ -56,6 +59,24 @@ test('flight board without data', async ({ app, page, captureScreen }) => {
   await page.unrouteAll({ behavior: 'ignoreErrors' });
 });
 
+test('stale flights before the first response', async ({ app, page, captureScreen }) => {
+  const row = page.getByRole('button', { name: /^NZ101 to Sydney/ });
+  await app.open();
+  await app.openTab('Flights');
+  await page.getByRole('searchbox', { name: 'Search flights' }).fill('NZ101');
+  await expect(row).toBeVisible();
+  await app.setForeground(false);
+  await page.route('**/flights**', () => {});
+  await app.setTime('2027-01-12T09:55:00+13:00');
+
+  await app.setForeground(true);
+  await expect(page.getByText(/^last updated 09:4\d$/)).toBeVisible();
+  await captureScreen('flights-updating');
+
+  await row.click();
+  await captureScreen('flight-detail-updating');
+});
+
 test('flight detail', async ({ app, page, server, captureScreen }) => {
   await app.open({ link: `godwit://flight/${NZ101_ID}` });
   await expect(page.getByRole('button', { name: 'Plan journey' })).toBeVisible();
@@ -69,6 +90,7 @@ test('flight detail', async ({ app, page, server, captureScreen }) => {
 
   await server.api.patch(`/dev/flights/${NZ101_ID}`, { status: 'cancelled' });
   await expect(page.getByRole('button', { name: 'Find another flight' })).toBeVisible();
+  await expect(page.getByTestId('notification-banner')).toBeHidden();
   await captureScreen('flight-detail-cancelled');
 
   await server.api.patch(`/dev/flights/${FJ413_ID}`, { delayMinutes: 90 });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildFlightDetail } from '../../../test/builders/flight';
+import { buildFlight, buildFlightDetail, buildFlightsState } from '../../../test/builders/flight';
 import { buildItinerary } from '../../../test/builders/journey';
 import { createTestServices } from '../../../test/createTestServices';
 import { buildProblem } from '../../../test/FakeHttpServer';
@@ -93,6 +93,22 @@ it('ends the status history with the original schedule', async () => {
   await renderDetail({ statusHistory: [GATE_CHANGE] });
 
   expect(screen.getByText('Scheduled for 14:00')).toBeVisible();
+});
+
+it('gives the age of a stale cached flight while its refresh is pending', async () => {
+  const services = createTestServices();
+  services.clock.set('2027-01-12T09:51:00+13:00');
+  services.http.on(`GET /flights/${FLIGHT_ID}`, () => new Promise(() => {}));
+
+  await renderApp({
+    services,
+    preloadedState: { flights: buildFlightsState([buildFlight()]) },
+    route: 'FlightDetail',
+    params: { flightId: FLIGHT_ID },
+  });
+
+  // The tag, and the line that ends the screen.
+  expect(await screen.findAllByText('Last updated 09:41')).toHaveLength(2);
 });
 
 it('shares the flight through the system sheet', async () => {

@@ -17,7 +17,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { radii } from '../../theme';
 import { FlightDetail } from './detail/FlightDetail';
 import { selectSettledError, useFailureMessage } from './useFailureMessage';
-import { useLiveRefresh } from './useLiveRefresh';
+import { useFlightRefresh } from './useFlightRefresh';
 
 const HERO_PLACEHOLDER_HEIGHT = 232;
 
@@ -35,7 +35,7 @@ export function FlightDetailScreen({ navigation, route }: RootScreenProps<'Fligh
     { selectFromResult: selectSettledError },
   );
   const failureMessage = useFailureMessage(error);
-  const refresh = useLiveRefresh(
+  const { refresh, isUpdating } = useFlightRefresh(
     useCallback(() => dispatch(refreshFlight(flightId)), [dispatch, flightId]),
   );
   const goBack = () => navigation.goBack();
@@ -45,6 +45,7 @@ export function FlightDetailScreen({ navigation, route }: RootScreenProps<'Fligh
       <FlightDetail
         flight={flight}
         hasFailed={failureMessage !== null}
+        isUpdating={isUpdating}
         onBack={goBack}
         onRefresh={refresh}
       />

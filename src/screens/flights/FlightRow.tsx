@@ -11,13 +11,13 @@ import {
 } from '../../domain/flights';
 import { useNow } from '../../hooks/useNow';
 import { formatDayPrefix, formatTime, MILLISECONDS_PER_HOUR, type Instant } from '../../lib';
-import { spacing, useIsCompactLayout } from '../../theme';
+import { spacing, useIsCompactLayout, useIsLargeTextLayout } from '../../theme';
 
 interface FlightRowProps {
   flight: Flight;
   /** A time on another Auckland date than this one shows its day. */
   referenceTime: Instant;
-  onPress: (flightId: string) => void;
+  onPress: (flightId: string, matchedCodeshare?: string) => void;
   /** Prefixes the city with "To" or "From", for a list that mixes directions. */
   hasDirection?: boolean;
   isFollowed?: boolean;
@@ -25,12 +25,16 @@ interface FlightRowProps {
   matchedCodeshare?: string;
 }
 
-function FlightTimes({ flight, referenceTime }: Pick<FlightRowProps, 'flight' | 'referenceTime'>) {
+interface FlightTimesProps extends Pick<FlightRowProps, 'flight' | 'referenceTime'> {
+  isInline: boolean;
+}
+
+function FlightTimes({ flight, referenceTime, isInline }: FlightTimesProps) {
   const { time, isChanged, isLate } = getDisplayedTime(flight);
   const day = formatDayPrefix(time, referenceTime);
   const color = isLate ? 'warning' : undefined;
   return (
-    <View>
+    <View style={isInline && styles.inlineTimes}>
       {isChanged && (
         <Text variant="metadata" style={styles.supersededTime}>
           {formatTime(flight.scheduled)}
@@ -57,6 +61,7 @@ export const FlightRow = memo(function FlightRow({
   matchedCodeshare,
 }: FlightRowProps) {
   const isCompact = useIsCompactLayout();
+  const isLargeText = useIsLargeTextLayout();
   const now = useNow(MILLISECONDS_PER_HOUR);
   const { label, tone } = getFlightStatusDisplay(flight, now);
   const directionPrefix = flight.direction === 'departure' ? 'To ' : 'From ';
@@ -73,11 +78,11 @@ export const FlightRow = memo(function FlightRow({
     <Touchable
       feedback="highlight"
       aria-label={accessibleName}
-      onPress={() => onPress(flight.id)}
-      style={styles.row}>
-      <FlightTimes flight={flight} referenceTime={referenceTime} />
-      <View style={[styles.body, isCompact && styles.compactBody]}>
-        <View style={!isCompact && styles.route}>
+      onPress={() => onPress(flight.id, matchedCodeshare)}
+      style={[styles.row, isLargeText && styles.stackedRow]}>
+      <FlightTimes flight={flight} referenceTime={referenceTime} isInline={isLargeText} />
+      <View style={[isCompact ? styles.compactBody : styles.body, !isLargeText && styles.fill]}>
+        <View style={!isCompact && styles.fill}>
           <Text variant="label" numberOfLines={2}>
             {hasDirection && directionPrefix}
             {flight.otherAirportCity}
@@ -116,10 +121,17 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     paddingHorizontal: spacing.lg,
   },
+  stackedRow: { flexDirection: 'column', alignItems: 'stretch', gap: spacing.xxs },
+  inlineTimes: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
   supersededTime: { textDecorationLine: 'line-through' },
-  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  compactBody: { flexDirection: 'column', alignItems: 'stretch' },
-  route: { flex: 1 },
+  body: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  compactBody: { gap: spacing.xs },
+  fill: { flex: 1 },
   status: { alignItems: 'flex-end', gap: spacing.xxs },
   compactStatus: {
     flexDirection: 'row',

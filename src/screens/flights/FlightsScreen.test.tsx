@@ -5,6 +5,7 @@ import { createTestServices } from '../../../test/createTestServices';
 import { NETWORK_ERROR } from '../../../test/FakeHttpServer';
 import { renderApp } from '../../../test/renderApp';
 import { describeLocation } from '../../domain/flights/flightText';
+import { selectCodeshare } from '../../store/trips/tripsSelectors';
 
 // Each render of a row calls describeLocation once, so its calls count the renders.
 jest.mock('../../domain/flights/flightText', () => {
@@ -134,6 +135,38 @@ describe('the board', () => {
   });
 });
 
+describe('stale cached flights', () => {
+  async function returnAfterTenMinutes(prepareServices) {
+    const { services } = await renderFlights();
+    await act(async () => services.appState.isInForeground.set(false));
+    services.clock.set('2027-01-12T09:51:00+13:00');
+    await advanceTime(1000);
+    prepareServices(services);
+    await act(async () => services.appState.isInForeground.set(true));
+    await advanceTime(100);
+  }
+
+  const stallBoards = ({ http }) => http.on('GET /flights', () => new Promise(() => {}));
+
+  it('show their age in the header while the refresh is pending', async () => {
+    await returnAfterTenMinutes(stallBoards);
+
+    expect(screen.getByText('last updated 09:41')).toBeVisible();
+  });
+
+  it('show no banner while the refresh is pending', async () => {
+    await returnAfterTenMinutes(stallBoards);
+
+    expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  });
+
+  it('show the banner once the refresh fails', async () => {
+    await returnAfterTenMinutes(({ http }) => http.on('GET /flights', NETWORK_ERROR));
+
+    expect(screen.getByText('Times may have changed. Last updated 09:41')).toBeVisible();
+  });
+});
+
 describe('search', () => {
   it('includes earlier flights, offline', async () => {
     const { services, user } = await renderFlights();
@@ -150,6 +183,15 @@ describe('search', () => {
     await search(user, 'sq 4281');
 
     expect(screen.getByText('Also sold as SQ4281')).toBeVisible();
+  });
+
+  it('remembers the codeshare number of an opened match', async () => {
+    const { store, user } = await renderFlights();
+    await search(user, 'sq 4281');
+
+    await press(user, 'button', /^NZ101 to Sydney/);
+
+    expect(selectCodeshare(store.getState(), 'NZ101-2027-01-12-departure')).toBe('SQ4281');
   });
 
   it('re-renders no row for a keystroke that keeps the result', async () => {

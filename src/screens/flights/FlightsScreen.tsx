@@ -14,7 +14,7 @@ import { BoardHeader } from './board/BoardHeader';
 import { DIRECTIONS } from './board/boardText';
 import { SearchableBoard } from './board/SearchableBoard';
 import { StaleFlightsBanner } from './StaleFlightsBanner';
-import { useLiveRefresh } from './useLiveRefresh';
+import { useFlightRefresh } from './useFlightRefresh';
 
 const DIRECTION_SEGMENTS: Segment<FlightDirection>[] = [
   { value: 'departure', ...DIRECTIONS.departure },
@@ -34,7 +34,7 @@ export function FlightsScreen() {
     state => selectBoard(state, boardQuery)?.feedUpdatedAt ?? null,
   );
 
-  const refresh = useLiveRefresh(
+  const { refresh, isUpdating } = useFlightRefresh(
     useCallback(async () => {
       const result = await dispatch(refreshBoard(boardQuery));
       // The other boards serve search suggestions, and offline use.
@@ -44,7 +44,9 @@ export function FlightsScreen() {
   );
 
   return (
-    <Screen isScrollable={false} header={<BoardHeader feedUpdatedAt={feedUpdatedAt} />}>
+    <Screen
+      isScrollable={false}
+      header={<BoardHeader feedUpdatedAt={feedUpdatedAt} isUpdating={isUpdating} />}>
       <SegmentedControl
         label="Departures or arrivals"
         options={DIRECTION_SEGMENTS}
@@ -53,7 +55,9 @@ export function FlightsScreen() {
         style={styles.directions}
       />
       <SearchableBoard
-        banner={<StaleFlightsBanner feedUpdatedAt={feedUpdatedAt} onRetry={refresh} />}
+        banner={
+          !isUpdating && <StaleFlightsBanner feedUpdatedAt={feedUpdatedAt} onRetry={refresh} />
+        }
         boardQuery={boardQuery}
         today={today}
         onSelectBoard={setSelection}

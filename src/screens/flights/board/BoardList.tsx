@@ -6,8 +6,9 @@ import type { Flight } from '../../../api/generated';
 import { Button, ListCardItem, useBottomClearance, useRefreshControl } from '../../../components';
 import type { BoardQuery } from '../../../domain/flights';
 import { addDaysToDateKey, getStartOfDate, type DateKey } from '../../../lib';
-import { useAppSelector } from '../../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectFollows } from '../../../store/trips/tripsSelectors';
+import { codeshareChosen } from '../../../store/trips/tripsSlice';
 import { spacing } from '../../../theme';
 import { FlightRow } from '../FlightRow';
 import { BoardListHeader } from './BoardListHeader';
@@ -64,12 +65,16 @@ export const BoardList = memo(function BoardList({
   onRefresh,
 }: BoardListProps) {
   const navigation = useNavigation();
+  const dispatch = useAppDispatch();
   const follows = useAppSelector(selectFollows);
   const bottomClearance = useBottomClearance();
   const refreshControl = useRefreshControl(onRefresh);
   const openFlight = useCallback(
-    (flightId: string) => navigation.navigate('FlightDetail', { flightId }),
-    [navigation],
+    (flightId: string, codeshareIata?: string) => {
+      if (codeshareIata) dispatch(codeshareChosen({ flightId, codeshareIata }));
+      navigation.navigate('FlightDetail', { flightId });
+    },
+    [dispatch, navigation],
   );
   const { direction, date } = boardQuery;
   const referenceTime = getStartOfDate(date).getTime();

@@ -6,7 +6,7 @@ import type { BoardQuery } from '../../../domain/flights';
 import type { DateKey } from '../../../lib';
 import { selectBoard } from '../../../store/flights/flightsSelectors';
 import { useAppSelector } from '../../../store/hooks';
-import { spacing } from '../../../theme';
+import { sizes, spacing } from '../../../theme';
 import { BoardDates } from './BoardDates';
 
 interface BoardListHeaderProps {
@@ -27,6 +27,7 @@ export const BoardListHeader = memo(function BoardListHeader({
     const board = selectBoard(state, boardQuery);
     return board !== undefined && !board.isScheduleAvailable && board.flightIds.length > 0;
   });
+  const isLoading = useAppSelector(state => selectBoard(state, boardQuery) === undefined);
   const selectDate = useCallback(
     (date: DateKey) => onSelectBoard({ direction, date }),
     [direction, onSelectBoard],
@@ -48,11 +49,13 @@ export const BoardListHeader = memo(function BoardListHeader({
           style={styles.earlierButton}
         />
       )}
+      {/* Today's board almost always arrives with that button, which must not move the rows. */}
+      {isLoading && boardQuery.date === today && <View style={styles.earlierButton} />}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.md },
-  earlierButton: { marginVertical: -(spacing.sm + spacing.xxs) },
+  earlierButton: { minHeight: sizes.touchTarget, marginVertical: -(spacing.sm + spacing.xxs) },
 });

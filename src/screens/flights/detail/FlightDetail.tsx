@@ -22,6 +22,7 @@ import {
 } from '../../../lib';
 import { selectFeedUpdatedAt } from '../../../store/flights/flightsSelectors';
 import { useAppSelector } from '../../../store/hooks';
+import { LastUpdatedTag } from '../LastUpdatedTag';
 import { StaleFlightsBanner } from '../StaleFlightsBanner';
 import { FlightHero } from './FlightHero';
 import { FollowCard } from './FollowCard';
@@ -32,11 +33,19 @@ interface FlightDetailProps {
   flight: Flight;
   /** Whether the device is offline or the latest request for the flight failed. */
   hasFailed: boolean;
+  /** Whether the screen's first request is pending. */
+  isUpdating: boolean;
   onBack: () => void;
   onRefresh: () => Promise<void>;
 }
 
-export function FlightDetail({ flight, hasFailed, onBack, onRefresh }: FlightDetailProps) {
+export function FlightDetail({
+  flight,
+  hasFailed,
+  isUpdating,
+  onBack,
+  onRefresh,
+}: FlightDetailProps) {
   const { share } = useServices();
   const now = useNow(MILLISECONDS_PER_MINUTE);
   const feedUpdatedAt = useAppSelector(state => selectFeedUpdatedAt(state, flight.id));
@@ -53,18 +62,21 @@ export function FlightDetail({ flight, hasFailed, onBack, onRefresh }: FlightDet
   return (
     <Screen
       header={
-        <ScreenHeader
-          title={flight.flightIata}
-          subtitle={joinDetails(flight.airlineName, nonBreakingDate)}
-          onBack={onBack}
-          trailing={
-            <IconButton icon="share-variant-outline" label="Share flight" onPress={shareFlight} />
-          }
-        />
+        <>
+          <ScreenHeader
+            title={flight.flightIata}
+            subtitle={joinDetails(flight.airlineName, nonBreakingDate)}
+            onBack={onBack}
+            trailing={
+              <IconButton icon="share-variant-outline" label="Share flight" onPress={shareFlight} />
+            }
+          />
+          {isUpdating && <LastUpdatedTag feedUpdatedAt={feedUpdatedAt} />}
+        </>
       }
       footer={mainAction && <Button {...mainAction} />}
       onRefresh={onRefresh}>
-      <StaleFlightsBanner feedUpdatedAt={feedUpdatedAt} onRetry={onRefresh} />
+      {!isUpdating && <StaleFlightsBanner feedUpdatedAt={feedUpdatedAt} onRetry={onRefresh} />}
       <FlightHero flight={flight} />
       {advice !== null && (
         <Banner tone={flight.status === 'incident' ? 'warning' : 'error'} message={advice} />

@@ -74,7 +74,7 @@ export function StatusHistory({ flight, hasFailed }: { flight: Flight; hasFailed
           isFirst={index === 0}
         />
       ))}
-      <TimelineRow isLast time="First" icon={HISTORY_ICONS.scheduled} {...originalSchedule} />
+      <TimelineRow isLast time="" icon={HISTORY_ICONS.scheduled} {...originalSchedule} />
     </ListCard>
   );
 }
