@@ -29,6 +29,8 @@ module.exports = mergeConfig(getDefaultConfig(__dirname), {
     blockList: IGNORED_DIRECTORIES.map(createDirectoryPattern),
     platforms: ['android', 'ios', 'web'],
     resolveRequest,
+    // Without `module-sync`, Redux Toolkit is bundled twice: as an ES module and as CommonJS.
+    unstable_conditionNames: ['react-native', 'module-sync'],
   },
   server: {
     rewriteRequestUrl: url => url.replace(/^\/preview\b.*/, '/assets/dev/browser/index.html'),
