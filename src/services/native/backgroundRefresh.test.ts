@@ -1,5 +1,7 @@
+import { waitFor } from '@testing-library/react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 
+import { createDeferred } from '../../../test/createDeferred';
 import { backgroundRefresh } from './backgroundRefresh';
 
 jest.mock('react-native-background-fetch', () => ({
@@ -27,22 +29,23 @@ it('keeps running after the app is terminated or the phone restarts', async () =
 });
 
 it('finishes only after the task has resolved', async () => {
-  const { onEvent } = await registerTask(async () => {
-    await Promise.resolve();
-    expect(BackgroundFetch.finish).not.toHaveBeenCalled();
-  });
+  const refresh = createDeferred();
+  const { onEvent } = await registerTask(() => refresh.promise);
 
   await onEvent('task-1');
+  expect(BackgroundFetch.finish).not.toHaveBeenCalled();
+  refresh.resolve();
 
-  expect(BackgroundFetch.finish).toHaveBeenCalledWith('task-1');
+  await waitFor(() => expect(BackgroundFetch.finish).toHaveBeenCalledWith('task-1'));
 });
 
 it('finishes when the task rejects', async () => {
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
   const { onEvent } = await registerTask(() => Promise.reject(new Error('Refresh failed')));
 
-  await onEvent('task-1').catch(() => {});
+  onEvent('task-1');
 
-  expect(BackgroundFetch.finish).toHaveBeenCalledWith('task-1');
+  await waitFor(() => expect(BackgroundFetch.finish).toHaveBeenCalledWith('task-1'));
 });
 
 it('finishes when the OS reports a timeout', async () => {

@@ -10,6 +10,8 @@ export const backgroundRefresh: BackgroundRefreshService = {
     async function runTask(taskId: string) {
       try {
         await task();
+      } catch (error) {
+        console.warn(`Background task ${taskId} failed`, error);
       } finally {
         BackgroundFetch.finish(taskId);
       }
@@ -26,7 +28,7 @@ export const backgroundRefresh: BackgroundRefreshService = {
         startOnBoot: true,
         stopOnTerminate: false,
       },
-      runTask,
+      taskId => void runTask(taskId),
       taskId => BackgroundFetch.finish(taskId),
     ).catch((error: unknown) => {
       // iOS rejects when the user has turned background refresh off; `isAvailable` reports that.

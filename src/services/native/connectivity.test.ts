@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import { createConnectivity } from './connectivity';
 
@@ -10,6 +11,14 @@ it('checks reachability against the API', () => {
   createConnectivity('https://api.godwit.test');
 
   expect(NetInfo.configure.mock.lastCall[0].reachabilityUrl).toBe('https://api.godwit.test/ping');
+});
+
+it('checks the connection again when the app returns to the foreground', () => {
+  createConnectivity('https://api.godwit.test');
+
+  AppState.addEventListener.mock.lastCall[1]('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });
 
 it.each([

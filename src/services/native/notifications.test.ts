@@ -176,6 +176,14 @@ it('returns the link of the notification that launched the app', async () => {
   );
 });
 
+it('returns the link of the launching notification only once', async () => {
+  nativeModule.getInitialNotification.mockResolvedValue(await scheduleReminder());
+  const service = createNotificationService();
+  await service.getInitialUrl();
+
+  expect(await service.getInitialUrl()).toBeNull();
+});
+
 it('reports that the user has turned off the reminder channel', async () => {
   nativeModule.getChannel.mockResolvedValue({ id: 'reminders', blocked: true });
 

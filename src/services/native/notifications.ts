@@ -72,15 +72,16 @@ export function createNotificationService(): NotificationService {
   const pressListeners = new Set<(url: string) => void>();
   // On a cold start, the press can arrive before navigation has mounted.
   let unhandledUrl: string | null = null;
+  let hasReadInitialNotification = false;
 
-  async function handleEvent({ type, detail }: Event) {
+  function handleEvent({ type, detail }: Event) {
     const url = type === EventType.PRESS ? readContent(detail.notification)?.url : null;
     if (!url) return;
     if (pressListeners.size === 0) unhandledUrl = url;
     pressListeners.forEach(listener => listener(url));
   }
 
-  notifee.onBackgroundEvent(handleEvent);
+  notifee.onBackgroundEvent(async event => handleEvent(event));
   notifee.onForegroundEvent(handleEvent);
 
   return {
@@ -111,7 +112,12 @@ export function createNotificationService(): NotificationService {
     },
 
     async getInitialUrl() {
-      const initialNotification = await notifee.getInitialNotification();
+      // Android returns it on every call (notifee #880), so recovery from a render error would
+      // reopen the failed screen. A later press in this process arrives as an event.
+      const initialNotification = hasReadInitialNotification
+        ? null
+        : await notifee.getInitialNotification();
+      hasReadInitialNotification = true;
       const url = unhandledUrl ?? readContent(initialNotification?.notification)?.url ?? null;
       unhandledUrl = null;
       return url;
