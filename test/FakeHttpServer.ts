@@ -25,6 +25,11 @@ export function buildProblem(status: number, code: string, fields = {}, headers 
   return new HttpFailure(AxiosError.ERR_BAD_RESPONSE, { status, data, headers });
 }
 
+export function buildProxyError(status: number) {
+  const data = `<html><body>Error ${status}</body></html>`;
+  return new HttpFailure(AxiosError.ERR_BAD_RESPONSE, { status, data, headers: {} });
+}
+
 /** An axios adapter with programmable routes. A route without a response answers 404. */
 export class FakeHttpServer {
   readonly requests: RecordedRequest[] = [];

@@ -2,6 +2,8 @@ import { AxiosError } from 'axios';
 
 import type { FieldError, Problem } from './generated';
 
+const PROXY_STATUSES = [502, 503, 504];
+
 export interface ApiError {
   /** `response` means that the server answered with an error status. */
   kind: 'network' | 'timeout' | 'response';
@@ -33,9 +35,13 @@ export function hasErrorCode(error: unknown, code: string): boolean {
   return isApiError(error) && error.code === code;
 }
 
-/** True when no response arrived, so the server may or may not have handled the request. */
+/**
+ * True when the server did not answer, so it may or may not have handled the request. That
+ * includes a proxy's own error page, which has no problem code.
+ */
 export function isUnreachableError(error: unknown): boolean {
-  return isApiError(error) && error.kind !== 'response';
+  if (!isApiError(error)) return false;
+  return error.status === null || (error.code === null && PROXY_STATUSES.includes(error.status));
 }
 
 /** The message for a failure that the calling screen has no specific wording for. */

@@ -1,10 +1,11 @@
 import {
   buildProblem,
+  buildProxyError,
   FakeHttpServer,
   NETWORK_ERROR,
   TIMEOUT_ERROR,
 } from '../../test/FakeHttpServer';
-import { getErrorMessage } from './apiError';
+import { getErrorMessage, isUnreachableError } from './apiError';
 import { createHttpClient } from './httpClient';
 import { sendRequest } from './sendRequest';
 
@@ -60,4 +61,16 @@ it.each([
   const { error } = await sendBooking(failure);
 
   expect(getErrorMessage(error)).toBe(expectedMessage);
+});
+
+it.each([
+  ['a network error', true, NETWORK_ERROR],
+  ['a timeout', true, TIMEOUT_ERROR],
+  ['a proxy’s 502 page', true, buildProxyError(502)],
+  ['a proxy’s 504 page', true, buildProxyError(504)],
+  ['the server’s own 503', false, buildProblem(503, 'payment_unavailable')],
+])('reports %s as unreachable: %s', async (_name, expected, failure) => {
+  const { error } = await sendBooking(failure);
+
+  expect(isUnreachableError(error)).toBe(expected);
 });

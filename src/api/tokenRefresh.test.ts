@@ -3,7 +3,7 @@ import { waitFor } from '@testing-library/react-native';
 import openApiDocument from '../../server/openapi.json';
 import { buildSession, buildUser, signInTestUser } from '../../test/builders/user';
 import { createDeferred } from '../../test/createDeferred';
-import { buildProblem, NETWORK_ERROR } from '../../test/FakeHttpServer';
+import { buildProblem, buildProxyError, NETWORK_ERROR } from '../../test/FakeHttpServer';
 import { startTestRuntime } from '../../test/startTestRuntime';
 import { selectCurrentUser, selectIsSignedIn } from '../store/session/sessionSelectors';
 import { signOut } from '../store/session/sessionThunks';
@@ -65,9 +65,12 @@ describe('sendWithAuthentication', () => {
     });
   });
 
-  it('repeats a refresh whose response was lost', async () => {
+  it.each([
+    ['the network', NETWORK_ERROR],
+    ['a proxy', buildProxyError(502)],
+  ])('repeats a refresh whose response was lost by %s', async (_name, failure) => {
     const { http, updateProfile } = await startWithExpiredToken();
-    const responses = [NETWORK_ERROR, REFRESHED_SESSION];
+    const responses = [failure, REFRESHED_SESSION];
     http.on('POST /auth/refresh', () => responses.shift());
 
     expect((await updateProfile()).error).toBeUndefined();

@@ -13,7 +13,7 @@ export interface DeviceState {
   isStarted: boolean;
   isForeground: boolean;
   isOnline: boolean;
-  /** False while the latest request has had no response. */
+  /** False while the server has not answered the latest request. */
   isServerReachable: boolean;
 }
 
