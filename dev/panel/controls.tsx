@@ -1,6 +1,7 @@
 import { useState, useSyncExternalStore, type PropsWithChildren } from 'react';
 import { Pressable, StyleSheet, Switch, Text, View } from 'react-native';
 
+import { getErrorMessage, isApiError } from '../../src/api/apiError';
 import { radii, spacing, themes, typography } from '../../src/theme';
 import type { Observable } from '../fakes/Observable';
 
@@ -44,7 +45,7 @@ export function PanelButton({ label, isSelected = false, onPress }: PanelButtonP
     try {
       await onPress();
     } catch (error) {
-      setErrorMessage(String(error));
+      setErrorMessage(isApiError(error) ? getErrorMessage(error) : String(error));
     }
   }
 

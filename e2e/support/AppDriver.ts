@@ -30,7 +30,7 @@ export class AppDriver {
         if (location.protocol !== 'http:') return;
         localStorage['preview:notificationPermissions'] ??= JSON.stringify(permissions);
       },
-      { status, canScheduleExactAlarms: true },
+      { status, canScheduleExactAlarms: true, isReminderChannelBlocked: false },
     );
   }
 

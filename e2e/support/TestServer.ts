@@ -1,12 +1,16 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { existsSync } from 'node:fs';
 import { createInterface } from 'node:readline';
 import axios, { type AxiosInstance } from 'axios';
 import pg from 'pg';
 
+const SERVER_ENV_PATH = 'server/.env';
+if (existsSync(SERVER_ENV_PATH)) process.loadEnvFile(SERVER_ENV_PATH);
+
 const BASE_DATABASE_URL =
-  process.env.DATABASE_URL ?? 'postgres://postgres:postgres@localhost:5432/godwit';
+  process.env.DATABASE_URL || 'postgres://postgres:postgres@localhost:5432/godwit';
 
 function createDatabaseUrl(databaseName: string): string {
   const url = new URL(BASE_DATABASE_URL);
@@ -39,6 +43,10 @@ export class TestServer {
         DEV_INBOX_PORT: '0',
         DEV_SMTP_PORT: '0',
         DEV_START_TIME: startTime,
+        // Empty values keep the simulated feed and the local inbox, whatever the developer has set.
+        FLIGHT_FEED_ACCESS_KEY: '',
+        FLIGHT_FEED_URL: '',
+        SMTP_URL: '',
         FLIGHT_SCHEDULE_DAYS: '3',
         HOST: '127.0.0.1',
         LOG_LEVEL: 'warn',

@@ -20,7 +20,7 @@ export function createDevApp(context: ServerContext, devServices: DevServices): 
   app.use('/dev', express.json());
   mountRoutes(app, context, [
     ...createControlDevRoutes(devServices),
-    ...createAccountDevRoutes(devServices),
+    ...createAccountDevRoutes(),
     ...createFlightDevRoutes(devServices),
     ...createParkingDevRoutes(devServices),
     ...createTravelTimeDevRoutes(devServices),

@@ -26,7 +26,10 @@ const devSettingsSchema = z.object({
 });
 
 await runCommand(async () => {
-  const environment = loadEnvironment();
+  // An empty variable counts as unset, so it must not replace a development default.
+  const environment = Object.fromEntries(
+    Object.entries(loadEnvironment()).filter(([, value]) => value),
+  );
   const settings = devSettingsSchema.parse(environment);
   const clock = new DevClock();
   if (settings.DEV_START_TIME) clock.set(new Date(settings.DEV_START_TIME));

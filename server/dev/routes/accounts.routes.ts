@@ -3,13 +3,12 @@ import { z } from 'zod';
 import { defineRoute, type Route } from '../../src/http/route.js';
 import { tierSchema } from '../../src/rewards/rewards.dto.js';
 import { calculateTier } from '../../src/rewards/tiers.js';
-import type { DevServices } from '../dev-services.js';
 import { createTestMember, SEEDED_MEMBERS, TEST_PASSWORD } from '../test-accounts.js';
 
 const loginSchema = z.object({ email: z.string(), password: z.string() });
 const pointsSchema = z.int().min(0).max(1_000_000).default(0);
 
-export function createAccountDevRoutes(_devServices: DevServices): Route[] {
+export function createAccountDevRoutes(): Route[] {
   return [
     defineRoute({
       operationId: 'listDevAccounts',
