@@ -147,6 +147,7 @@ export const travelTimesFilters: StoredFilters<TravelTimesState> = {
 export const tripsFilters: StoredFilters<TripsState> = {
   follows: filterRecord(isFollow),
   itineraries: filterRecord(isItinerary),
+  codeshares: filterRecord(isString),
   rememberedSettings: filterValue(
     createObjectGuard({ ...startPointGuards, mode: isString, bufferMin: isNumber }),
   ),
