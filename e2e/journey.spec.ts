@@ -55,6 +55,18 @@ test.describe('on a phone set to Los Angeles time', () => {
   });
 });
 
+test('Home shows the codeshare number that found a followed flight', async ({ app, page }) => {
+  await app.open();
+  await app.openTab('Flights');
+  await page.getByRole('searchbox', { name: 'Search flights' }).fill('SQ 4281');
+  await page.getByRole('button', { name: /Also sold as SQ4281/ }).click();
+  await page.getByRole('switch', { name: 'Follow this flight' }).click();
+
+  await app.restart();
+
+  await expect(page.getByRole('button', { name: /NZ101 to Sydney/ })).toContainText('SQ4281');
+});
+
 test('without location permission, saving needs a typed address', async ({ app, page }) => {
   await app.open();
   await app.denyLocation();

@@ -1,4 +1,5 @@
 import { Component, type PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { EmptyState, Screen } from '../../components';
 
@@ -14,14 +15,20 @@ export class ErrorBoundary extends Component<PropsWithChildren, { hasFailed: boo
 
     return (
       <Screen>
-        <EmptyState
-          icon="alert-circle-outline"
-          tone="warning"
-          title="Something went wrong"
-          message="Your flights, journeys and reminders are still saved."
-          action={{ label: 'Back to Home', onPress: () => this.setState({ hasFailed: false }) }}
-        />
+        <View style={styles.content}>
+          <EmptyState
+            icon="alert-circle-outline"
+            tone="warning"
+            title="Something went wrong"
+            message="Your journeys and reminders are still saved."
+            action={{ label: 'Back to Home', onPress: () => this.setState({ hasFailed: false }) }}
+          />
+        </View>
       </Screen>
     );
   }
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'center' },
+});

@@ -31,10 +31,9 @@ export function JourneyUnavailable({
       <EmptyState
         icon="airplane-search"
         title="We can’t find that flight"
-        message="It’s no longer on the airport’s schedule. Check it with your airline."
+        message="It isn’t on the airport’s schedule. Check it with your airline."
         action={{
           label: 'Find another flight',
-          icon: 'magnify',
           onPress: () => navigation.navigate('Tabs', { screen: 'Flights' }, { pop: true }),
         }}
       />

@@ -258,13 +258,21 @@ describe('a revoked session', () => {
 });
 
 describe("downloading the account's trips", () => {
-  it('removes a follow that another device deleted, without uploading it', async () => {
+  it('removes a follow that another device deleted', async () => {
     const { store, http } = await startSyncedMember([buildFollow(SYDNEY_ID)]);
     serveFollows(http, []);
 
     await store.dispatch(syncTrips());
 
     expect(listFollowedIds(store)).toEqual([]);
+  });
+
+  it('does not upload a follow that another device deleted', async () => {
+    const { store, http } = await startSyncedMember([buildFollow(SYDNEY_ID)]);
+    serveFollows(http, []);
+
+    await store.dispatch(syncTrips());
+
     expect(listUploads(http)).toEqual([]);
   });
 
