@@ -24,11 +24,13 @@ const scrollTo = (page: Page, text: string | RegExp) =>
     .evaluate(element => element.scrollIntoView());
 
 test('parking as a guest', async ({ app, page, captureScreen }) => {
-  await app.open();
   await page.route('**/parking/products', () => {});
+  await app.open();
   await app.openTab('Parking');
   await expect(page.getByRole('progressbar', { name: 'Loading car parks' })).toBeVisible();
   await captureScreen('parking-loading');
+  await app.navigate('ParkingBooking');
+  await captureScreen('parking-form-loading');
 
   await page.route('**/parking/products', route => route.fulfill({ status: 500 }));
   await app.restart();
@@ -45,6 +47,11 @@ test('parking as a guest', async ({ app, page, captureScreen }) => {
   await expectText(page, '3 days × $20.00');
   await captureScreen('parking-form-guest');
 
+  await pressButton(page, /Add your return flight/);
+  await expectText(page, 'No schedule for that day yet');
+  await captureScreen('parking-return-flight-no-schedule');
+  await page.getByRole('button', { name: 'Dismiss' }).click({ position: { x: 9, y: 90 } });
+
   await pressButton(page, /^Change exit/);
   await captureScreen('parking-picker');
   await pressButton(page, 'Confirm');
@@ -56,6 +63,9 @@ test('parking as a guest', async ({ app, page, captureScreen }) => {
   await page.getByRole('radio', { name: /^Valet/ }).click();
   await expectText(page, 'We couldn’t get a price');
   await captureScreen('parking-form-offline');
+
+  await pressButton(page, 'Back');
+  await captureScreen('parking-guest-offline');
 
   await app.goOnline();
   await page.route('**/parking/products', async route => {
@@ -92,7 +102,13 @@ test('booking and paying', async ({ app, page, server, captureScreen }) => {
   await page.getByLabel('Search arrivals').fill('sydney');
   await expectText(page, 'NZ102');
   await captureScreen('parking-return-flight');
+  await page.route('**/parking/exit-suggestion*', route => route.fulfill({ status: 500 }), {
+    times: 1,
+  });
   await pressButton(page, /NZ102/);
+  await expectText(page, /lands after this exit time/);
+  await captureScreen('parking-form-exit-unknown');
+  await pressButton(page, 'Retry');
   await page.getByRole('radio', { name: 'Another car' }).click();
   await page.getByRole('textbox', { name: 'Licence plate' }).fill('xyz 789');
   await scrollTo(page, /can’t be cancelled/);

@@ -2,8 +2,10 @@ import {
   addDaysToDateKey,
   getDateKey,
   getStartOfDate,
+  getWallTime,
   MILLISECONDS_PER_HOUR,
   MILLISECONDS_PER_MINUTE,
+  resolveWallTime,
 } from '../../lib';
 
 const PICKER_STEP_MS = 5 * MILLISECONDS_PER_MINUTE;
@@ -26,7 +28,8 @@ export function getEarliestEntry(now: Date, minLeadHours: number): Date {
 export function getDefaultEntry(arrivalTime: Date | null, earliestEntry: Date): Date {
   if (arrivalTime === null) {
     const dateKey = addDaysToDateKey(getDateKey(earliestEntry), DEFAULT_ENTRY_DAY_OFFSET);
-    return new Date(getStartOfDate(dateKey).getTime() + DEFAULT_ENTRY_HOUR * MILLISECONDS_PER_HOUR);
+    const midnight = getStartOfDate(dateKey);
+    return resolveWallTime({ ...getWallTime(midnight), hour: DEFAULT_ENTRY_HOUR }) ?? midnight;
   }
   const arrivalMs = Math.floor(arrivalTime.getTime() / PICKER_STEP_MS) * PICKER_STEP_MS;
   return new Date(Math.max(arrivalMs, earliestEntry.getTime()));

@@ -1,3 +1,4 @@
 export * from './bookingJourney';
 export * from './bookingPhase';
 export * from './defaultStay';
+export * from './returnFlights';

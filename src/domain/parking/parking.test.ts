@@ -36,17 +36,20 @@ describe('findOpenPayment', () => {
 });
 
 describe('groupBookings', () => {
-  it('lists a refunded future booking as past, and omits an unpaid one', () => {
-    const bookings = [
-      buildBooking({ id: 'confirmed' }),
-      buildBooking({ id: 'refunded', state: 'refunded' }),
-      buildPendingBooking(),
-    ];
+  const now = new Date('2027-01-12T09:41+13:00');
 
-    expect(groupBookings(bookings, new Date('2027-01-12T09:41+13:00'))).toMatchObject({
-      current: [{ id: 'confirmed' }],
-      past: [{ id: 'refunded' }],
-    });
+  it('lists a confirmed future booking as current', () => {
+    expect(groupBookings([buildBooking()], now)).toEqual({ current: [buildBooking()], past: [] });
+  });
+
+  it('lists a refunded future booking as past', () => {
+    const booking = buildBooking({ state: 'refunded' });
+
+    expect(groupBookings([booking], now)).toEqual({ current: [], past: [booking] });
+  });
+
+  it('omits an unpaid booking', () => {
+    expect(groupBookings([buildPendingBooking()], now)).toEqual({ current: [], past: [] });
   });
 });
 
@@ -78,6 +81,12 @@ describe('getDefaultEntry', () => {
 
   it('is 09:00 in two days without a journey', () => {
     expect(getDefaultEntry(null, earliestEntry)).toEqual(new Date('2027-01-14T09:00+13:00'));
+  });
+
+  it('is 09:00 on the day that daylight saving ends', () => {
+    expect(getDefaultEntry(null, new Date('2027-04-02T12:00+13:00'))).toEqual(
+      new Date('2027-04-04T09:00+12:00'),
+    );
   });
 });
 

@@ -18,7 +18,7 @@ import { formatDayAndMonth, formatMoney, isDeviceZoneDifferent, joinDetails } fr
 import type { RootScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectBookingById } from '../../store/parking/parkingSelectors';
-import { spacing } from '../../theme';
+import { spacing, useIsLargeTextLayout } from '../../theme';
 import { listTicketDetails, PHASE_TAGS } from './bookingDisplay';
 import { BookingActions } from './detail/BookingActions';
 import { CancelBookingButton } from './detail/CancelBookingButton';
@@ -52,6 +52,7 @@ function Receipt({ booking }: { booking: Booking }) {
 export function BookingDetailScreen({ navigation, route }: RootScreenProps<'BookingDetail'>) {
   const now = useNow();
   const booking = useAppSelector(state => selectBookingById(state, route.params.bookingId));
+  const isLargeText = useIsLargeTextLayout();
   const { status, refresh } = useBookingsRefresh();
   if (!booking || booking.state === 'pending') {
     return <MissingBooking isLoading={status === 'loading'} />;
@@ -61,6 +62,9 @@ export function BookingDetailScreen({ navigation, route }: RootScreenProps<'Book
   const isCurrent = isBookingCurrent(booking, now);
   const isCancelled = phase === 'refunding' || phase === 'refunded';
   const refund = formatMoney(booking.totalCents);
+  const phaseTag = !isCancelled && (
+    <Tag {...PHASE_TAGS[phase]} style={isLargeText && styles.leadingTag} />
+  );
   const header = (
     <ScreenHeader
       title={booking.productName}
@@ -68,14 +72,15 @@ export function BookingDetailScreen({ navigation, route }: RootScreenProps<'Book
         `from ${formatDayAndMonth(booking.entryAt)}`,
         isDeviceZoneDifferent(now) && 'Auckland time',
       )}
-      trailing={!isCancelled && <Tag {...PHASE_TAGS[phase]} />}
+      trailing={!isLargeText && phaseTag}
       onBack={() => navigation.goBack()}
     />
   );
 
   return (
     <Screen header={header} onRefresh={refresh}>
-      <StaleBookingsBanner hasFailed={status === 'failed'} onRetry={() => void refresh()} />
+      {isLargeText && phaseTag}
+      <StaleBookingsBanner hasFailed={status === 'failed'} onRetry={refresh} />
       <BookingAlert booking={booking} />
       {isCancelled && (
         <Banner
@@ -101,4 +106,7 @@ export function BookingDetailScreen({ navigation, route }: RootScreenProps<'Book
   );
 }
 
-const styles = StyleSheet.create({ receipt: { gap: spacing.sm } });
+const styles = StyleSheet.create({
+  receipt: { gap: spacing.sm },
+  leadingTag: { alignSelf: 'flex-start' },
+});

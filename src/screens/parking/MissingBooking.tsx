@@ -1,6 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 
-import { EmptyState, Screen, ScreenHeader, SkeletonRows } from '../../components';
+import { EmptyState, Screen, ScreenHeader, Shimmer } from '../../components';
+import { radii } from '../../theme';
+
+/** The height of a booking's `CodeTicket` at 100% text size. */
+const TICKET_HEIGHT = 421;
 
 /** For a link to a booking that is not on this device, or one that was removed while open. */
 export function MissingBooking({ isLoading = false }: { isLoading?: boolean }) {
@@ -8,7 +13,9 @@ export function MissingBooking({ isLoading = false }: { isLoading?: boolean }) {
   return (
     <Screen header={<ScreenHeader title="Booking" onBack={() => navigation.goBack()} />}>
       {isLoading ? (
-        <SkeletonRows label="Loading your booking" />
+        <View accessible role="progressbar" aria-label="Loading your booking">
+          <Shimmer height={TICKET_HEIGHT} radius={radii.card} />
+        </View>
       ) : (
         <EmptyState
           icon="ticket-outline"

@@ -39,11 +39,11 @@ export function StaleBookingsBanner({
   onRetry,
 }: {
   hasFailed: boolean;
-  onRetry: () => void;
+  onRetry: () => Promise<unknown>;
 }) {
   const fetchedAt = useAppSelector(selectBookingsFetchedAt);
   if (hasFailed && !fetchedAt) {
-    const action = { label: 'Retry', onPress: onRetry };
+    const action = { label: 'Retry', onPress: () => void onRetry() };
     return (
       <Banner icon="cloud-off-outline" message="We couldn’t load your bookings." action={action} />
     );

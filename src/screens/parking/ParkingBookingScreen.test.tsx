@@ -1,5 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { buildFlight, buildFlightBoard } from '../../../test/builders/flight';
 import {
   BOOKING_ID,
   buildBooking,
@@ -11,6 +12,7 @@ import {
 import { buildProblem, NETWORK_ERROR } from '../../../test/FakeHttpServer';
 import { renderParking } from '../../../test/renderParking';
 import { selectBookings } from '../../store/parking/parkingSelectors';
+import { refreshBookings } from '../../store/parking/parkingThunks';
 
 const CONTINUE = 'Continue to payment';
 
@@ -136,4 +138,85 @@ it('shows prices but takes no booking without a gateway', async () => {
 
   expect(await screen.findByText('3 days × $20.00')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Booking unavailable' })).toBeDisabled();
+});
+
+it('leaves the form when its booking is confirmed after Back from Payment', async () => {
+  const { http, store, pressButton } = await renderForm();
+  await pressButton(CONTINUE);
+  await screen.findByRole('heading', { name: 'Payment' });
+  await pressButton('Back');
+  http.on('GET /bookings', { bookings: [buildBooking()] });
+
+  await act(() => store.dispatch(refreshBookings()));
+
+  expect(await screen.findByRole('heading', { name: 'You’re booked' })).toBeOnTheScreen();
+});
+
+describe('a return flight that lands after the exit, when the suggested exit fails to load', () => {
+  const WARNING = 'NZ102 lands after this exit time, and we couldn’t work out a new one.';
+
+  async function renderFormWithArrival() {
+    const flight = buildFlight({
+      flightIata: 'NZ102',
+      direction: 'arrival',
+      scheduled: '2027-01-17T15:05:00+13:00',
+    });
+    return renderForm({
+      responses: {
+        'GET /flights': buildFlightBoard({
+          direction: 'arrival',
+          date: '2027-01-17',
+          flights: [flight],
+        }),
+        'GET /parking/exit-suggestion': NETWORK_ERROR,
+      },
+    });
+  }
+
+  async function selectReturnFlight(pressButton) {
+    await pressButton(/Add your return flight/);
+    await pressButton(/^NZ102/);
+  }
+
+  it('shows a warning', async () => {
+    const { pressButton } = await renderFormWithArrival();
+
+    await selectReturnFlight(pressButton);
+
+    expect(await screen.findByText(WARNING)).toBeOnTheScreen();
+  });
+
+  it('keeps the exit that the user picked', async () => {
+    const { user, pressButton } = await renderFormWithArrival();
+    await pressButton(/^Change exit/);
+    await user.paste(await screen.findByLabelText('Auckland time'), '14:00');
+    await pressButton('Confirm');
+
+    await selectReturnFlight(pressButton);
+
+    await screen.findByText(WARNING);
+    expect(screen.getByLabelText('Change exit Sun 17 Jan, 14:00')).toBeOnTheScreen();
+  });
+
+  it('sets the exit on Retry', async () => {
+    const { http, pressButton } = await renderFormWithArrival();
+    await selectReturnFlight(pressButton);
+    await screen.findByText(WARNING);
+    http.on('GET /parking/exit-suggestion', { exitAt: '2027-01-17T16:15:00+13:00' });
+
+    await pressButton('Retry');
+
+    expect(await screen.findByLabelText('Change exit Sun 17 Jan, 16:15')).toBeOnTheScreen();
+  });
+});
+
+it('offers no return flight before the day of entry', async () => {
+  const { pressButton } = await renderForm();
+  await pressButton(/Add your return flight/);
+
+  await pressButton('Previous day');
+  await pressButton('Previous day');
+  await pressButton('Previous day');
+
+  expect(screen.getByRole('button', { name: 'Previous day' })).toBeDisabled();
 });

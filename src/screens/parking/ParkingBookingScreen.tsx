@@ -1,8 +1,9 @@
-import { EmptyState, ErrorState, Screen, ScreenHeader, SkeletonRows } from '../../components';
+import { EmptyState, ErrorState, Screen, ScreenHeader } from '../../components';
 import { formatDate } from '../../lib';
 import type { RootScreenProps } from '../../navigation/types';
 import { selectFlightById } from '../../store/flights/flightsSelectors';
 import { useAppSelector } from '../../store/hooks';
+import { BookingFormSkeleton } from './booking/BookingFormSkeleton';
 import { BookingFormView } from './booking/BookingFormView';
 import { useParkingCatalogue } from './useParkingCatalogue';
 
@@ -49,7 +50,7 @@ export function ParkingBookingScreen({ navigation, route }: RootScreenProps<'Par
       {!catalogue && hasFailed && (
         <ErrorState title="We couldn’t load the car parks" onRetry={() => void refresh()} />
       )}
-      {!catalogue && !hasFailed && <SkeletonRows label="Loading car parks" />}
+      {!catalogue && !hasFailed && <BookingFormSkeleton />}
     </Screen>
   );
 }

@@ -1,9 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildBooking, buildPendingBooking } from '../../../test/builders/parking';
+import { buildUser } from '../../../test/builders/user';
 import { createTestServices } from '../../../test/createTestServices';
 import { NETWORK_ERROR } from '../../../test/FakeHttpServer';
 import { renderParking } from '../../../test/renderParking';
+import { signedIn } from '../../store/session/sessionActions';
 
 it('shows prices to a guest', async () => {
   await renderParking({ tab: 'Parking', member: null });
@@ -48,4 +50,23 @@ it('stops loading when the device is offline with nothing saved', async () => {
 
   expect(await screen.findByText('We couldn’t load the car parks')).toBeOnTheScreen();
   expect(screen.queryByRole('progressbar')).not.toBeOnTheScreen();
+});
+
+it('shows a placeholder while the bookings load after a sign-in', async () => {
+  const { http, store } = await renderParking({ tab: 'Parking', member: null });
+  await screen.findByText('park from');
+  http.on('GET /bookings', () => new Promise(() => {}));
+
+  await act(async () => store.dispatch(signedIn(buildUser())));
+
+  expect(screen.getByLabelText('Loading your bookings')).toBeOnTheScreen();
+});
+
+it('tells an offline guest that the prices are saved ones', async () => {
+  const { services } = await renderParking({ tab: 'Parking', member: null });
+  await screen.findByText('park from');
+
+  await act(async () => services.connectivity.isOnline.set(false));
+
+  expect(screen.getByText('You’re offline, so prices may have changed.')).toBeOnTheScreen();
 });

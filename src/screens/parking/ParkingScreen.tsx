@@ -3,17 +3,18 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
+  Banner,
   ListCardItem,
   Screen,
   ScreenHeader,
   SegmentedControl,
-  SkeletonRows,
   useBottomClearance,
   useRefreshControl,
 } from '../../components';
 import { groupBookings } from '../../domain/parking';
 import { useNow } from '../../hooks/useNow';
-import { formatCount } from '../../lib';
+import { formatCount, isDeviceZoneDifferent, joinDetails } from '../../lib';
+import { selectIsOnline } from '../../store/device/deviceSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { selectBookings, selectBookingsFetchedAt } from '../../store/parking/parkingSelectors';
 import { selectIsSignedIn } from '../../store/session/sessionSelectors';
@@ -22,6 +23,7 @@ import { BookingRow } from './overview/BookingRow';
 import { UpcomingParking } from './overview/UpcomingParking';
 import { BookingAlert, StaleBookingsBanner } from './ParkingBanners';
 import { useBookingsRefresh } from './useBookingsRefresh';
+import { useParkingCatalogue } from './useParkingCatalogue';
 
 const PERIOD_OPTIONS = [
   { value: 'upcoming', label: 'Upcoming' },
@@ -31,26 +33,32 @@ const PERIOD_OPTIONS = [
 export function ParkingScreen() {
   const now = useNow();
   const isSignedIn = useAppSelector(selectIsSignedIn);
+  const isOnline = useAppSelector(selectIsOnline);
   const bookings = useAppSelector(selectBookings);
-  const hasFetched = useAppSelector(selectBookingsFetchedAt) !== null;
+  const hasFetched = useAppSelector(state => selectBookingsFetchedAt(state) !== null);
   const { status, refresh } = useBookingsRefresh();
-  const refreshControl = useRefreshControl(refresh);
+  const prices = useParkingCatalogue();
+  const refreshControl = useRefreshControl(isSignedIn ? refresh : prices.refresh);
   const paddingBottom = useBottomClearance();
   const [period, setPeriod] = useState<'upcoming' | 'past'>('upcoming');
 
   const { current, past } = groupBookings(bookings, now);
   const isShowingPast = period === 'past' && past.length > 0;
-  const isFirstLoad = isSignedIn && !hasFetched && status === 'loading';
-  let subtitle = 'car parks, valet and grooming';
-  if (current.length > 0) subtitle = formatCount(current.length, 'upcoming booking');
-  else if (hasFetched) subtitle = 'no upcoming bookings';
+  const isLoadingBookings = isSignedIn && !hasFetched && status !== 'failed';
+  let summary = 'car parks, valet and grooming';
+  if (current.length > 0) summary = formatCount(current.length, 'upcoming booking');
+  else if (hasFetched) summary = 'no upcoming bookings';
+  const subtitle = joinDetails(
+    summary,
+    bookings.length > 0 && isDeviceZoneDifferent(now) && 'Auckland time',
+  );
 
   const listHeader = (
     <View style={styles.header}>
-      <StaleBookingsBanner
-        hasFailed={isSignedIn && status === 'failed'}
-        onRetry={() => void refresh()}
-      />
+      {isSignedIn && <StaleBookingsBanner hasFailed={status === 'failed'} onRetry={refresh} />}
+      {!isSignedIn && !isOnline && prices.catalogue && (
+        <Banner icon="cloud-off-outline" message="You’re offline, so prices may have changed." />
+      )}
       {past.length > 0 && (
         <SegmentedControl
           label="My bookings"
@@ -64,8 +72,14 @@ export function ParkingScreen() {
         .map(booking => (
           <BookingAlert key={booking.id} booking={booking} />
         ))}
-      {isFirstLoad && <SkeletonRows label="Loading your bookings" rowCount={1} />}
-      {!isShowingPast && <UpcomingParking bookings={current} now={now} />}
+      {!isShowingPast && (
+        <UpcomingParking
+          bookings={current}
+          isLoadingBookings={isLoadingBookings}
+          prices={prices}
+          now={now}
+        />
+      )}
     </View>
   );
 

@@ -11,7 +11,7 @@ import {
   MILLISECONDS_PER_HOUR,
   type Instant,
 } from '../../lib';
-import { radii, spacing } from '../../theme';
+import { radii, spacing, useIsLargeTextLayout } from '../../theme';
 
 interface StayTimeProps {
   label: string;
@@ -34,6 +34,7 @@ function StayTime({
   onPress,
   align,
 }: StayTimeProps & { align: 'left' | 'right' }) {
+  const rowStyle = !useIsLargeTextLayout() && styles.timeInRow;
   const accessibleName = `${label} ${formatDateTime(time)}`;
   const content = (
     <>
@@ -56,23 +57,24 @@ function StayTime({
       feedback="highlight"
       aria-label={`Change ${accessibleName}`}
       onPress={onPress}
-      style={[styles.time, styles.pressableTime]}>
+      style={[rowStyle, styles.pressableTime]}>
       {content}
     </Touchable>
   ) : (
-    <View accessible style={styles.time}>
+    <View accessible style={rowStyle}>
       {content}
     </View>
   );
 }
 
-/** The two ends of a stay, with its length between them. */
-export function StayTimes({ start, end, durationLabel }: StayTimesProps) {
+/** The two ends of a stay, with its length between them. Large text stacks them. */
+function StayTimes({ start, end, durationLabel }: StayTimesProps) {
   const now = useNow(MILLISECONDS_PER_HOUR);
+  const isLargeText = useIsLargeTextLayout();
   return (
-    <View style={styles.row}>
+    <View style={isLargeText ? styles.column : styles.row}>
       <StayTime {...start} align="left" />
-      <View style={styles.middle}>
+      <View style={isLargeText ? styles.middleInColumn : styles.middleInRow}>
         {durationLabel ? <Tag tone="neutral" label={durationLabel} /> : null}
         {isDeviceZoneDifferent(now) && (
           <Text variant="metadata" align="center">
@@ -80,7 +82,7 @@ export function StayTimes({ start, end, durationLabel }: StayTimesProps) {
           </Text>
         )}
       </View>
-      <StayTime {...end} align="right" />
+      <StayTime {...end} align={isLargeText ? 'left' : 'right'} />
     </View>
   );
 }
@@ -105,7 +107,9 @@ const styles = StyleSheet.create({
   times: { padding: spacing.lg, gap: spacing.sm },
   divider: { marginHorizontal: spacing.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  middle: { flexShrink: 1, maxWidth: '40%', alignItems: 'center', gap: spacing.xs },
-  time: { flex: 1 },
+  column: { gap: spacing.sm },
+  middleInColumn: { alignItems: 'flex-start', gap: spacing.xs },
+  middleInRow: { flexShrink: 1, maxWidth: '40%', alignItems: 'center', gap: spacing.xs },
+  timeInRow: { flex: 1 },
   pressableTime: { margin: -spacing.sm, padding: spacing.sm, borderRadius: radii.tile },
 });

@@ -8,7 +8,7 @@ import { useRequest } from '../../hooks/useRequest';
 import { useAppDispatch } from '../../store/hooks';
 import { refreshBookings } from '../../store/parking/parkingThunks';
 import { abandonPayment } from '../../store/parking/paymentThunks';
-import { describeParkingError, hasFieldErrors } from './bookingDisplay';
+import { describeParkingError, hasFieldErrors } from './parkingErrors';
 
 interface CheckoutOptions<Body> {
   body: Body;

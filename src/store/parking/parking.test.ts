@@ -8,6 +8,7 @@ import {
   buildLateReturnFlight,
   buildPendingBooking,
   buildPendingPayment,
+  PARKING_CATALOGUE,
 } from '../../../test/builders/parking';
 import { buildSignedInState } from '../../../test/builders/user';
 import { createTestServices } from '../../../test/createTestServices';
@@ -15,7 +16,11 @@ import { buildProblem, NETWORK_ERROR } from '../../../test/FakeHttpServer';
 import { startTestRuntime } from '../../../test/startTestRuntime';
 import { signOut } from '../session/sessionThunks';
 import { selectIsFollowing } from '../trips/tripsSelectors';
-import { selectBookings, selectConfirmedBookingForItinerary } from './parkingSelectors';
+import {
+  selectBookings,
+  selectConfirmedBookingForItinerary,
+  selectParkingCatalogue,
+} from './parkingSelectors';
 import { refreshBookings } from './parkingThunks';
 import { checkPayment } from './paymentThunks';
 
@@ -29,6 +34,15 @@ async function startWithBookings(...bookings) {
   await runtime.store.dispatch(refreshBookings());
   return { ...runtime, http: services.http };
 }
+
+it('loads the catalogue at start-up, before Parking is opened', async () => {
+  const services = createTestServices();
+  services.http.on('GET /parking/products', PARKING_CATALOGUE);
+
+  const { store } = await startTestRuntime({ services });
+
+  await waitFor(() => expect(selectParkingCatalogue(store.getState())).toEqual(PARKING_CATALOGUE));
+});
 
 describe('checkPayment', () => {
   const processingPayment = buildPendingPayment({ isProcessing: true });
@@ -91,6 +105,15 @@ describe('the booking cache', () => {
     await refresh;
 
     expect(selectBookings(store.getState())).toMatchObject([{ state: 'confirmed' }]);
+  });
+
+  it('keeps the same objects after a refresh that changes nothing', async () => {
+    const { store } = await startWithBookings(buildBooking());
+    const bookings = selectBookings(store.getState());
+
+    await store.dispatch(refreshBookings());
+
+    expect(selectBookings(store.getState())).toBe(bookings);
   });
 
   it('survives an offline restart', async () => {

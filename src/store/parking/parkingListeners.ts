@@ -8,7 +8,7 @@ import { signedIn } from '../session/sessionActions';
 import { followFlight } from '../trips/tripsThunks';
 import type { AppStartListening, RootState } from '../types';
 import { selectBookingById, selectBookings } from './parkingSelectors';
-import { refreshBookings } from './parkingThunks';
+import { refreshBookings, refreshParkingCatalogue } from './parkingThunks';
 
 function getReturnFlightId(booking: Booking): string | undefined {
   return booking.state === 'confirmed' ? booking.returnFlight?.id : undefined;
@@ -35,6 +35,14 @@ export function registerParkingListeners(startListening: AppStartListening): voi
     matcher: isAnyOf(appStarted, appForegrounded, connectionRestored, signedIn),
     async effect(_action, { dispatch, getState }) {
       if (selectIsForeground(getState())) await dispatch(refreshBookings());
+    },
+  });
+
+  // Loads before Parking is opened, so that its prices show at once and offline.
+  startListening({
+    matcher: isAnyOf(appStarted, connectionRestored),
+    async effect(_action, { dispatch, getState }) {
+      if (selectIsForeground(getState())) await dispatch(refreshParkingCatalogue());
     },
   });
 

@@ -3,6 +3,7 @@ import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import { isApiError } from '../../api/apiError';
 import { api, type Booking, type ParkingCatalogue } from '../../api/generated';
 import { persistSlice } from '../persistSlice';
+import { reuseUnchangedParts } from '../reuseUnchangedParts';
 import { signedOut } from '../session/sessionActions';
 
 export interface ParkingState {
@@ -56,16 +57,17 @@ const parkingSlice = createSlice({
     builder
       .addCase(signedOut, ({ catalogue }) => ({ ...initialState, catalogue }))
       .addMatcher(endpoints.getParkingCatalogue.matchFulfilled, (state, { payload }) => {
-        state.catalogue = payload;
+        state.catalogue = reuseUnchangedParts(state.catalogue, payload);
       })
       .addMatcher(endpoints.listBookings.matchPending, (state, { meta }) => {
         state.listRequestId = meta.requestId;
       })
       .addMatcher(endpoints.listBookings.matchFulfilled, (state, { meta, payload }) => {
         if (meta.requestId !== state.listRequestId) return;
-        state.bookingsById = Object.fromEntries(
+        const bookingsById = Object.fromEntries(
           payload.bookings.map(booking => [booking.id, booking]),
         );
+        state.bookingsById = reuseUnchangedParts(state.bookingsById, bookingsById);
       })
       .addMatcher(isBookingResponse, (state, { payload }) => {
         state.bookingsById[payload.id] = payload;

@@ -1,17 +1,13 @@
 import type { GroomingPackage } from '../../../api/generated';
-import { FieldError, ListCard, ListRow, Overline, type IconName } from '../../../components';
+import { FieldError, ListCard, ListRow, Overline } from '../../../components';
 import { formatMoney, joinDetails } from '../../../lib';
+import { getGroomingIcon } from '../bookingDisplay';
 
 interface GroomingPickerProps {
   packages: GroomingPackage[];
   selectedIds: string[];
   error?: string;
   onChange: (selectedIds: string[]) => void;
-}
-
-export function getGroomingIcon({ name }: GroomingPackage): IconName {
-  if (/wash/i.test(name)) return 'car-wash';
-  return /interior/i.test(name) ? 'car-seat' : 'shimmer';
 }
 
 export function GroomingPicker({ packages, selectedIds, error, onChange }: GroomingPickerProps) {

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ParkingProduct } from '../../../api/generated';
 import { Card, FieldError, Icon, SelectionMark, Text } from '../../../components';
 import { formatCompactMoney, formatDuration, joinDetails } from '../../../lib';
-import { spacing, useIsCompactLayout } from '../../../theme';
+import { spacing, useIsCompactLayout, useIsLargeTextLayout } from '../../../theme';
 import { PRODUCT_ICONS } from '../bookingDisplay';
 
 const MINIMUM_CARD_WIDTH = 88;
@@ -18,7 +18,9 @@ interface ProductPickerProps {
 
 export function ProductPicker({ products, selectedProduct, error, onSelect }: ProductPickerProps) {
   const { fontScale } = useWindowDimensions();
-  const isCompact = useIsCompactLayout();
+  // Large text stacks the cards, which then have room for the full padding.
+  const isLargeText = useIsLargeTextLayout();
+  const isNarrow = useIsCompactLayout() && !isLargeText;
   const { minHours, transferMinutes } = selectedProduct;
   return (
     <View style={styles.picker}>
@@ -34,7 +36,7 @@ export function ProductPicker({ products, selectedProduct, error, onSelect }: Pr
               onPress={() => onSelect(product.id)}
               style={[
                 styles.card,
-                isCompact && styles.compactCard,
+                isNarrow && styles.narrowCard,
                 { flexBasis: MINIMUM_CARD_WIDTH * fontScale },
               ]}>
               <View style={styles.icons}>
@@ -73,7 +75,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.sm,
     gap: 0,
   },
-  compactCard: { paddingLeft: spacing.sm, paddingRight: spacing.xs },
+  narrowCard: { paddingLeft: spacing.sm, paddingRight: spacing.xs },
   icons: { flexDirection: 'row', justifyContent: 'space-between', marginBottom: spacing.sm },
   rate: { marginTop: 'auto' },
   note: { paddingHorizontal: spacing.xs },

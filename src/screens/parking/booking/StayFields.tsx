@@ -5,9 +5,10 @@ import { getMovementTime } from '../../../domain/journey';
 import { findOverlappingBooking, isEntryAfterArrival } from '../../../domain/parking';
 import { useServices } from '../../../hooks/useServices';
 import { formatCount, formatDateTime, formatTimeWithDay } from '../../../lib';
-import { ReturnFlightSheet } from '../ReturnFlightSheet';
+import { ReturnFlightSheet } from '../returnFlight/ReturnFlightSheet';
 import { StayCard } from '../StayCard';
 import type { BookingForm } from './useBookingForm';
+import type { BookingChoices } from './useBookingValues';
 
 function LateEntryWarning({ form }: { form: BookingForm }) {
   const { values, arrivalTime, earliestEntry } = form;
@@ -29,18 +30,38 @@ function LateEntryWarning({ form }: { form: BookingForm }) {
   );
 }
 
+function EarlyExitWarning({ form }: { form: BookingForm }) {
+  const { suggestedExit, isSuggesting } = form;
+  const { exitAt, returnFlight } = form.values;
+  if (!returnFlight) return null;
+
+  if (suggestedExit) {
+    return suggestedExit > exitAt ? (
+      <Banner
+        message={`You may not reach your car until ${formatDateTime(suggestedExit)}.`}
+        action={{ label: 'Use that', onPress: () => form.change({ exitAt: undefined }) }}
+      />
+    ) : null;
+  }
+  if (isSuggesting) return null;
+  const problem =
+    getMovementTime(returnFlight) > exitAt
+      ? 'lands after this exit time, and we couldn’t work out a new one'
+      : 'is added, but we couldn’t check your exit time against it';
+  return (
+    <Banner
+      message={`${returnFlight.flightIata} ${problem}.`}
+      action={{ label: 'Retry', onPress: form.retrySuggestion }}
+    />
+  );
+}
+
 function StayWarnings({ form }: { form: BookingForm }) {
-  const { values, suggestedExit } = form;
-  const overlappingBooking = findOverlappingBooking(form.bookings, values);
+  const overlappingBooking = findOverlappingBooking(form.bookings, form.values);
   return (
     <>
       <LateEntryWarning form={form} />
-      {suggestedExit && suggestedExit > values.exitAt && (
-        <Banner
-          message={`You may not reach your car until ${formatDateTime(suggestedExit)}.`}
-          action={{ label: 'Use that', onPress: () => form.change({ exitAt: undefined }) }}
-        />
-      )}
+      <EarlyExitWarning form={form} />
       {overlappingBooking && (
         <Banner
           message={`You already have ${overlappingBooking.productName} booked from ${formatDateTime(overlappingBooking.entryAt)}.`}
@@ -68,7 +89,7 @@ export function StayFields({ form }: { form: BookingForm }) {
     },
   });
 
-  function changeAndClose(changes: Parameters<BookingForm['change']>[0]) {
+  function changeAndClose(changes: BookingChoices) {
     setOverlay(null);
     form.change(changes);
   }
@@ -111,7 +132,9 @@ export function StayFields({ form }: { form: BookingForm }) {
         isOpen={overlay === 'returnFlight'}
         entryAt={entryAt}
         exitAt={exitAt > entryAt ? exitAt : entryAt}
-        onSelect={flight => changeAndClose({ returnFlight: flight, exitAt: undefined })}
+        onSelect={flight =>
+          changeAndClose({ returnFlight: flight, exitAt: undefined, previousExitAt: exitAt })
+        }
         onRemove={returnFlight ? () => changeAndClose({ returnFlight: null, exitAt }) : undefined}
         onClose={() => setOverlay(null)}
       />

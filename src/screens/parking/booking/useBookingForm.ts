@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { hasErrorCode } from '../../../api/apiError';
 import {
   useCreateBookingMutation,
@@ -9,9 +11,10 @@ import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectBookings } from '../../../store/parking/parkingSelectors';
 import { refreshParkingCatalogue, savePlate } from '../../../store/parking/parkingThunks';
 import { selectItinerary } from '../../../store/trips/tripsSelectors';
-import { findFieldError } from '../bookingDisplay';
+import { findFieldError } from '../parkingErrors';
 import { useCheckout } from '../useCheckout';
-import { useBookingValues, type BookingFormOptions, type BookingValues } from './useBookingValues';
+import { useBookingValues, type BookingChoices, type BookingFormOptions } from './useBookingValues';
+import { useConfirmationRedirect } from './useConfirmationRedirect';
 
 export type BookingForm = ReturnType<typeof useBookingForm>;
 
@@ -25,8 +28,10 @@ export function useBookingForm(
   const requireMember = useRequireMember();
   const bookings = useAppSelector(selectBookings);
   const itinerary = useAppSelector(state => (flightId ? selectItinerary(state, flightId) : null));
-  const { values, changeValues, isSuggesting, ...context } = useBookingValues(options);
+  const { values, changeValues, ...context } = useBookingValues(options);
   const [createBooking] = useCreateBookingMutation();
+  const [createdBookingId, setCreatedBookingId] = useState<string | null>(null);
+  useConfirmationRedirect(createdBookingId);
 
   const parkingQuoteRequest = {
     productId: values.productId,
@@ -38,7 +43,7 @@ export function useBookingForm(
     { parkingQuoteRequest },
     { refetchOnMountOrArgChange: true, refetchOnReconnect: true },
   );
-  const isQuoting = quoteQuery.isFetching || isSuggesting;
+  const isQuoting = quoteQuery.isFetching || context.isSuggesting;
   const quoteError = isQuoting ? undefined : quoteQuery.error;
   // The previous quote stays visible while the next one loads, but cannot be submitted.
   const quote = quoteError ? undefined : quoteQuery.data;
@@ -65,7 +70,9 @@ export function useBookingForm(
 
   async function sendBooking() {
     const booking = await checkout.submit();
-    if (booking?.plate && values.shouldSavePlate) dispatch(savePlate(booking.plate));
+    if (!booking) return;
+    setCreatedBookingId(booking.id);
+    if (booking.plate && values.shouldSavePlate) dispatch(savePlate(booking.plate));
   }
 
   function submit() {
@@ -86,7 +93,7 @@ export function useBookingForm(
     retryQuote: () => void quoteQuery.refetch(),
     getError: (field: string) =>
       findFieldError(quoteError, field) ?? findFieldError(checkout.error, field),
-    change(changes: Partial<BookingValues>) {
+    change(changes: BookingChoices) {
       checkout.clearError();
       changeValues(changes);
     },

@@ -24,6 +24,12 @@ export interface BookingValues {
   returnFlight: Flight | null;
 }
 
+/** What the user has set. An undefined value follows its default. */
+export interface BookingChoices extends Partial<BookingValues> {
+  /** The exit from before a return flight was chosen. It applies until the server suggests one. */
+  previousExitAt?: Date;
+}
+
 export interface BookingFormOptions {
   catalogue: ParkingCatalogue;
   /** Any product of the catalogue, used when it has none of the usual kind. */
@@ -49,7 +55,7 @@ export function useBookingValues({
   productId,
 }: BookingFormOptions) {
   const now = useNow();
-  const [choices, setChoices] = useState<Partial<BookingValues>>({ productId });
+  const [choices, setChoices] = useState<BookingChoices>({ productId });
   const savedPlates = useAppSelector(selectCurrentUser)?.savedPlates ?? NO_PLATES;
   const journeyInputs = useAppSelector(state =>
     flightId ? selectSavedOrTypicalInputs(state, flightId) : undefined,
@@ -78,7 +84,11 @@ export function useBookingValues({
   const values: BookingValues = {
     productId: product.id,
     entryAt,
-    exitAt: choices.exitAt ?? suggestedExit ?? getDefaultExit(entryAt, isPickup),
+    exitAt:
+      choices.exitAt ??
+      suggestedExit ??
+      choices.previousExitAt ??
+      getDefaultExit(entryAt, isPickup),
     plate: choices.plate ?? savedPlates[0] ?? '',
     shouldSavePlate: choices.shouldSavePlate ?? true,
     groomingIds: catalogue.groomingPackages
@@ -96,7 +106,7 @@ export function useBookingValues({
     earliestEntry,
     suggestedExit,
     isSuggesting: suggestion.isFetching,
-    changeValues: (changes: Partial<BookingValues>) =>
-      setChoices(current => ({ ...current, ...changes })),
+    retrySuggestion: () => void suggestion.refetch(),
+    changeValues: (changes: BookingChoices) => setChoices(current => ({ ...current, ...changes })),
   };
 }

@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { useUpdateBookingMutation, type Booking, type ReturnFlight } from '../../../api/generated';
 import { ListCard, ListRow } from '../../../components';
 import { formatDateTime } from '../../../lib';
-import { describeParkingError } from '../bookingDisplay';
-import { ReturnFlightSheet } from '../ReturnFlightSheet';
+import { describeParkingError } from '../parkingErrors';
+import { ReturnFlightSheet } from '../returnFlight/ReturnFlightSheet';
 import { PlateSheet } from './PlateSheet';
 
 function describeLanding(returnFlight: ReturnFlight | null): string {
@@ -67,6 +67,7 @@ export function BookingActions({ booking, hasStarted }: { booking: Booking; hasS
         isOpen={openSheet === 'returnFlight'}
         entryAt={booking.entryAt}
         exitAt={booking.exitAt}
+        isSaving={isLoading}
         error={error && describeParkingError(error)}
         onSelect={flight => void saveReturnFlight(flight.id)}
         onRemove={returnFlight ? () => void saveReturnFlight(null) : undefined}

@@ -5,7 +5,7 @@ import { Button, ConfirmSheet, showToast } from '../../../components';
 import { isCancellable } from '../../../domain/parking';
 import { useNow } from '../../../hooks/useNow';
 import { formatDateTime, formatMoney, MILLISECONDS_PER_HOUR, toEpochMs } from '../../../lib';
-import { describeParkingError } from '../bookingDisplay';
+import { describeParkingError } from '../parkingErrors';
 
 function describeClosedCancellation({ entryAt, cancellableUntil }: Booking): string {
   const noticeHours = (toEpochMs(entryAt) - toEpochMs(cancellableUntil)) / MILLISECONDS_PER_HOUR;

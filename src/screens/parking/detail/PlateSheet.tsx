@@ -4,7 +4,7 @@ import { useUpdateBookingMutation, type Booking } from '../../../api/generated';
 import { Button, Chip, ChipRow, Sheet, showToast } from '../../../components';
 import { useAppSelector } from '../../../store/hooks';
 import { selectCurrentUser } from '../../../store/session/sessionSelectors';
-import { describeParkingError } from '../bookingDisplay';
+import { describeParkingError } from '../parkingErrors';
 import { PlateInput } from '../PlateInput';
 
 interface PlateFormProps {

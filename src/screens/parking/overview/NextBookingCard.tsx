@@ -9,7 +9,6 @@ import {
   formatDateTime,
   formatRelativeDate,
   formatTime,
-  isDeviceZoneDifferent,
   joinDetails,
 } from '../../../lib';
 import { spacing } from '../../../theme';
@@ -20,11 +19,7 @@ export function NextBookingCard({ booking, now }: { booking: Booking; now: Date 
   const phase = getBookingPhase(booking, now);
   const isParked = phase === 'parked';
   const nextTime = isParked ? booking.exitAt : booking.entryAt;
-  const timeLabel = joinDetails(
-    isParked ? 'exit by' : 'entry',
-    formatRelativeDate(nextTime, now),
-    isDeviceZoneDifferent(now) && 'Auckland time',
-  );
+  const timeLabel = joinDetails(isParked ? 'exit by' : 'entry', formatRelativeDate(nextTime, now));
 
   return (
     <HeroCard onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}>

@@ -1,14 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 
 import type { Booking } from '../../../api/generated';
-import { Button, ErrorState, ListCard, ListRow, SkeletonRows } from '../../../components';
+import { Button, ErrorState, ListCard, ListRow } from '../../../components';
 import { useAppSelector } from '../../../store/hooks';
 import { selectIsSignedIn } from '../../../store/session/sessionSelectors';
 import { PaymentUnavailableBanner } from '../ParkingBanners';
-import { useParkingCatalogue } from '../useParkingCatalogue';
+import type { useParkingCatalogue } from '../useParkingCatalogue';
 import { BookingRow } from './BookingRow';
+import { LowestRateCard, LowestRateSkeleton } from './LowestRateCard';
 import { NextBookingCard } from './NextBookingCard';
-import { LowestRateCard, PriceList } from './ParkingOffer';
+import { PriceList, PriceListSkeleton } from './PriceList';
 
 function SignInRow() {
   const navigation = useNavigation();
@@ -31,16 +33,44 @@ function SignInRow() {
   );
 }
 
+interface UpcomingParkingProps {
+  bookings: Booking[];
+  /** True until the member's bookings are first fetched. */
+  isLoadingBookings: boolean;
+  prices: ReturnType<typeof useParkingCatalogue>;
+  now: Date;
+}
+
 /** The member's current bookings, or the lowest rate without any, and then the prices. */
-export function UpcomingParking({ bookings, now }: { bookings: Booking[]; now: Date }) {
+export function UpcomingParking({
+  bookings,
+  isLoadingBookings,
+  prices,
+  now,
+}: UpcomingParkingProps) {
   const navigation = useNavigation();
   const isSignedIn = useAppSelector(selectIsSignedIn);
-  const { catalogue, canPay, hasFailed, refresh } = useParkingCatalogue();
+  const { catalogue, canPay, hasFailed, refresh } = prices;
   const [nextBooking, ...laterBookings] = bookings;
+  const hasError = !catalogue && hasFailed;
+
+  function renderMainCard() {
+    if (nextBooking) return <NextBookingCard booking={nextBooking} now={now} />;
+    if (isLoadingBookings) {
+      return (
+        <View accessible role="progressbar" aria-label="Loading your bookings">
+          <LowestRateSkeleton />
+        </View>
+      );
+    }
+    if (catalogue) return <LowestRateCard catalogue={catalogue} canPay={canPay} />;
+    return hasError ? null : <LowestRateSkeleton />;
+  }
 
   return (
     <>
-      {nextBooking && <NextBookingCard booking={nextBooking} now={now} />}
+      {!canPay && <PaymentUnavailableBanner />}
+      {renderMainCard()}
       {laterBookings.length > 0 && (
         <ListCard>
           {laterBookings.map(booking => (
@@ -48,7 +78,6 @@ export function UpcomingParking({ bookings, now }: { bookings: Booking[]; now: D
           ))}
         </ListCard>
       )}
-      {!canPay && <PaymentUnavailableBanner />}
       {nextBooking && canPay && (
         <Button
           variant="secondary"
@@ -57,11 +86,10 @@ export function UpcomingParking({ bookings, now }: { bookings: Booking[]; now: D
           onPress={() => navigation.navigate('ParkingBooking')}
         />
       )}
-      {!nextBooking && catalogue && <LowestRateCard catalogue={catalogue} canPay={canPay} />}
-      {!isSignedIn && canPay && catalogue && <SignInRow />}
+      {!isSignedIn && canPay && !hasError && <SignInRow />}
       {catalogue && <PriceList catalogue={catalogue} />}
-      {!catalogue && !hasFailed && <SkeletonRows label="Loading car parks" />}
-      {!catalogue && hasFailed && (
+      {!catalogue && !hasError && <PriceListSkeleton />}
+      {hasError && (
         <ErrorState title="We couldn’t load the car parks" onRetry={() => void refresh()} />
       )}
     </>

@@ -5,7 +5,7 @@ import { useNow } from '../../../hooks/useNow';
 import { MILLISECONDS_PER_MINUTE, toEpochMs } from '../../../lib';
 import { useAppSelector } from '../../../store/hooks';
 import { selectParkingCatalogue } from '../../../store/parking/parkingSelectors';
-import { spacing } from '../../../theme';
+import { spacing, useIsLargeTextLayout } from '../../../theme';
 
 const MILLISECONDS_PER_SECOND = 1000;
 
@@ -18,13 +18,14 @@ function formatMinutesAndSeconds(durationMs: number): string {
 export function HoldCountdown({ label, expiresAt }: { label: string; expiresAt: string }) {
   const now = useNow(MILLISECONDS_PER_SECOND);
   const holdMinutes = useAppSelector(selectParkingCatalogue)?.limits.holdMinutes;
+  const isLargeText = useIsLargeTextLayout();
   const remainingMs = Math.max(toEpochMs(expiresAt) - now.getTime(), 0);
 
   return (
     <View style={styles.countdown}>
-      <View accessible role="timer" style={styles.row}>
-        <Icon name="timer-outline" size={19} color="primary" />
-        <Text variant="captionStrong" style={styles.label}>
+      <View accessible role="timer" style={!isLargeText && styles.row}>
+        {!isLargeText && <Icon name="timer-outline" size={19} color="primary" />}
+        <Text variant="captionStrong" style={!isLargeText && styles.label}>
           {label}
         </Text>
         <Text variant="timeSmall" color="primary">

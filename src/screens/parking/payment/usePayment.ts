@@ -11,7 +11,7 @@ import {
   type PaymentStatus,
 } from '../../../store/parking/paymentThunks';
 import { useIsScreenVisible } from '../../flights/useLiveRefresh';
-import { describeParkingError } from '../bookingDisplay';
+import { describeParkingError } from '../parkingErrors';
 
 const CHECK_INTERVAL_MS = 3000;
 

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { ParkingCatalogue } from '../../../api/generated';
-import { Button, HeroCard, ListCard, ListRow, SectionHeader, Text } from '../../../components';
+import { ListCard, ListRow, SectionHeader, SkeletonRows, Text } from '../../../components';
 import { formatCompactMoney } from '../../../lib';
-import { spacing, useIsCompactLayout } from '../../../theme';
-import { getGroomingIcon } from '../booking/GroomingPicker';
-import { PRODUCT_ICONS } from '../bookingDisplay';
+import { useIsCompactLayout } from '../../../theme';
+import { getGroomingIcon, PRODUCT_ICONS } from '../bookingDisplay';
 
 function Price({ amountCents, unit }: { amountCents: number; unit?: string }) {
   // In a compact layout the price can wrap under the row's left-aligned text.
@@ -25,37 +24,12 @@ function Price({ amountCents, unit }: { amountCents: number; unit?: string }) {
   );
 }
 
-export function LowestRateCard({
-  catalogue,
-  canPay,
-}: {
-  catalogue: ParkingCatalogue;
-  canPay: boolean;
-}) {
-  const navigation = useNavigation();
-  const { products, limits } = catalogue;
-  if (products.length === 0) return null;
-  const lowestRateCents = Math.min(...products.map(product => product.ratePerDayCents));
-
+export function PriceListSkeleton() {
   return (
-    <HeroCard>
-      <View accessible>
-        <Text variant="metadata">park from</Text>
-        <View style={styles.rate}>
-          <Text variant="display">{formatCompactMoney(lowestRateCents)}</Text>
-          <Text color="textSecondary">a day</Text>
-        </View>
-        {canPay && (
-          <Text variant="caption">
-            Free cancellation until {limits.cancellationNoticeHours} hours before you arrive.
-          </Text>
-        )}
-      </View>
-      <Button
-        label={canPay ? 'Book parking' : 'Price a stay'}
-        onPress={() => navigation.navigate('ParkingBooking')}
-      />
-    </HeroCard>
+    <>
+      <SectionHeader title="Car parks" />
+      <SkeletonRows label="Loading car parks" rowCount={3} />
+    </>
   );
 }
 
@@ -99,7 +73,3 @@ export function PriceList({ catalogue }: { catalogue: ParkingCatalogue }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  rate: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', gap: spacing.sm },
-});
