@@ -101,6 +101,33 @@ test('Day-of assistant', async ({ app, page, captureScreen }) => {
   await page.getByRole('button', { name: 'Add Harbour Roast' }).click();
   await page.getByRole('button', { name: 'Add Longhaul Books' }).click();
   await captureAssistant('assistant-earlier-start', /If you leave/);
+
+  await app.setTime('2027-01-12T11:25:00+13:00');
+  await app.restart();
+  await openOutlet(app, 'Tide & Table');
+  await page.getByRole('button', { name: 'Add time to itinerary' }).click();
+  await expect(page.getByText('This would make you late')).toBeVisible();
+  await captureScreen('outlet-add-time-too-late');
+
+  await app.restart();
+  await openOutlet(app, 'Bento Bay');
+  await page.getByRole('button', { name: 'Add time to itinerary' }).click();
+  await expect(page.getByText('This outlet isn’t in your flight’s terminal.')).toBeVisible();
+  await captureScreen('outlet-add-time-refused');
+});
+
+test('Day-of assistant with no time set aside', async ({ app, page, captureScreen }) => {
+  await app.open();
+  await followFlight(app, NZ101_ID);
+  await app.navigate('JourneySetup', { flightId: NZ101_ID });
+  const decreaseButton = page.getByRole('button', { name: /^Decrease shopping/i });
+  await decreaseButton.click();
+  await decreaseButton.click();
+  // Opening the booking form saves the unfinished journey as a draft.
+  await page.getByRole('button', { name: /^Book/ }).click();
+  await app.restart();
+  await page.getByText('No time set aside for a stop').scrollIntoViewIfNeeded();
+  await captureScreen('assistant-no-time-set-aside');
 });
 
 test.describe('on the evening of a pick-up', () => {

@@ -81,6 +81,17 @@ test('Rewards states', async ({ app, page, server, captureScreen }) => {
   await page.getByRole('radio', { name: 'Redeemed' }).click();
   await captureScreen('vouchers-redeemed');
 
+  await runSql(
+    server,
+    "update vouchers set redeemed_at = null, expires_at = '2027-01-11T23:59:59+13:00'",
+  );
+  await app.restart();
+  await app.navigate('Vouchers');
+  await page.getByRole('radio', { name: 'Expired' }).click();
+  await page.getByRole('button', { name: /^\$20 voucher/ }).click();
+  await expect(page.getByText('no longer valid')).toBeVisible();
+  await captureScreen('voucher-expired');
+
   await app.goOffline();
   await app.restart();
   await app.openTab('Rewards');
@@ -89,13 +100,23 @@ test('Rewards states', async ({ app, page, server, captureScreen }) => {
 
 test('Rewards without data', async ({ app, page, server, captureScreen }) => {
   const serverError = { status: 500, headers: { 'Access-Control-Allow-Origin': '*' } };
-  await page.route('**/rewards/{tiers,transactions*}', route => route.fulfill(serverError));
+  let failRequests = () => {};
+  const failure = new Promise<void>(resolve => (failRequests = resolve));
+  await page.route('**/{rewards/tiers,rewards/transactions*,offers}', route =>
+    failure.then(() => route.fulfill(serverError)),
+  );
   await app.open();
   await signInNewMember(app, server);
 
   await app.navigate('Tiers');
+  await captureScreen('rewards-tiers-loading');
+  failRequests();
   await expect(page.getByText('We couldn’t load the tiers')).toBeVisible();
   await captureScreen('rewards-tiers-error');
+
+  await app.navigate('Tabs', { screen: 'Rewards' });
+  await page.getByText('We couldn’t load your offers.').scrollIntoViewIfNeeded();
+  await captureScreen('rewards-offers-error');
 
   await app.navigate('PointsHistory');
   await expect(page.getByText('We couldn’t load your history')).toBeVisible();

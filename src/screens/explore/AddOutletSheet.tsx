@@ -41,8 +41,9 @@ function OutletPicker({ inputs, onSelect }: OutletPickerProps) {
   });
 
   function renderTag(outlet: Outlet, isOpen: boolean) {
-    if (findOutletStep(inputs.itinerary.steps, outlet.id))
+    if (findOutletStep(inputs.itinerary.steps, outlet.id)) {
       return <Tag icon="check" label="Added" />;
+    }
     if (!isOpen) return <Tag tone="neutral" label="Closed then" />;
     return <Text variant="metadata">{outlet.visitMinutes} min</Text>;
   }
@@ -99,7 +100,7 @@ export function AddOutletSheet({ flightId, isOpen, onClose }: AddOutletSheetProp
     <Sheet isOpen={isOpen} onClose={close} title={outlet?.name ?? 'Shop or eat'}>
       {outlet ? (
         <>
-          <VisitForm outlet={outlet} inputs={inputs} onAdded={close} />
+          <VisitForm outlet={outlet} inputs={inputs} onDone={close} />
           <Button variant="text" label="Choose another" onPress={() => setOutlet(null)} />
         </>
       ) : (

@@ -12,8 +12,8 @@ import { useNow } from '../../hooks/useNow';
 import { formatDuration, joinDetails, MILLISECONDS_PER_MINUTE } from '../../lib';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectOutlets } from '../../store/outlets/outletsSelectors';
-import { selectItinerary } from '../../store/trips/tripsSelectors';
 import { selectSavedOrTypicalInputs } from '../../store/trips/journeySelectors';
+import { selectItinerary } from '../../store/trips/tripsSelectors';
 import { editItinerary } from '../../store/trips/tripsThunks';
 import { useIsCompactLayout } from '../../theme';
 import { OutletTile } from './artwork/OutletTile';
@@ -107,7 +107,7 @@ export function DayOfAssistant({ flightId }: { flightId: string }) {
     <>
       <SectionHeader
         title={describeHeading(journey)}
-        note={`${formatDuration(freeMinutes)} free`}
+        note={freeMinutes > 0 ? `${formatDuration(freeMinutes)} free` : undefined}
       />
       <ListCard>
         {plannedVisits.map(({ outlet, step }) => (

@@ -14,6 +14,7 @@ import { useServices } from '../../hooks/useServices';
 import { isDeviceZoneDifferent, joinDetails, MILLISECONDS_PER_MINUTE } from '../../lib';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
+  selectHasLoadedOutlets,
   selectHasOutletsRefreshFailed,
   selectOutlets,
   selectOutletsFetchedAt,
@@ -29,14 +30,22 @@ import { OutletMap } from './list/OutletMap';
 import { TERMINAL_NAMES } from './outletText';
 import { SavedDataBanner } from './SavedDataBanner';
 
+/** Selects the time of the last refresh itself, so that a refresh does not re-render the list. */
+function StaleOutletsBanner({ onRetry }: { onRetry: () => Promise<unknown> }) {
+  const fetchedAt = useAppSelector(selectOutletsFetchedAt);
+  const hasFailed = useAppSelector(selectHasOutletsRefreshFailed);
+  return <SavedDataBanner fetchedAt={fetchedAt} hasRefreshFailed={hasFailed} onRetry={onRetry} />;
+}
+
 export function ExploreScreen() {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const { PinMap } = useServices();
   const now = useNow(MILLISECONDS_PER_MINUTE);
   const outlets = useAppSelector(selectOutlets);
-  const fetchedAt = useAppSelector(selectOutletsFetchedAt);
-  const hasRefreshFailed = useAppSelector(selectHasOutletsRefreshFailed);
+  const isLoading = useAppSelector(
+    state => !selectHasLoadedOutlets(state) && !selectHasOutletsRefreshFailed(state),
+  );
   const [filters, setFilters] = useState(NO_FILTERS);
   const [isMapShown, setIsMapShown] = useState(false);
   useRefreshOnFocus(refreshOutlets);
@@ -46,6 +55,7 @@ export function ExploreScreen() {
   const listings = useMemo(() => filterListings(allListings, filters), [allListings, filters]);
   const openCount = listings.filter(({ status }) => status.isOpen).length;
   const hasOutlets = outlets.length > 0;
+  const hasOffersArea = (isLoading || listings.length > 0) && filters.query === '';
 
   const refresh = () => Promise.all([dispatch(refreshOutlets()), dispatch(refreshOffers())]);
   const changeFilters = (changes: Partial<OutletFilters>) =>
@@ -68,13 +78,7 @@ export function ExploreScreen() {
     />
   );
   const header = <ScreenHeader title="Explore" subtitle={subtitle} trailing={viewToggle} />;
-  const banner = (
-    <SavedDataBanner
-      fetchedAt={fetchedAt}
-      hasRefreshFailed={hasRefreshFailed}
-      onRetry={() => void refresh()}
-    />
-  );
+  const banner = <StaleOutletsBanner onRetry={refresh} />;
   const emptyContent = <NoOutlets onClearFilters={() => setFilters(NO_FILTERS)} />;
 
   if (PinMap && hasOutlets && isMapShown) {
@@ -104,9 +108,7 @@ export function ExploreScreen() {
           <>
             <FilterBar filters={filters} onChange={changeFilters} />
             {banner}
-            {listings.length > 0 && filters.query === '' && (
-              <OfferCarousel listings={listings} onOutletPress={openOutlet} />
-            )}
+            {hasOffersArea && <OfferCarousel listings={listings} onOutletPress={openOutlet} />}
           </>
         }
       />

@@ -6,7 +6,7 @@ import { useNow } from '../../hooks/useNow';
 import { joinDetails, MILLISECONDS_PER_MINUTE } from '../../lib';
 import type { RootScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../store/hooks';
-import { selectOutletById, selectOutletsFetchedAt } from '../../store/outlets/outletsSelectors';
+import { selectHasLoadedOutlets, selectOutletById } from '../../store/outlets/outletsSelectors';
 import { Shopfront } from './artwork/Shopfront';
 import { OutletLocation } from './detail/OutletLocation';
 import { OutletOffers } from './detail/OutletOffers';
@@ -19,7 +19,7 @@ import { AddTimeSheet } from './visit/AddTimeSheet';
 export function OutletDetailScreen({ route, navigation }: RootScreenProps<'OutletDetail'>) {
   const { outletId, flightId } = route.params;
   const outlet = useAppSelector(state => selectOutletById(state, outletId));
-  const hasLoaded = useAppSelector(selectOutletsFetchedAt) !== null;
+  const hasLoaded = useAppSelector(selectHasLoadedOutlets);
   const now = useNow(MILLISECONDS_PER_MINUTE);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const goBack = () => navigation.goBack();

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildFlightDetail } from '../../../test/builders/flight';
 import { buildItinerary } from '../../../test/builders/journey';
@@ -70,6 +70,15 @@ describe('the day-of assistant', () => {
 
     expect(screen.getByText('No time left for a stop')).toBeOnTheScreen();
   });
+});
+
+it('explains why an outlet in the other terminal cannot be added', async () => {
+  const { user, navigation } = await renderTrip();
+  await act(async () => navigation.navigate('OutletDetail', { outletId: 'red-eye' }));
+
+  await user.press(screen.getByRole('button', { name: 'Add time to itinerary' }));
+
+  expect(await screen.findByText('This outlet isn’t in your flight’s terminal.')).toBeOnTheScreen();
 });
 
 describe('adding an outlet on Journey', () => {

@@ -63,7 +63,7 @@ export function PointsHistoryScreen({ navigation }: RootScreenProps<'PointsHisto
   const subtitle = balance === undefined ? undefined : `balance ${formatNumber(balance)}`;
 
   function renderEmptyContent() {
-    if (isFetching) return <SkeletonRows label="Loading points history" rowCount={6} />;
+    if (isFetching) return <SkeletonRows label="Loading points history" />;
     if (isError) {
       return <ErrorState title="We couldn’t load your history" onRetry={() => void refetch()} />;
     }

@@ -20,30 +20,34 @@ interface RewardsContentProps {
   renderRewards: (rewards: Rewards) => ReactNode;
 }
 
+/** Selects the time of the last refresh itself, so that a refresh does not re-render the screen. */
+function StaleRewardsBanner({ onRetry }: { onRetry: () => Promise<unknown> }) {
+  const fetchedAt = useAppSelector(selectRewardsFetchedAt);
+  const hasFailed = useAppSelector(selectHasRewardsRefreshFailed);
+  return <SavedDataBanner fetchedAt={fetchedAt} hasRefreshFailed={hasFailed} onRetry={onRetry} />;
+}
+
 /** Renders the stored rewards and refreshes them on focus, or the guest, loading or error state. */
 export function RewardsContent({ loadingHeader, renderRewards }: RewardsContentProps) {
   const dispatch = useAppDispatch();
   const isSignedIn = useAppSelector(selectIsSignedIn);
   const rewards = useAppSelector(selectRewards);
-  const fetchedAt = useAppSelector(selectRewardsFetchedAt);
   const hasRefreshFailed = useAppSelector(selectHasRewardsRefreshFailed);
-  const retry = () => void dispatch(refreshRewards());
+  const retry = () => dispatch(refreshRewards());
   useRefreshOnFocus(refreshRewards);
 
   if (!isSignedIn) return <GuestPrompt />;
   if (rewards) {
     return (
       <>
-        <SavedDataBanner
-          fetchedAt={fetchedAt}
-          hasRefreshFailed={hasRefreshFailed}
-          onRetry={retry}
-        />
+        <StaleRewardsBanner onRetry={retry} />
         {renderRewards(rewards)}
       </>
     );
   }
-  if (hasRefreshFailed) return <ErrorState title="We couldn’t load your rewards" onRetry={retry} />;
+  if (hasRefreshFailed) {
+    return <ErrorState title="We couldn’t load your rewards" onRetry={() => void retry()} />;
+  }
   return (
     <>
       {loadingHeader}

@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import {
   buildBenefit,
   buildBenefitPass,
+  buildOffer,
   buildRewards,
   buildVoucher,
 } from '../../../test/builders/rewards';
@@ -10,10 +11,11 @@ import { buildSignedInState } from '../../../test/builders/user';
 import { createTestServices } from '../../../test/createTestServices';
 import { buildProblem, NETWORK_ERROR, TIMEOUT_ERROR } from '../../../test/FakeHttpServer';
 import { renderApp } from '../../../test/renderApp';
+import { refreshRewards } from '../../store/rewards/rewardsThunks';
 
 function renderRewards(rewards = buildRewards(), { route, responses = {} } = {}) {
   const services = createTestServices();
-  services.http.on('GET /rewards', rewards);
+  services.http.on('GET /rewards', rewards).on('GET /offers', { offers: [] });
   Object.entries(responses).forEach(([name, response]) => services.http.on(name, response));
   return renderApp({ services, tab: 'Rewards', route, preloadedState: buildSignedInState() });
 }
@@ -43,6 +45,29 @@ describe('Rewards', () => {
     await pressButton(user, 'Retry');
 
     expect(await screen.findByText('2,500')).toBeOnTheScreen();
+  });
+
+  it('keeps the age of the saved rewards on screen during a retry', async () => {
+    const { user, store, services } = await renderRewards();
+    await screen.findByText('2,500');
+    services.http.on('GET /rewards', buildProblem(500, 'internal_error'));
+    await act(() => store.dispatch(refreshRewards()));
+    services.http.on('GET /rewards', () => new Promise(() => {}));
+
+    await pressButton(user, 'Retry');
+
+    expect(screen.getByText('Refreshing… Last updated 09:41')).toBeOnTheScreen();
+  });
+
+  it('loads the offers on Retry after a failure', async () => {
+    const responses = { 'GET /offers': buildProblem(500, 'internal_error') };
+    const { user, services } = await renderRewards(buildRewards(), { responses });
+    await screen.findByText('We couldn’t load your offers.');
+    services.http.on('GET /offers', { offers: [buildOffer()] });
+
+    await pressButton(user, 'Retry');
+
+    expect(await screen.findByText('Free size upgrade')).toBeOnTheScreen();
   });
 
   it('shows the member card before the rewards have ever loaded', async () => {

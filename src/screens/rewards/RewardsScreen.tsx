@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { IconButton, Screen, ScreenHeader, Shimmer } from '../../components';
+import { IconButton, Screen, ScreenHeader, SectionHeader, Shimmer } from '../../components';
 import { useNow } from '../../hooks/useNow';
 import { MILLISECONDS_PER_MINUTE } from '../../lib';
 import { formatMemberNumber } from '../../lib/formatMemberNumber';
@@ -15,7 +15,8 @@ import { TierCard } from './member/TierCard';
 import { VouchersSection } from './member/VouchersSection';
 import { RewardsContent } from './RewardsContent';
 
-const TIER_CARD_HEIGHT = 236;
+/** The height of `TierCard` at 100% text size. */
+const TIER_CARD_HEIGHT = 237;
 
 export function RewardsScreen() {
   const dispatch = useAppDispatch();
@@ -41,7 +42,12 @@ export function RewardsScreen() {
       header={<ScreenHeader title="Rewards" subtitle={subtitle} trailing={memberActions} />}
       onRefresh={user ? refresh : undefined}>
       <RewardsContent
-        loadingHeader={<Shimmer height={TIER_CARD_HEIGHT} radius={radii.hero} />}
+        loadingHeader={
+          <>
+            <Shimmer height={TIER_CARD_HEIGHT} radius={radii.hero} />
+            <SectionHeader title="Your benefits" />
+          </>
+        }
         renderRewards={rewards => (
           <>
             <TierCard rewards={rewards} onConvert={() => navigation.navigate('Convert')} />

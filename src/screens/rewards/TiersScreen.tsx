@@ -8,7 +8,7 @@ import {
   Icon,
   Screen,
   ScreenHeader,
-  SkeletonRows,
+  Shimmer,
   Tag,
   Text,
 } from '../../components';
@@ -16,9 +16,22 @@ import { formatCount } from '../../lib';
 import type { RootScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectRewards, selectTiers } from '../../store/rewards/rewardsSelectors';
-import { spacing } from '../../theme';
+import { radii, spacing } from '../../theme';
 import { getBenefitIcon } from './rewardsText';
 import { TierBadge } from './TierBadge';
+
+/** The heights of cards with one, three, four and five benefits, at 100% text size. */
+const SKELETON_CARD_HEIGHTS = [105, 171, 204, 237];
+
+function TiersSkeleton() {
+  return (
+    <View accessible role="progressbar" aria-label="Loading tiers" style={styles.card}>
+      {SKELETON_CARD_HEIGHTS.map((height, index) => (
+        <Shimmer key={index} height={height} radius={radii.card} />
+      ))}
+    </View>
+  );
+}
 
 function TierSummary({ detail, isCurrent }: { detail: TierDetail; isCurrent: boolean }) {
   const { tier, minTierPoints, benefits } = detail;
@@ -68,7 +81,7 @@ export function TiersScreen({ navigation }: RootScreenProps<'Tiers'>) {
           on 1 January.
         </Text>
       )}
-      {tiers.length === 0 && !isError && <SkeletonRows label="Loading tiers" rowCount={4} />}
+      {tiers.length === 0 && !isError && <TiersSkeleton />}
       {tiers.length === 0 && isError && (
         <ErrorState
           title="We couldn’t load the tiers"

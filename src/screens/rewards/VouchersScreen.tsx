@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import type { RewardCodeState } from '../../api/generated';
 import { EmptyState, Screen, ScreenHeader, SegmentedControl } from '../../components';
+import { getCodeState } from '../../domain/rewards/codeState';
 import { useNow } from '../../hooks/useNow';
 import type { RootScreenProps } from '../../navigation/types';
 import { useAppDispatch } from '../../store/hooks';
@@ -9,7 +10,7 @@ import { refreshRewards } from '../../store/rewards/rewardsThunks';
 import { VoucherList } from './codes/VoucherList';
 import { VoucherSheet } from './codes/VoucherSheet';
 import { RewardsContent } from './RewardsContent';
-import { getCodeState, VOUCHER_ICON } from './rewardsText';
+import { VOUCHER_ICON } from './rewardsText';
 
 const STATE_OPTIONS: { value: RewardCodeState; label: string }[] = [
   { value: 'active', label: 'Active' },

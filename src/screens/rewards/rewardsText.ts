@@ -1,6 +1,6 @@
-import type { BenefitIcon, RewardCodeState, Voucher } from '../../api/generated';
+import type { BenefitIcon } from '../../api/generated';
 import type { IconName } from '../../components';
-import { formatCompactMoney, toEpochMs } from '../../lib';
+import { formatCompactMoney } from '../../lib';
 
 const BENEFIT_ICONS: Record<BenefitIcon, IconName> = {
   car_wash: 'car-wash',
@@ -22,12 +22,4 @@ export function getBenefitIcon(icon: BenefitIcon): IconName {
 
 export function formatVoucherName(valueCents: number): string {
   return `${formatCompactMoney(valueCents)} voucher`;
-}
-
-/** A stored code can pass `expiresAt` while the device is offline. */
-export function getCodeState(
-  { state, expiresAt }: Pick<Voucher, 'state' | 'expiresAt'>,
-  now: Date,
-): RewardCodeState {
-  return state === 'active' && now.getTime() > toEpochMs(expiresAt) ? 'expired' : state;
 }

@@ -2,6 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Outlet } from '../../api/generated';
 import { persistSlice } from '../persistSlice';
+import { reuseUnchangedParts } from '../reuseUnchangedParts';
 
 export interface OutletsState {
   outlets: Outlet[];
@@ -17,10 +18,13 @@ const outletsSlice = createSlice({
   initialState,
   reducers: {
     outletsRequested(state) {
-      state.hasRefreshFailed = false;
+      // Stored outlets stay marked as stale until a refresh succeeds.
+      if (state.fetchedAt === null) state.hasRefreshFailed = false;
     },
-    outletsReceived(_state, action: PayloadAction<{ outlets: Outlet[]; fetchedAt: string }>) {
-      return { ...action.payload, hasRefreshFailed: false };
+    outletsReceived(state, { payload }: PayloadAction<{ outlets: Outlet[]; fetchedAt: string }>) {
+      state.outlets = reuseUnchangedParts(state.outlets, payload.outlets);
+      state.fetchedAt = payload.fetchedAt;
+      state.hasRefreshFailed = false;
     },
     outletsRequestFailed(state) {
       state.hasRefreshFailed = true;

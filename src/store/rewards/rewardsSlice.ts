@@ -2,6 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { api, type Offer, type Rewards, type TierDetail } from '../../api/generated';
 import { persistSlice } from '../persistSlice';
+import { reuseUnchangedParts } from '../reuseUnchangedParts';
 import { signedOut } from '../session/sessionActions';
 
 interface UnansweredRequest {
@@ -16,6 +17,7 @@ export interface RewardsState {
   hasRefreshFailed: boolean;
   /** Null for a guest, and until the first response. */
   offers: Offer[] | null;
+  hasOffersRefreshFailed: boolean;
   /** Public, so a sign-out keeps it. */
   tiers: TierDetail[];
   /** Conversions and benefit uses that the server may have applied, by what they ask for. */
@@ -27,6 +29,7 @@ const initialState: RewardsState = {
   fetchedAt: null,
   hasRefreshFailed: false,
   offers: null,
+  hasOffersRefreshFailed: false,
   tiers: [],
   unansweredRequests: {},
 };
@@ -36,13 +39,22 @@ const rewardsSlice = createSlice({
   initialState,
   reducers: {
     rewardsRequested(state) {
-      state.hasRefreshFailed = false;
+      // A stored summary stays marked as stale until a refresh succeeds.
+      if (state.summary === null) state.hasRefreshFailed = false;
     },
-    rewardsReceived(state, action: PayloadAction<{ summary: Rewards; fetchedAt: string }>) {
-      return { ...state, ...action.payload, hasRefreshFailed: false };
+    rewardsReceived(state, { payload }: PayloadAction<{ summary: Rewards; fetchedAt: string }>) {
+      state.summary = reuseUnchangedParts(state.summary, payload.summary);
+      state.fetchedAt = payload.fetchedAt;
+      state.hasRefreshFailed = false;
     },
     rewardsRequestFailed(state) {
       state.hasRefreshFailed = true;
+    },
+    offersRequested(state) {
+      state.hasOffersRefreshFailed = false;
+    },
+    offersRequestFailed(state) {
+      state.hasOffersRefreshFailed = true;
     },
     spendRequested(state, action: PayloadAction<UnansweredRequest & { subject: string }>) {
       const { subject, ...request } = action.payload;
@@ -57,7 +69,7 @@ const rewardsSlice = createSlice({
     builder
       .addCase(signedOut, ({ tiers }) => ({ ...initialState, tiers }))
       .addMatcher(listOffers.matchFulfilled, (state, { payload }) => {
-        state.offers = payload.offers;
+        state.offers = reuseUnchangedParts(state.offers, payload.offers);
       })
       .addMatcher(listTiers.matchFulfilled, (state, { payload }) => {
         state.tiers = payload.tiers;
@@ -87,10 +99,12 @@ export const {
   rewardsRequested,
   rewardsReceived,
   rewardsRequestFailed,
+  offersRequested,
+  offersRequestFailed,
   spendRequested,
   spendConfirmed,
 } = rewardsSlice.actions;
 export const createRewardsReducer = persistSlice(rewardsSlice, {
   version: 1,
-  transientKeys: ['hasRefreshFailed'],
+  transientKeys: ['hasRefreshFailed', 'hasOffersRefreshFailed'],
 });

@@ -5,6 +5,8 @@ import { MILLISECONDS_PER_HOUR, toEpochMs } from '../../lib';
 import { selectIsSignedIn, selectSessionGeneration } from '../session/sessionSelectors';
 import type { AppThunk } from '../types';
 import {
+  offersRequested,
+  offersRequestFailed,
   rewardsReceived,
   rewardsRequested,
   rewardsRequestFailed,
@@ -21,7 +23,11 @@ const RETRY_WINDOW_MS = MILLISECONDS_PER_HOUR;
 export function refreshOffers(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     if (!selectIsSignedIn(getState())) return;
-    await dispatch(api.endpoints.listOffers.initiate(undefined, REFETCH_OPTIONS));
+    dispatch(offersRequested());
+    const { isError } = await dispatch(
+      api.endpoints.listOffers.initiate(undefined, REFETCH_OPTIONS),
+    );
+    if (isError) dispatch(offersRequestFailed());
   };
 }
 

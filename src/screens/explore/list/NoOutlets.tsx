@@ -1,6 +1,6 @@
 import { EmptyState } from '../../../components';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { selectOutlets, selectOutletsFetchedAt } from '../../../store/outlets/outletsSelectors';
+import { selectHasLoadedOutlets, selectOutlets } from '../../../store/outlets/outletsSelectors';
 import { refreshOutlets } from '../../../store/outlets/outletsThunks';
 import { OutletsLoadState } from '../OutletsLoadState';
 
@@ -8,10 +8,10 @@ import { OutletsLoadState } from '../OutletsLoadState';
 export function NoOutlets({ onClearFilters }: { onClearFilters: () => void }) {
   const dispatch = useAppDispatch();
   const hasOutlets = useAppSelector(selectOutlets).length > 0;
-  const fetchedAt = useAppSelector(selectOutletsFetchedAt);
+  const hasLoaded = useAppSelector(selectHasLoadedOutlets);
   const refresh = () => void dispatch(refreshOutlets());
 
-  if (fetchedAt === null) return <OutletsLoadState />;
+  if (!hasLoaded) return <OutletsLoadState />;
   return hasOutlets ? (
     <EmptyState
       icon="store-search-outline"

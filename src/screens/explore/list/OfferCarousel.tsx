@@ -1,9 +1,11 @@
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { HeroCard, Text, type IconName } from '../../../components';
+import { HeroCard, Shimmer, Text, type IconName } from '../../../components';
 import type { OutletListing } from '../../../domain/outlets';
 import { useRequireMember } from '../../../hooks/useRequireMember';
 import { useAppSelector } from '../../../store/hooks';
+import { selectHasLoadedOutlets } from '../../../store/outlets/outletsSelectors';
+import { selectOffersStatus } from '../../../store/rewards/rewardsSelectors';
 import { selectIsSignedIn } from '../../../store/session/sessionSelectors';
 import { radii, spacing } from '../../../theme';
 import { outletPalettes, type OutletPalette } from '../../../theme/outletPalettes';
@@ -12,6 +14,8 @@ import { getOutletAppearance } from '../artwork/outletAppearance';
 import { useCurrentOffers } from '../useCurrentOffers';
 
 const CARD_WIDTH = 236;
+/** The height of a card with a one-line title, at 100% text size. */
+const CARD_HEIGHT = 108;
 
 interface OfferCardProps {
   label: string;
@@ -54,6 +58,9 @@ interface OfferCarouselProps {
 
 export function OfferCarousel({ listings, onOutletPress }: OfferCarouselProps) {
   const isSignedIn = useAppSelector(selectIsSignedIn);
+  const isLoading = useAppSelector(
+    state => selectOffersStatus(state) === 'loading' || !selectHasLoadedOutlets(state),
+  );
   const requireMember = useRequireMember();
   const outletOffers = useCurrentOffers().flatMap(offer => {
     const outlet = listings.find(listing => listing.outlet.id === offer.outletId)?.outlet;
@@ -72,11 +79,13 @@ export function OfferCarousel({ listings, onOutletPress }: OfferCarouselProps) {
       />
     );
   }
+  if (isLoading) return <Shimmer height={CARD_HEIGHT} radius={radii.card} />;
   if (outletOffers.length === 0) return null;
 
   return (
     <ScrollView
       horizontal
+      keyboardShouldPersistTaps="handled"
       decelerationRate="fast"
       snapToInterval={CARD_WIDTH + spacing.sm}
       showsHorizontalScrollIndicator={false}

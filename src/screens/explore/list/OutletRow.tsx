@@ -28,14 +28,12 @@ export const OutletRow = memo(function OutletRow({
   const isCompact = useIsCompactLayout();
   const position = describePosition(outlet).toLowerCase();
   const terminalName = TERMINAL_NAMES[outlet.terminal];
+  const terminalLabel = isCompact ? TERMINAL_ABBREVIATIONS[outlet.terminal] : terminalName;
   return (
     <ListRow
       leading={<OutletTile outlet={outlet} />}
       title={outlet.name}
-      subtitle={joinDetails(
-        outlet.specialty,
-        hasTerminal ? TERMINAL_ABBREVIATIONS[outlet.terminal] : !isCompact && position,
-      )}
+      subtitle={joinDetails(outlet.specialty, hasTerminal ? terminalLabel : !isCompact && position)}
       trailing={<Tag label={label} tone={tone} />}
       aria-label={`${outlet.name}, ${outlet.specialty}, ${terminalName}, ${position}, ${label}`}
       onPress={() => onPress(outlet.id)}

@@ -6,7 +6,12 @@ import { Button, Chip, ChipRow, Sheet } from '../../../components';
 import { getMovementTime } from '../../../domain/journey';
 import { findVisitRestriction } from '../../../domain/outlets';
 import { useNow } from '../../../hooks/useNow';
-import { formatTimeWithDay, joinDetails, MILLISECONDS_PER_MINUTE } from '../../../lib';
+import {
+  formatTimeWithDay,
+  isDeviceZoneDifferent,
+  joinDetails,
+  MILLISECONDS_PER_MINUTE,
+} from '../../../lib';
 import { useAppSelector } from '../../../store/hooks';
 import { selectUpcomingTripInputs } from '../../../store/outlets/visitSelectors';
 import { VisitForm } from './VisitForm';
@@ -50,8 +55,12 @@ export function AddTimeSheet({
     );
   }
 
+  const overline = joinDetails(
+    describeFlight(inputs.flight, now),
+    isDeviceZoneDifferent(now) && 'Auckland time',
+  );
   return (
-    <Sheet {...sheetProps} overline={describeFlight(inputs.flight, now)} title={outlet.name}>
+    <Sheet {...sheetProps} overline={overline} title={outlet.name}>
       {trips.length > 1 && (
         <ChipRow>
           {trips.map(({ flight }) => (
@@ -69,7 +78,7 @@ export function AddTimeSheet({
         key={inputs.flight.id}
         outlet={outlet}
         inputs={inputs}
-        onAdded={sheetProps.onClose}
+        onDone={sheetProps.onClose}
       />
     </Sheet>
   );

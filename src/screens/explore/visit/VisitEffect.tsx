@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Banner, HeroCard, Icon, Stat, StatRow, Text } from '../../../components';
 import { hasLeaveBy, type VisitPreview } from '../../../domain/outlets';
 import { formatDuration, formatTimeWithDay } from '../../../lib';
+import { useIsLargeTextLayout } from '../../../theme';
 
 interface VisitEffectProps {
   preview: VisitPreview;
@@ -18,6 +19,7 @@ function describeChange(earlierByMinutes: number): string {
 /** Says what a visit does to leave-by or, when there is none to move, to the free time. */
 export function VisitEffect({ preview, now }: VisitEffectProps) {
   const { journey, leaveBy, earlierByMinutes, availableMinutes, fit } = preview;
+  const isLargeText = useIsLargeTextLayout();
 
   if (fit === 'tooLong') {
     const freeTime = availableMinutes > 0 ? `only ${formatDuration(availableMinutes)}` : 'no time';
@@ -50,13 +52,15 @@ export function VisitEffect({ preview, now }: VisitEffectProps) {
           variant="heading"
           value={formatTimeWithDay(journey.leaveBy, now)}
         />
-        <View style={styles.arrow}>
-          <Icon name="arrow-right" color="textSecondary" />
-        </View>
+        {!isLargeText && (
+          <View style={styles.arrow}>
+            <Icon name="arrow-right" color="textSecondary" />
+          </View>
+        )}
         <Stat
           label="with this stop"
           variant="heading"
-          align="right"
+          align={isLargeText ? 'left' : 'right'}
           color="primary"
           value={formatTimeWithDay(leaveBy, now)}
         />

@@ -16,20 +16,34 @@ const MAX_VISIT_MINUTES = 120;
 interface VisitFormProps {
   outlet: Outlet;
   inputs: JourneyInputs;
-  onAdded: () => void;
+  onDone: () => void;
+}
+
+/** Returns why `outlet` cannot be added to the journey, or null if it can. */
+function describeRefusal(outlet: Outlet, inputs: JourneyInputs): string | null {
+  const restriction = findVisitRestriction(outlet, inputs);
+  if (restriction) return RESTRICTION_MESSAGES[restriction];
+
+  const { itinerary } = inputs;
+  const hasRoom = canAddStep(itinerary) || findOutletStep(itinerary.steps, outlet.id);
+  return hasRoom ? null : 'Your journey is full. Remove a stop to add another.';
 }
 
 /** Takes the length of a visit and shows its effect on the journey before anything is saved. */
-export function VisitForm({ outlet, inputs, onAdded }: VisitFormProps) {
+export function VisitForm({ outlet, inputs, onDone }: VisitFormProps) {
   const now = useNow(MILLISECONDS_PER_MINUTE);
   const addVisit = useAddVisit(inputs.flight.id);
   const existingStep = findOutletStep(inputs.itinerary.steps, outlet.id);
   const [minutes, setMinutes] = useState(existingStep?.minutes ?? outlet.visitMinutes);
 
-  const restriction = findVisitRestriction(outlet, inputs);
-  if (restriction) return <Banner message={RESTRICTION_MESSAGES[restriction]} />;
-  if (!existingStep && !canAddStep(inputs.itinerary)) {
-    return <Banner message="Your journey is full. Remove a stop to add another." />;
+  const refusal = describeRefusal(outlet, inputs);
+  if (refusal) {
+    return (
+      <>
+        <Banner message={refusal} />
+        <Button variant="secondary" label="OK" onPress={onDone} />
+      </>
+    );
   }
 
   const preview = previewVisit(inputs, outlet, minutes, now);
@@ -66,7 +80,7 @@ export function VisitForm({ outlet, inputs, onAdded }: VisitFormProps) {
         label={existingStep ? `Change to ${minutes} min` : addLabel}
         onPress={() => {
           addVisit(outlet, minutes);
-          onAdded();
+          onDone();
         }}
       />
     </>

@@ -1,7 +1,8 @@
 import type { Voucher } from '../../../api/generated';
 import { ListCard, ListRow } from '../../../components';
+import { getCodeState } from '../../../domain/rewards/codeState';
 import { formatDateWithYear } from '../../../lib';
-import { formatVoucherName, getCodeState, VOUCHER_ICON } from '../rewardsText';
+import { formatVoucherName, VOUCHER_ICON } from '../rewardsText';
 
 const DATE_PREFIXES = { active: 'Expires', redeemed: 'Redeemed', expired: 'Expired' };
 

@@ -1,9 +1,10 @@
 import { Button, CodeTicket, Sheet, type DetailRowProps } from '../../../components';
+import { getCodeState } from '../../../domain/rewards/codeState';
 import { useNow } from '../../../hooks/useNow';
 import { formatDateWithYear, formatNumber } from '../../../lib';
 import { useAppSelector } from '../../../store/hooks';
 import { selectRewards } from '../../../store/rewards/rewardsSelectors';
-import { formatVoucherName, getCodeState } from '../rewardsText';
+import { formatVoucherName } from '../rewardsText';
 import { useRedemptionPolling } from './useRedemptionPolling';
 
 const STATE_TEXT = {
@@ -34,8 +35,9 @@ export function VoucherSheet({ voucherId, hasBalance = false, onClose }: Voucher
     { label: dateLabel, value: formatDateWithYear(voucher.redeemedAt ?? voucher.expiresAt) },
     { label: 'Points used', value: formatNumber(voucher.pointsCost) },
   ];
-  if (hasBalance)
+  if (hasBalance) {
     details.push({ label: 'Points left', value: formatNumber(rewards.pointsBalance) });
+  }
 
   return (
     <Sheet

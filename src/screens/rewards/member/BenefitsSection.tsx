@@ -4,12 +4,13 @@ import { useState } from 'react';
 import { getErrorMessage, hasErrorCode } from '../../../api/apiError';
 import type { BenefitPass, MemberBenefit, Rewards } from '../../../api/generated';
 import { Button, ConfirmSheet, ListCard, ListRow, SectionHeader, Tag } from '../../../components';
+import { getCodeState } from '../../../domain/rewards/codeState';
 import { useRequest } from '../../../hooks/useRequest';
 import { formatDateWithYear } from '../../../lib';
 import { useAppDispatch } from '../../../store/hooks';
 import { issueBenefitPass } from '../../../store/rewards/rewardsThunks';
 import { BenefitPassSheet } from '../codes/BenefitPassSheet';
-import { getBenefitIcon, getCodeState } from '../rewardsText';
+import { getBenefitIcon } from '../rewardsText';
 
 function describeFailure(error: unknown): string {
   if (hasErrorCode(error, 'benefit_used_up')) return 'You’ve used all of these for this year.';

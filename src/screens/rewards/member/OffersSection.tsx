@@ -2,31 +2,50 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import type { Offer } from '../../../api/generated';
-import { ListCard, ListRow, SectionHeader } from '../../../components';
+import { Banner, ListCard, ListRow, SectionHeader, SkeletonRows } from '../../../components';
 import { useRefreshOnFocus } from '../../../hooks/useRefreshOnFocus';
-import { useAppSelector } from '../../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectOutlets } from '../../../store/outlets/outletsSelectors';
 import { refreshOutlets } from '../../../store/outlets/outletsThunks';
-import { selectHasLoadedOffers } from '../../../store/rewards/rewardsSelectors';
+import { selectOffersStatus } from '../../../store/rewards/rewardsSelectors';
 import { refreshOffers } from '../../../store/rewards/rewardsThunks';
 import { OutletTile } from '../../explore/artwork/OutletTile';
 import { OfferSheet } from '../../explore/OfferSheet';
 import { useCurrentOffers } from '../../explore/useCurrentOffers';
 
 export function OffersSection() {
+  const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const offers = useCurrentOffers();
-  const hasLoaded = useAppSelector(selectHasLoadedOffers);
+  const status = useAppSelector(selectOffersStatus);
   const outlets = useAppSelector(selectOutlets);
   const [openOffer, setOpenOffer] = useState<Offer | null>(null);
   useRefreshOnFocus(refreshOffers);
   // A new offer can belong to a new outlet.
   useRefreshOnFocus(refreshOutlets);
-  if (!hasLoaded) return null;
+
+  const header = <SectionHeader title="Offers for you" />;
+  if (status !== 'loaded') {
+    const action = { label: 'Retry', onPress: () => void dispatch(refreshOffers()) };
+    return (
+      <>
+        {header}
+        {status === 'failed' ? (
+          <Banner
+            icon="cloud-off-outline"
+            message="We couldn’t load your offers."
+            action={action}
+          />
+        ) : (
+          <SkeletonRows label="Loading offers" rowCount={2} />
+        )}
+      </>
+    );
+  }
 
   return (
     <>
-      <SectionHeader title="Offers for you" />
+      {header}
       <ListCard>
         {offers.map(offer => {
           const outlet = outlets.find(({ id }) => id === offer.outletId);

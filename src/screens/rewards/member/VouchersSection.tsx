@@ -3,9 +3,10 @@ import { useState } from 'react';
 
 import type { Voucher } from '../../../api/generated';
 import { ListCard, ListRow, SectionHeader } from '../../../components';
+import { getCodeState } from '../../../domain/rewards/codeState';
 import { VoucherList } from '../codes/VoucherList';
 import { VoucherSheet } from '../codes/VoucherSheet';
-import { getCodeState, VOUCHER_ICON } from '../rewardsText';
+import { VOUCHER_ICON } from '../rewardsText';
 
 const MINIMUM_ROW_COUNT = 2;
 
