@@ -1,7 +1,7 @@
 import { Router, type Request } from 'express';
 import type { ServerContext } from '../../context.js';
 import { ProblemError } from '../../http/problem.js';
-import { enforceRateLimit, type RateLimit } from '../../http/rate-limit.js';
+import { enforceRateLimit, getIpAddress, type RateLimit } from '../../http/rate-limit.js';
 import { createForm, createRefusedForm, parseForm } from '../forms/form.js';
 import type { AdminResponse } from '../web/admin-route.js';
 import { readBody, readQuery, requireCsrfToken } from '../web/request-handler.js';
@@ -57,7 +57,7 @@ async function signIn(context: ServerContext, request: Request): Promise<AdminRe
   const body = readBody(request);
   try {
     requireCsrfToken(request);
-    await enforceRateLimit(context, SIGN_INS_PER_IP_ADDRESS, request.ip ?? '');
+    await enforceRateLimit(context, SIGN_INS_PER_IP_ADDRESS, getIpAddress(request));
     const account = await verifyStaffCredentials(context, parseForm(signInFields, body));
     if (!account) throw new ProblemError(401, 'invalid_credentials', 'Wrong email or password');
 
