@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, sizes, spacing } from '../../theme';
@@ -15,7 +16,11 @@ interface SkeletonRowsProps {
   leading?: 'icon' | 'time';
 }
 
-export function SkeletonRows({ label, rowCount = 4, leading = 'icon' }: SkeletonRowsProps) {
+export const SkeletonRows = memo(function SkeletonRows({
+  label,
+  rowCount = 4,
+  leading = 'icon',
+}: SkeletonRowsProps) {
   return (
     <ListCard accessible role="progressbar" aria-label={label} aria-busy>
       {Array.from({ length: rowCount }, (_, index) => (
@@ -34,7 +39,7 @@ export function SkeletonRows({ label, rowCount = 4, leading = 'icon' }: Skeleton
       ))}
     </ListCard>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {
