@@ -10,6 +10,8 @@ import { Touchable } from '../Touchable';
 
 /** When less than this width (at 100% text) is left for the text, `trailing` moves under it. */
 const MINIMUM_TEXT_WIDTH = 96;
+/** Large text needs slightly more, to keep a 13-letter word whole. */
+const MINIMUM_LARGE_TEXT_WIDTH = 100;
 
 export interface ListRowProps {
   title: string;
@@ -51,11 +53,12 @@ export function ListRow({
 }: ListRowProps) {
   const { fontScale } = useWindowDimensions();
   const isLargeText = useIsLargeTextLayout();
+  const minimumTextWidth = isLargeText ? MINIMUM_LARGE_TEXT_WIDTH : MINIMUM_TEXT_WIDTH;
   const content = (
     <>
       {!isLargeText && (leading ?? (icon && <IconTile icon={icon} tone={iconTone} />))}
       <View style={styles.body}>
-        <View style={[styles.text, { flexBasis: MINIMUM_TEXT_WIDTH * fontScale }]}>
+        <View style={[styles.text, { flexBasis: minimumTextWidth * fontScale }]}>
           <Text variant="label" color={isDisabled ? 'textSecondary' : titleColor}>
             {title}
           </Text>
