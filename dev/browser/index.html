@@ -30,6 +30,10 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* A browser scrolls a clipping container to a focused field, which displaces an opening sheet. */
+      [role='dialog'] > div {
+        overflow: clip !important;
+      }
       [data-time]::before {
         content: attr(data-time);
       }
