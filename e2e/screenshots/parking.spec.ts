@@ -99,6 +99,8 @@ test('booking and paying', async ({ app, page, server, captureScreen }) => {
   await pickTime(page, 'entry', 'Tue 12 Jan', '12:00');
   await pickTime(page, 'exit', 'Thu 14 Jan', '15:00');
   await pressButton(page, /Add your return flight/);
+  // Focusing a field that is still off screen makes the browser scroll the sheet's container.
+  await expect(page.getByLabel('Search arrivals')).toBeInViewport();
   await page.getByLabel('Search arrivals').fill('sydney');
   await expectText(page, 'NZ102');
   await captureScreen('parking-return-flight');
@@ -107,6 +109,7 @@ test('booking and paying', async ({ app, page, server, captureScreen }) => {
   });
   await pressButton(page, /NZ102/);
   await expectText(page, /lands after this exit time/);
+  await expect(page.getByText('Your flight home')).toBeHidden();
   await captureScreen('parking-form-exit-unknown');
   await pressButton(page, 'Retry');
   await page.getByRole('radio', { name: 'Another car' }).click();

@@ -16,7 +16,7 @@ import { formatCount } from '../../lib';
 import type { RootScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectRewards, selectTiers } from '../../store/rewards/rewardsSelectors';
-import { radii, spacing } from '../../theme';
+import { radii, spacing, useIsLargeTextLayout } from '../../theme';
 import { getBenefitIcon } from './rewardsText';
 import { TierBadge } from './TierBadge';
 
@@ -35,6 +35,7 @@ function TiersSkeleton() {
 
 function TierSummary({ detail, isCurrent }: { detail: TierDetail; isCurrent: boolean }) {
   const { tier, minTierPoints, benefits } = detail;
+  const isLargeText = useIsLargeTextLayout();
   return (
     <Card isSelected={isCurrent} style={styles.card}>
       <View accessible style={styles.header}>
@@ -46,9 +47,9 @@ function TierSummary({ detail, isCurrent }: { detail: TierDetail; isCurrent: boo
       </View>
       <Divider />
       {benefits.map(({ id, icon, title, usesPerYear }) => (
-        <View key={id} accessible style={styles.benefit}>
-          <Icon name={getBenefitIcon(icon)} size={20} color="primary" />
-          <Text style={styles.title}>{title}</Text>
+        <View key={id} accessible style={!isLargeText && styles.benefit}>
+          {!isLargeText && <Icon name={getBenefitIcon(icon)} size={20} color="primary" />}
+          <Text style={!isLargeText && styles.title}>{title}</Text>
           <Text variant="metadata">{usesPerYear} a year</Text>
         </View>
       ))}

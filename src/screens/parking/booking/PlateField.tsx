@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { Chip, ChipRow, FieldError, Overline } from '../../../components';
+import { useIsLargeTextLayout } from '../../../theme';
 import { PlateInput } from '../PlateInput';
 
 interface PlateFieldProps {
@@ -24,6 +25,7 @@ export function PlateField({
 }: PlateFieldProps) {
   // Keeps the input mounted when the typed text passes through a saved plate.
   const [hasChosenToType, setHasChosenToType] = useState(false);
+  const isLargeText = useIsLargeTextLayout();
   const isTyping = hasChosenToType || !savedPlates.includes(plate);
 
   function selectSavedPlate(savedPlate: string) {
@@ -35,6 +37,17 @@ export function PlateField({
     setHasChosenToType(true);
     if (!isTyping) onChange('');
   }
+
+  const rememberChip = plate.trim() !== '' && (
+    <Chip
+      role="checkbox"
+      label="Remember"
+      aria-label="Remember this plate"
+      icon={shouldSave ? 'check' : 'plus'}
+      isSelected={shouldSave}
+      onPress={() => onShouldSaveChange(!shouldSave)}
+    />
+  );
 
   return (
     <>
@@ -75,20 +88,10 @@ export function PlateField({
           }
           onChangeText={onChange}
           onFocus={() => setHasChosenToType(true)}
-          trailing={
-            plate.trim() !== '' && (
-              <Chip
-                role="checkbox"
-                label="Remember"
-                aria-label="Remember this plate"
-                icon={shouldSave ? 'check' : 'plus'}
-                isSelected={shouldSave}
-                onPress={() => onShouldSaveChange(!shouldSave)}
-              />
-            )
-          }
+          trailing={!isLargeText && rememberChip}
         />
       )}
+      {isTyping && isLargeText && rememberChip && <ChipRow>{rememberChip}</ChipRow>}
       {!isTyping && error ? <FieldError message={error} /> : null}
     </>
   );

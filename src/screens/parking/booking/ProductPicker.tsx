@@ -76,7 +76,12 @@ const styles = StyleSheet.create({
     gap: 0,
   },
   narrowCard: { paddingLeft: spacing.sm, paddingRight: spacing.xs },
-  icons: { flexDirection: 'row', justifyContent: 'space-between', marginBottom: spacing.sm },
+  icons: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    marginBottom: spacing.sm,
+    marginRight: spacing.xs,
+  },
   rate: { marginTop: 'auto' },
   note: { paddingHorizontal: spacing.xs },
 });
