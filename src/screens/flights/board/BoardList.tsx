@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { memo, useCallback, type ReactElement, type Ref } from 'react';
+import { memo, useCallback, type ReactElement, type ReactNode, type Ref } from 'react';
 
 import type { Flight } from '../../../api/generated';
 import { Button, ListCardItem, useBottomClearance, useRefreshControl } from '../../../components';
@@ -24,6 +24,7 @@ const RECYCLE_POOL_SIZE = 1;
 
 interface BoardListProps extends BoardListing {
   listRef: Ref<FlashListRef<Flight>>;
+  banner: ReactNode;
   boardQuery: BoardQuery;
   today: DateKey;
   isTyping: boolean;
@@ -56,6 +57,7 @@ export const BoardList = memo(function BoardList({
   listRef,
   flights,
   matchedCodeshares,
+  banner,
   boardQuery,
   today,
   isTyping,
@@ -101,6 +103,7 @@ export const BoardList = memo(function BoardList({
       renderItem={renderFlight}
       ListHeaderComponent={
         <BoardListHeader
+          banner={banner}
           boardQuery={boardQuery}
           today={today}
           onSelectBoard={onSelectBoard}

@@ -1,4 +1,4 @@
-import { memo, useCallback } from 'react';
+import { memo, useCallback, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner, Button } from '../../../components';
@@ -10,6 +10,7 @@ import { sizes, spacing } from '../../../theme';
 import { BoardDates } from './BoardDates';
 
 interface BoardListHeaderProps {
+  banner: ReactNode;
   boardQuery: BoardQuery;
   today: DateKey;
   onSelectBoard: (query: BoardQuery) => void;
@@ -17,6 +18,7 @@ interface BoardListHeaderProps {
 }
 
 export const BoardListHeader = memo(function BoardListHeader({
+  banner,
   boardQuery,
   today,
   onSelectBoard,
@@ -35,6 +37,7 @@ export const BoardListHeader = memo(function BoardListHeader({
 
   return (
     <View style={styles.header}>
+      {banner}
       <BoardDates today={today} selectedDate={boardQuery.date} onSelect={selectDate} />
       {isSchedulePartial && (
         <Banner tone="info" message="The full schedule for this day isn’t available yet." />

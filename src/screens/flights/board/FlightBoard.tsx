@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { memo, useEffect, useRef } from 'react';
+import { memo, useEffect, useRef, type ReactNode } from 'react';
 
 import type { Flight } from '../../../api/generated';
 import type { BoardQuery } from '../../../domain/flights';
@@ -10,6 +10,7 @@ import { EmptyBoard } from './EmptyBoard';
 import { useListedFlights } from './useListedFlights';
 
 export interface FlightBoardProps {
+  banner: ReactNode;
   boardQuery: BoardQuery;
   today: DateKey;
   searchText: string;
@@ -22,6 +23,7 @@ export interface FlightBoardProps {
 
 /** The scrolling part of the Flights screen. A search with the same result leaves it untouched. */
 export const FlightBoard = memo(function FlightBoard({
+  banner,
   isTyping,
   onRefresh,
   ...props
@@ -39,6 +41,7 @@ export const FlightBoard = memo(function FlightBoard({
     <BoardList
       {...listing}
       listRef={listRef}
+      banner={banner}
       boardQuery={boardQuery}
       today={today}
       isTyping={isTyping}

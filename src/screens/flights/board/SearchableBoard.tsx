@@ -1,17 +1,11 @@
-import { useCallback, useDeferredValue, useState, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SearchField } from '../../../components';
-import { spacing } from '../../../theme';
+import { spacing, useIsLargeTextLayout } from '../../../theme';
 import { FlightBoard, type FlightBoardProps } from './FlightBoard';
 
-interface SearchableBoardProps extends Omit<
-  FlightBoardProps,
-  'searchText' | 'isTyping' | 'onClearSearch'
-> {
-  /** Pinned between the search field and the list. */
-  banner: ReactNode;
-}
+type SearchableBoardProps = Omit<FlightBoardProps, 'searchText' | 'isTyping' | 'onClearSearch'>;
 
 /** Owns the typed text, so that a keystroke re-renders nothing above the search field. */
 export function SearchableBoard({ banner, ...props }: SearchableBoardProps) {
@@ -20,6 +14,8 @@ export function SearchableBoard({ banner, ...props }: SearchableBoardProps) {
   const searchText = useDeferredValue(typedText.trim());
   const [isTyping, setIsTyping] = useState(false);
   const clearSearch = useCallback(() => setTypedText(''), []);
+  // With large text, a pinned banner would leave no room for the list.
+  const isBannerPinned = !useIsLargeTextLayout();
 
   return (
     <>
@@ -31,9 +27,10 @@ export function SearchableBoard({ banner, ...props }: SearchableBoardProps) {
           onChangeText={setTypedText}
           onFocusChange={setIsTyping}
         />
-        {banner}
+        {isBannerPinned && banner}
       </View>
       <FlightBoard
+        banner={isBannerPinned ? null : banner}
         searchText={searchText}
         isTyping={isTyping}
         onClearSearch={clearSearch}
