@@ -16,16 +16,24 @@ interface SearchFieldProps extends Omit<TextFieldProps, 'style' | 'onFocus' | 'o
   onFocusChange?: (isFocused: boolean) => void;
 }
 
+// The icon and the button are memoised, so that a keystroke re-renders only the input.
+const SearchIcon = memo(Icon);
+
 const ClearButton = memo(function ClearButton({
+  isVisible,
   onChangeText,
-}: Pick<SearchFieldProps, 'onChangeText'>) {
+}: { isVisible: boolean } & Pick<SearchFieldProps, 'onChangeText'>) {
+  const styles = useStyles();
+  // Hidden, not unmounted: mounting its animation would slow the first keystroke.
   return (
-    <IconButton
-      variant="plain"
-      icon="close-circle"
-      label="Clear search"
-      onPress={() => onChangeText('')}
-    />
+    <View style={!isVisible && styles.hidden}>
+      <IconButton
+        variant="plain"
+        icon="close-circle"
+        label="Clear search"
+        onPress={() => onChangeText('')}
+      />
+    </View>
   );
 });
 
@@ -48,7 +56,7 @@ export const SearchField = memo(function SearchField({
 
   return (
     <View style={[styles.frame, isFocused && styles.focused]}>
-      <Icon name="magnify" color="textSecondary" />
+      <SearchIcon name="magnify" color="textSecondary" />
       <TextField
         role="searchbox"
         aria-label={label}
@@ -64,10 +72,7 @@ export const SearchField = memo(function SearchField({
         onBlur={() => changeFocus(false)}
         {...props}
       />
-      {/* Hidden, not unmounted: mounting its animation would slow the first keystroke. */}
-      <View style={value === '' && styles.hidden}>
-        <ClearButton onChangeText={onChangeText} />
-      </View>
+      <ClearButton isVisible={value !== ''} onChangeText={onChangeText} />
     </View>
   );
 });
