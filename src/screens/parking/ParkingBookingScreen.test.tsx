@@ -64,6 +64,24 @@ it('keeps a rejected plate beside its error', async () => {
   expect(screen.getByLabelText('Licence plate')).toHaveDisplayValue('TOOLONG12');
 });
 
+it('asks before Back discards a typed plate', async () => {
+  const { user, pressButton } = await renderForm();
+  await user.paste(await screen.findByLabelText('Licence plate'), 'KWI482');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+});
+
+it('closes an unedited form without asking', async () => {
+  const { navigation, pressButton } = await renderForm();
+  await screen.findByLabelText('Licence plate');
+
+  await pressButton('Back');
+
+  expect(navigation.getCurrentRoute()?.name).not.toBe('ParkingBooking');
+});
+
 it('quotes again when the price has changed', async () => {
   const { http, pressButton } = await renderForm({
     responses: { 'POST /bookings': buildProblem(409, 'price_changed') },

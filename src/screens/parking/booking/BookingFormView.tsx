@@ -4,6 +4,7 @@ import { StyleSheet, View, type ScrollView } from 'react-native';
 import { Banner, Button, FooterSummary, Screen } from '../../../components';
 import { formatMoney } from '../../../lib';
 import { spacing, useIsCompactLayout } from '../../../theme';
+import { DiscardChangesSheet } from '../../profile/DiscardChangesSheet';
 import { CancellationBanner, PaymentUnavailableBanner } from '../ParkingBanners';
 import { describeParkingError, findFieldError, hasFieldErrors } from '../parkingErrors';
 import { PriceBreakdown } from '../PriceBreakdown';
@@ -84,6 +85,7 @@ export function BookingFormView({ header, canPay, ...options }: BookingFormViewP
       />
       {!quoteError && <PriceBreakdown lineItems={quote?.lineItems} />}
       {quote && canPay && <CancellationBanner cancellableUntil={quote.cancellableUntil} />}
+      <DiscardChangesSheet hasUnsavedChanges={canPay && form.shouldConfirmDiscard} />
     </Screen>
   );
 }

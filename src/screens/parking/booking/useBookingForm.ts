@@ -31,6 +31,7 @@ export function useBookingForm(
   const { values, changeValues, ...context } = useBookingValues(options);
   const [createBooking] = useCreateBookingMutation();
   const [createdBookingId, setCreatedBookingId] = useState<string | null>(null);
+  const [hasUnsentEdits, setHasUnsentEdits] = useState(false);
   useConfirmationRedirect(createdBookingId);
 
   const parkingQuoteRequest = {
@@ -69,6 +70,7 @@ export function useBookingForm(
   });
 
   async function sendBooking() {
+    setHasUnsentEdits(false);
     const booking = await checkout.submit();
     if (!booking) return;
     setCreatedBookingId(booking.id);
@@ -89,12 +91,15 @@ export function useBookingForm(
     quote,
     quoteError,
     isBusy: isQuoting || checkout.isPending,
+    // A payment replaces this form with its confirmation, which must not ask about edits.
+    shouldConfirmDiscard: hasUnsentEdits && createdBookingId === null,
     submit,
     retryQuote: () => void quoteQuery.refetch(),
     getError: (field: string) =>
       findFieldError(quoteError, field) ?? findFieldError(checkout.error, field),
     change(changes: BookingChoices) {
       checkout.clearError();
+      setHasUnsentEdits(true);
       changeValues(changes);
     },
   };
