@@ -1,10 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildFlightDetail } from '../../../test/builders/flight';
-import { buildItinerary } from '../../../test/builders/journey';
+import { buildArrival, buildItinerary, parseTime } from '../../../test/builders/journey';
 import { buildOutlet } from '../../../test/builders/outlet';
 import { createJourneyServices } from '../../../test/createJourneyServices';
 import { renderJourney } from '../../../test/renderJourney';
+import { saveItinerary } from '../../store/trips/tripsThunks';
 
 const OUTLETS = [
   buildOutlet(),
@@ -34,6 +35,20 @@ describe('the day-of assistant', () => {
     await renderTrip({ clockTime: '07:59' });
 
     expect(screen.queryByText('On your way to gate 12')).toBeNull();
+  });
+
+  it('appears while an earlier pick-up is on the main card', async () => {
+    const arrival = buildFlightDetail(
+      buildArrival({ scheduled: parseTime('10:30').toISOString() }),
+    );
+    const services = createJourneyServices([buildFlightDetail(), arrival]);
+    services.http.on('GET /outlets', { outlets: OUTLETS });
+    const { store } = await renderJourney({ services, route: null });
+
+    await act(async () => store.dispatch(saveItinerary(buildItinerary({ flight: arrival }))));
+    await screen.findByText('While you wait');
+
+    expect(screen.getByText('On your way to gate 12')).toBeOnTheScreen();
   });
 
   it('adds an outlet with one tap, without a saved journey', async () => {

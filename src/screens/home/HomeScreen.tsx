@@ -24,9 +24,14 @@ import { WelcomeCard } from './WelcomeCard';
 function selectHomeTrips(state: RootState, now: Date) {
   const trips = selectTrips(state, now);
   const nextTrip = findNextTrip(trips, now);
+  const departures = trips.filter(({ flight }) => flight.direction === 'departure');
   const uncachedIds = Object.keys(selectFollows(state)).filter(id => !selectFlightById(state, id));
   return {
     nextTrip,
+    // A pick-up on the main card must not hide the assistant of a later departure.
+    assistantTrips: [...new Set([nextTrip, findNextTrip(departures, now)])].filter(
+      trip => trip !== undefined,
+    ),
     otherTrips: trips.filter(trip => trip !== nextTrip),
     hasLoadingFlight: uncachedIds.some(id => !selectFlightFailure(state, id)),
     hasFailedFlight: uncachedIds.some(id => selectFlightFailure(state, id) === 'failed'),
@@ -38,8 +43,14 @@ export function HomeScreen() {
   const navigation = useNavigation();
   const today = useToday();
   const firstName = useAppSelector(selectCurrentUser)?.name.trim().split(/\s+/)[0];
-  const { nextTrip, otherTrips, hasLoadingFlight, hasFailedFlight, missingFlightIds } =
-    useClockSelector(selectHomeTrips);
+  const {
+    nextTrip,
+    assistantTrips,
+    otherTrips,
+    hasLoadingFlight,
+    hasFailedFlight,
+    missingFlightIds,
+  } = useClockSelector(selectHomeTrips);
   const feedUpdatedAt = useAppSelector(state =>
     selectOldestFeedUpdatedAt(state, Object.keys(selectFollows(state))),
   );
@@ -88,7 +99,9 @@ export function HomeScreen() {
       {missingFlightIds.map(flightId => (
         <MissingFlightBanner key={flightId} flightId={flightId} />
       ))}
-      {nextTrip && <DayOfAssistant flightId={nextTrip.flight.id} />}
+      {assistantTrips.map(({ flight }) => (
+        <DayOfAssistant key={flight.id} flightId={flight.id} />
+      ))}
       <FollowedFlights title={nextTrip ? 'Also following' : 'Following'} trips={otherTrips} />
       <ScreeningWaits isRefreshing={isRefreshing} onRetry={refresh} />
     </Screen>
