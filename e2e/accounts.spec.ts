@@ -2,23 +2,23 @@ import { expect, test } from './fixtures';
 import {
   createMember,
   fillField,
-  pressButton,
   readEmailCode,
   signInMember,
   signInNewMember,
   submitSignInForm,
   waitForMail,
 } from './support/accounts';
+import { pressExactButton } from './support/buttons';
 import { NZ101_ID } from './support/journeys';
 
 test('sign-up completes with the code from the SMTP inbox', async ({ app, page, server }) => {
   await app.open();
-  await pressButton(app, 'Profile');
-  await pressButton(app, 'Create account');
+  await pressExactButton(app.page, 'Profile');
+  await pressExactButton(app.page, 'Create account');
   await fillField(app, 'Name', "Mānia O'Connor");
   await fillField(app, 'Email', ' Mania@Example.com ');
   await fillField(app, 'Password', 'kuaka over the harbour');
-  await pressButton(app, 'Email me a code');
+  await pressExactButton(app.page, 'Email me a code');
 
   const code = await readEmailCode(server, 'mania@example.com', 'Your Godwit sign-up code');
   await fillField(app, '6-digit code', code);
@@ -34,16 +34,16 @@ test('a password reset completes with the code from the SMTP inbox', async ({
 }) => {
   const { email } = await createMember(server);
   await app.open();
-  await pressButton(app, 'Profile');
-  await pressButton(app, 'Sign in');
-  await pressButton(app, 'Forgot password?');
+  await pressExactButton(app.page, 'Profile');
+  await pressExactButton(app.page, 'Sign in');
+  await pressExactButton(app.page, 'Forgot password?');
   await fillField(app, 'Email', email);
-  await pressButton(app, 'Email me a code');
+  await pressExactButton(app.page, 'Email me a code');
 
   const code = await readEmailCode(server, email, 'Your Godwit password reset code');
   await fillField(app, '6-digit code', code);
   await fillField(app, 'New password', 'a brand new password');
-  await pressButton(app, 'Save and sign in');
+  await pressExactButton(app.page, 'Save and sign in');
 
   await expect(page.getByText(email, { exact: true })).toBeVisible();
   const login = await server.api.post('/auth/login', { email, password: 'a brand new password' });
@@ -57,8 +57,8 @@ test('sign-in ignores the case and surrounding spaces of the email', async ({
 }) => {
   const { email, password } = await createMember(server);
   await app.open();
-  await pressButton(app, 'Profile');
-  await pressButton(app, 'Sign in');
+  await pressExactButton(app.page, 'Profile');
+  await pressExactButton(app.page, 'Sign in');
 
   await submitSignInForm(app, { email: ` ${email.toUpperCase()} `, password });
 
@@ -75,10 +75,10 @@ test('a member saves an overseas number after the access token has expired', asy
   await app.setTime('2027-01-12T11:00:00+13:00');
   await app.restart();
 
-  await pressButton(app, 'Profile');
-  await pressButton(app, /Contact details/);
+  await pressExactButton(app.page, 'Profile');
+  await pressExactButton(app.page, /Contact details/);
   await fillField(app, 'Phone (optional)', '+44 (0)20 7946 0958');
-  await pressButton(app, 'Save');
+  await pressExactButton(app.page, 'Save');
 
   await expect(page.getByRole('button', { name: /\+44 \(0\)20 7946 0958/ })).toBeVisible();
 });
@@ -90,9 +90,9 @@ test('deleting the account signs out the other phone', async ({ app, secondApp, 
   await signInMember(secondApp, server, { email, password });
 
   await app.navigate('DeleteAccount');
-  await pressButton(app, 'Delete my account');
+  await pressExactButton(app.page, 'Delete my account');
   await fillField(app, 'Password', password);
-  await pressButton(app, 'Delete account');
+  await pressExactButton(app.page, 'Delete account');
   await expect(app.page.getByText('Your account has been deleted')).toBeVisible();
   await secondApp.restart();
 

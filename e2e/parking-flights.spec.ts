@@ -1,5 +1,6 @@
 import { expect, test } from './fixtures';
 import { signInNewMember } from './support/accounts';
+import { pressButton } from './support/buttons';
 import { planJourney } from './support/journeys';
 import {
   createPaidBooking,
@@ -7,7 +8,6 @@ import {
   listGatewayIntents,
   payFromForm,
   pickTime,
-  pressButton,
   RETURN_FLIGHT_ID,
 } from './support/parking';
 

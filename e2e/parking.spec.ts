@@ -1,5 +1,6 @@
 import { expect, test } from './fixtures';
 import { createMember, signInNewMember, submitSignInForm } from './support/accounts';
+import { pressButton } from './support/buttons';
 import { getStepRow, NZ101_ID, planJourney } from './support/journeys';
 import {
   createPaidBooking,
@@ -7,7 +8,6 @@ import {
   listGatewayIntents,
   payFromForm,
   pickTime,
-  pressButton,
   setPaymentOutcome,
 } from './support/parking';
 

@@ -1,11 +1,6 @@
 import { expect, test, type AppDriver } from './fixtures';
-import {
-  createMember,
-  pressButton,
-  signInMember,
-  signInNewMember,
-  submitSignInForm,
-} from './support/accounts';
+import { createMember, signInMember, signInNewMember, submitSignInForm } from './support/accounts';
+import { pressExactButton } from './support/buttons';
 import { editStepMinutes, FJ413_ID, getStepRow, NZ101_ID, planJourney } from './support/journeys';
 
 const NZ6_ID = 'NZ6-2027-01-12-departure';
@@ -17,7 +12,7 @@ function getFollowSwitch({ page }: AppDriver) {
 async function toggleFollow(app: AppDriver, flightId: string) {
   await app.navigate('FlightDetail', { flightId });
   await getFollowSwitch(app).click();
-  await pressButton(app, 'Back');
+  await pressExactButton(app.page, 'Back');
 }
 
 function listFollowedIds({ page }: AppDriver) {
@@ -56,7 +51,7 @@ test('Rewards prompts a guest to sign in, and local follows then merge', async (
 
   await app.openTab('Rewards');
   await expect(page.getByText('Sign in for points and privileges')).toBeVisible();
-  await pressButton(app, 'Sign in');
+  await pressExactButton(app.page, 'Sign in');
   await submitSignInForm(app, credentials);
 
   await expect(page.getByRole('button', { name: 'Convert points' })).toBeVisible();

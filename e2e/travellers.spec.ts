@@ -2,8 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { expect, test, type AppDriver } from './fixtures';
 import { signInNewMember } from './support/accounts';
+import { pressButton } from './support/buttons';
 import { chooseStartAddress, FJ413_ID, getStepRow, planJourney } from './support/journeys';
-import { pressButton } from './support/parking';
 
 test.beforeEach(async ({ server }) => {
   await server.api.put('/dev/traffic', { fixedMinutes: 30 });

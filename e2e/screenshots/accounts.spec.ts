@@ -2,13 +2,8 @@ import { randomUUID } from 'node:crypto';
 import type { Route } from '@playwright/test';
 
 import { expect, test } from '../fixtures';
-import {
-  fillField,
-  pressButton,
-  signInMember,
-  signInNewMember,
-  submitSignInForm,
-} from '../support/accounts';
+import { fillField, signInMember, signInNewMember, submitSignInForm } from '../support/accounts';
+import { pressExactButton } from '../support/buttons';
 import { NZ101_ID } from '../support/journeys';
 import { createPaidBooking } from '../support/parking';
 
@@ -23,29 +18,29 @@ test('sign-in', async ({ app, page, captureScreen }) => {
   await app.navigate('Profile');
   await captureScreen('profile-guest');
 
-  await pressButton(app, /Appearance/);
+  await pressExactButton(app.page, /Appearance/);
   await captureScreen('profile-appearance');
   await page.getByRole('radio', { name: /Match this phone/ }).click();
 
-  await pressButton(app, /About Godwit/);
+  await pressExactButton(app.page, /About Godwit/);
   await captureScreen('profile-about');
-  await pressButton(app, 'Back');
+  await pressExactButton(app.page, 'Back');
 
-  await pressButton(app, /Notifications/);
-  await pressButton(app, /Email alerts/);
+  await pressExactButton(app.page, /Notifications/);
+  await pressExactButton(app.page, /Email alerts/);
   await captureScreen('auth-sheet');
 
-  await pressButton(app, 'Sign in');
+  await pressExactButton(app.page, 'Sign in');
   await captureScreen('auth-sign-in');
 
   await submitSignInForm(app, { email: 'sam@example.com', password: 'not the password' });
   await expect(page.getByText(/don’t match/)).toBeVisible();
   await captureScreen('auth-sign-in-error');
 
-  await pressButton(app, 'Forgot password?');
+  await pressExactButton(app.page, 'Forgot password?');
   await captureScreen('auth-forgot-password');
 
-  await pressButton(app, 'Email me a code');
+  await pressExactButton(app.page, 'Email me a code');
   await fillField(app, '6-digit code', '4829');
   await captureScreen('auth-reset-password');
 });
@@ -58,13 +53,13 @@ test('sign-up', async ({ app, page, captureScreen }) => {
   await fillField(app, 'Name', 'Mānia Te Rangi');
   await fillField(app, 'Email', 'mania@example');
   await fillField(app, 'Password', 'kuaka');
-  await pressButton(app, 'Email me a code');
+  await pressExactButton(app.page, 'Email me a code');
   await expect(page.getByText('Use at least 10 characters.')).toBeVisible();
   await captureScreen('auth-sign-up-errors');
 
   await fillField(app, 'Email', 'mania@example.com');
   await fillField(app, 'Password', 'kuaka over the harbour');
-  await pressButton(app, 'Email me a code');
+  await pressExactButton(app.page, 'Email me a code');
   await fillField(app, '6-digit code', '482');
   await captureScreen('auth-code');
 
@@ -79,34 +74,34 @@ test('member profile', async ({ app, page, server, captureScreen }) => {
   await app.navigate('Profile');
   await captureScreen('profile-member');
 
-  await pressButton(app, /Contact details/);
+  await pressExactButton(app.page, /Contact details/);
   await captureScreen('profile-contact');
   await fillField(app, 'Phone (optional)', '021');
-  await pressButton(app, 'Save');
+  await pressExactButton(app.page, 'Save');
   await expect(page.getByText(/Enter a phone number like/)).toBeVisible();
-  await pressButton(app, 'Back');
+  await pressExactButton(app.page, 'Back');
   await captureScreen('profile-contact-discard');
-  await pressButton(app, 'Discard');
+  await pressExactButton(app.page, 'Discard');
 
-  await pressButton(app, /Change password/);
+  await pressExactButton(app.page, /Change password/);
   await captureScreen('profile-change-password');
-  await pressButton(app, 'Back');
+  await pressExactButton(app.page, 'Back');
 
-  await pressButton(app, /Saved plates/);
-  await pressButton(app, 'Remove GODWIT');
+  await pressExactButton(app.page, /Saved plates/);
+  await pressExactButton(app.page, 'Remove GODWIT');
   await captureScreen('profile-plates-remove');
-  await pressButton(app, 'Remove plate');
+  await pressExactButton(app.page, 'Remove plate');
   await expect(page.getByText('No saved plates')).toBeVisible();
   await captureScreen('profile-plates-empty');
 
-  await pressButton(app, /Add a plate/);
+  await pressExactButton(app.page, /Add a plate/);
   await captureScreen('profile-plates-add');
   await fillField(app, 'Licence plate', 'KUAKA 2027');
-  await pressButton(app, 'Save plate');
+  await pressExactButton(app.page, 'Save plate');
   await expect(page.getByText(/A plate has 1 to 7/)).toBeVisible();
   await captureScreen('profile-plates-add-error');
   await fillField(app, 'Licence plate', 'kwi 482');
-  await pressButton(app, 'Save plate');
+  await pressExactButton(app.page, 'Save plate');
   await expect(page.getByRole('button', { name: 'Remove KWI482' })).toBeVisible();
   await captureScreen('profile-plates');
 });
@@ -115,18 +110,18 @@ test('sign-out', async ({ app, page, server, captureScreen }) => {
   await app.open();
   const member = await signInNewMember(app, server);
   await app.navigate('Profile');
-  await pressButton(app, /Sign out/);
+  await pressExactButton(app.page, /Sign out/);
   await captureScreen('profile-sign-out');
-  await pressButton(app, 'Stay signed in');
+  await pressExactButton(app.page, 'Stay signed in');
 
   await page.route(`**/follows/${NZ101_ID}`, route => route.fulfill({ status: 503 }));
   await app.navigate('FlightDetail', { flightId: NZ101_ID });
   await page.getByRole('switch', { name: /Follow/ }).click();
-  await pressButton(app, 'Back');
+  await pressExactButton(app.page, 'Back');
   await page.getByText(/waiting to sync/).waitFor();
   await page.getByText(member.user.name, { exact: true }).scrollIntoViewIfNeeded();
   await captureScreen('profile-unsynced');
-  await pressButton(app, /Sign out/);
+  await pressExactButton(app.page, /Sign out/);
   await captureScreen('profile-sign-out-unsynced');
 
   await server.api.delete('/me', { headers: member.headers, data: { password: member.password } });
@@ -164,13 +159,13 @@ test('account deletion', async ({ app, page, server, captureScreen }) => {
   await captureScreen('profile-delete-error');
 
   await page.unroute('**/me/deletion-preview');
-  await pressButton(app, /Retry/);
+  await pressExactButton(app.page, /Retry/);
   await expect(page.getByText('Total refund')).toBeVisible();
   await captureScreen('profile-delete');
 
-  await pressButton(app, 'Delete my account');
+  await pressExactButton(app.page, 'Delete my account');
   await fillField(app, 'Password', 'not the password');
-  await pressButton(app, 'Delete account');
+  await pressExactButton(app.page, 'Delete account');
   await expect(page.getByText(/your current password/)).toBeVisible();
   await captureScreen('profile-delete-confirm');
 });

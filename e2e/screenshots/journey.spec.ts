@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { buildItinerary } from '../../test/builders/journey';
 import { expect, test } from '../fixtures';
+import { pressButton } from '../support/buttons';
 import {
   chooseStartAddress,
   FJ413_ID,
@@ -9,10 +10,6 @@ import {
   NZ101_ID,
   planJourney,
 } from '../support/journeys';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).last().click();
-}
 
 function waitForSheetButton(page: Page, name: string) {
   return expect(page.getByRole('dialog').getByRole('button', { name })).toBeInViewport({

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from '../fixtures';
-import { pressButton, signInNewMember } from '../support/accounts';
+import { signInNewMember } from '../support/accounts';
+import { pressExactButton } from '../support/buttons';
 import { captureScreen } from '../support/captureScreen';
 import { chooseStartAddress, getStepRow, NZ101_ID } from '../support/journeys';
 import { openOutlet } from '../support/rewards';
@@ -85,9 +86,9 @@ for (const { name, width, fontScale } of DEVICES) {
       await getStepRow(page, 'Bag drop').click();
       await expect(page.getByRole('button', { name: 'Save minutes' })).toBeInViewport();
       await checkScreen(page, 'step-sheet');
-      await pressButton(app, 'Save minutes');
+      await pressExactButton(app.page, 'Save minutes');
 
-      await pressButton(app, 'Add other step');
+      await pressExactButton(app.page, 'Add other step');
       await expect(page.getByRole('button', { name: 'Add step' })).toBeInViewport();
       await checkScreen(page, 'add-step-sheet');
 

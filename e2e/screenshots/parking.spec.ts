@@ -2,13 +2,13 @@ import type { Page } from '@playwright/test';
 
 import { expect, test } from '../fixtures';
 import { signInNewMember } from '../support/accounts';
+import { pressButton } from '../support/buttons';
 import { NZ101_ID, planJourney } from '../support/journeys';
 import {
   createPaidBooking,
   expectHeading,
   payFromForm,
   pickTime,
-  pressButton,
   RETURN_FLIGHT_ID,
   setPaymentOutcome,
 } from '../support/parking';

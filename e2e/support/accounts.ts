@@ -66,10 +66,6 @@ export async function readEmailCode(server: TestServer, address: string, subject
   return /^\d{6}$/m.exec(text)[0];
 }
 
-export function pressButton({ page }: AppDriver, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
-
 export function fillField({ page }: AppDriver, label: string, value: string): Promise<void> {
   return page.getByLabel(label, { exact: true }).filter({ visible: true }).last().fill(value);
 }

@@ -3,6 +3,7 @@ import { expect, type Page } from '@playwright/test';
 
 import type { Booking, CreateBookingRequest } from '../../src/api/generated';
 import type { PaymentOutcome } from '../../src/services';
+import { pressButton } from './buttons';
 import type { TestServer } from './TestServer';
 
 /** Lands at 15:05. */
@@ -10,10 +11,6 @@ export const RETURN_FLIGHT_ID = 'NZ102-2027-01-14-arrival';
 
 export function setPaymentOutcome(page: Page, outcome: PaymentOutcome): Promise<void> {
   return page.evaluate(value => window.godwitPreview.payments.nextOutcome.set(value), outcome);
-}
-
-export function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name }).click();
 }
 
 export function expectHeading(page: Page, name: string): Promise<void> {
