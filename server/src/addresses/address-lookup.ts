@@ -1,4 +1,4 @@
-import { and, desc, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, desc, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../database/database.js';
 import type { AreaCandidate, SearchTerm } from './address-ranking.js';
 import { listSpellingKeys, listSynonyms, splitWords } from './address-words.js';
@@ -8,6 +8,9 @@ import type { HouseNumber } from './house-number.js';
 const MAX_CANDIDATE_COUNT = 40;
 const MIN_INNER_PREFIX_LENGTH = 3;
 
+// Each query here is a named prepared statement, which saves parsing it on every search. Its SQL
+// text must therefore be constant: pass a list as one array parameter.
+
 export type AddressRow = typeof addresses.$inferSelect;
 
 /** Adds to each word its synonyms and the stored words that are one letter away. */
@@ -15,7 +18,9 @@ export async function buildSearchTerms(executor: Executor, words: string[]): Pro
   const spellings = await executor
     .select()
     .from(addressSpellings)
-    .where(sql`${addressSpellings.key} = any(${sql.param(words.flatMap(listSpellingKeys))})`);
+    .where(sql`${addressSpellings.key} = any(${sql.param(words.flatMap(listSpellingKeys))})`)
+    .prepare('find_address_spellings')
+    .execute();
 
   return words.map((word, index) => {
     const keys = listSpellingKeys(word);
@@ -46,6 +51,7 @@ function countMatches(textQueries: string[]): SQL {
 
 async function findAreas(
   executor: Executor,
+  statementName: string,
   condition: SQL | undefined,
   terms: SearchTerm[],
   tieBreakers: SQL[] = [],
@@ -62,7 +68,9 @@ async function findAreas(
       ...tieBreakers,
       desc(addressAreas.addressCount),
     )
-    .limit(MAX_CANDIDATE_COUNT);
+    .limit(MAX_CANDIDATE_COUNT)
+    .prepare(statementName)
+    .execute();
   // The stored vectors are sorted, and ranking needs the words in their written order.
   return rows.map(row => ({
     ...row,
@@ -76,7 +84,12 @@ function matchName(terms: SearchTerm[]): SQL {
 }
 
 export function findSuburbs(executor: Executor, terms: SearchTerm[]): Promise<AreaCandidate[]> {
-  return findAreas(executor, and(sql`${addressAreas.kind} = 'suburb'`, matchName(terms)), terms);
+  return findAreas(
+    executor,
+    'find_suburbs',
+    and(sql`${addressAreas.kind} = 'suburb'`, matchName(terms)),
+    terms,
+  );
 }
 
 /** Returns the streets whose name has the first term, or the second after `st`, `mt` or `te`. */
@@ -88,7 +101,7 @@ export function findStreets(
   const [firstLength = 0, secondLength = 0] = terms.map(({ word }) => word.length);
   const keyTerms = firstLength <= 2 && secondLength > 2 ? terms.slice(1, 2) : terms.slice(0, 1);
   const condition = and(sql`${addressAreas.kind} = 'street'`, matchName(keyTerms));
-  if (!houseNumber) return findAreas(executor, condition, terms);
+  if (!houseNumber) return findAreas(executor, 'find_streets', condition, terms);
 
   // A scalar subquery, because the planner may turn EXISTS into a scan of every address.
   const hasNumber = sql`(
@@ -96,7 +109,9 @@ export function findStreets(
     where ${addresses.streetId} = ${addressAreas.id} and ${addresses.number} = ${houseNumber.number}
     limit 1
   )`;
-  return findAreas(executor, condition, terms, [sql`${hasNumber} nulls last`]);
+  return findAreas(executor, 'find_streets_with_number', condition, terms, [
+    sql`${hasNumber} nulls last`,
+  ]);
 }
 
 /**
@@ -109,19 +124,21 @@ export function findBuildings(
   { number, unit }: HouseNumber,
 ): Promise<AddressRow[]> {
   const building = [addresses.streetId, addresses.number, addresses.suffix, addresses.numberHigh];
-  const isInRange = sql`${addresses.numberHigh} >= ${number} and (${number} - ${addresses.number}) % 2 = 0`;
+  const isInRange = sql`${addresses.number} < ${number} and ${addresses.numberHigh} >= ${number} and (${number} - ${addresses.number}) % 2 = 0`;
   return executor
     .selectDistinctOn(building)
     .from(addresses)
     .where(
       and(
-        inArray(addresses.streetId, streetIds),
-        sql`${addresses.number} <= ${number} and (${addresses.number} = ${number} or ${isInRange})`,
+        sql`${addresses.streetId} = any(${sql.param(streetIds)})`,
+        sql`(${addresses.number} = ${number} or ${isInRange})`,
       ),
     )
     .orderBy(
       ...building,
       sql`${addresses.unit} is distinct from ${unit}`,
       sql`${addresses.unit} nulls first`,
-    );
+    )
+    .prepare('find_buildings')
+    .execute();
 }

@@ -52,7 +52,13 @@ export const addresses = pgTable(
     lat: doublePrecision().notNull(),
     lng: doublePrecision().notNull(),
   },
-  table => [index('addresses_street_number_index').on(table.streetId, table.number)],
+  table => [
+    index('addresses_street_number_index').on(table.streetId, table.number),
+    // Few rows are ranges. Without this, finding one reads every lower number on the street.
+    index('addresses_street_range_index')
+      .on(table.streetId, table.number)
+      .where(sql`number_high is not null`),
+  ],
 );
 
 /** Maps each key from `listSpellingKeys` to the words of `address_areas` that have it. */

@@ -1,0 +1,1 @@
+CREATE INDEX "addresses_street_range_index" ON "addresses" USING btree ("street_id","number") WHERE number_high is not null;
