@@ -1,9 +1,9 @@
 import { useCallback, useState } from 'react';
 
+import { useIsScreenVisible, useLiveRefresh } from '../../hooks/useLiveRefresh';
 import { selectIsOnline } from '../../store/device/deviceSelectors';
 import type { RefreshResult } from '../../store/flights/flightsThunks';
 import { useAppSelector } from '../../store/hooks';
-import { useIsScreenVisible, useLiveRefresh } from './useLiveRefresh';
 
 type FlightRequest = () => Promise<RefreshResult>;
 

@@ -1,9 +1,9 @@
 import { useCallback, useState } from 'react';
 
+import { useLiveRefresh } from '../../hooks/useLiveRefresh';
 import { selectIsOnline } from '../../store/device/deviceSelectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { refreshBookings } from '../../store/parking/parkingThunks';
-import { useLiveRefresh } from '../flights/useLiveRefresh';
 
 /** Keeps the member's bookings current while the screen is visible. */
 export function useBookingsRefresh() {

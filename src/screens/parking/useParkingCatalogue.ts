@@ -1,11 +1,11 @@
 import { useCallback, useState } from 'react';
 
+import { useLiveRefresh } from '../../hooks/useLiveRefresh';
 import { useServices } from '../../hooks/useServices';
 import { selectIsOnline } from '../../store/device/deviceSelectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectParkingCatalogue } from '../../store/parking/parkingSelectors';
 import { refreshParkingCatalogue } from '../../store/parking/parkingThunks';
-import { useLiveRefresh } from '../flights/useLiveRefresh';
 
 /** Returns the cached catalogue, and keeps it current while the screen is visible. */
 export function useParkingCatalogue() {

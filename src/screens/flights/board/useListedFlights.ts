@@ -9,11 +9,11 @@ import {
   splitBoard,
   type BoardQuery,
 } from '../../../domain/flights';
+import { useIsScreenVisible } from '../../../hooks/useLiveRefresh';
 import { useNow } from '../../../hooks/useNow';
 import { MILLISECONDS_PER_MINUTE } from '../../../lib';
 import { selectBoardFlights } from '../../../store/flights/flightsSelectors';
 import { useAppSelector } from '../../../store/hooks';
-import { useIsScreenVisible } from '../useLiveRefresh';
 
 /** After an absence this long, the board reopens at the current time. */
 const REOPEN_AFTER_MS = 15 * MILLISECONDS_PER_MINUTE;

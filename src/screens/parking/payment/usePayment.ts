@@ -2,6 +2,7 @@ import { useCallback, useEffect, useState } from 'react';
 
 import type { PendingPayment } from '../../../api/generated';
 import { useClockSelector } from '../../../hooks/useClockSelector';
+import { useIsScreenVisible } from '../../../hooks/useLiveRefresh';
 import { toEpochMs } from '../../../lib';
 import { useAppDispatch } from '../../../store/hooks';
 import {
@@ -10,7 +11,6 @@ import {
   submitPayment,
   type PaymentStatus,
 } from '../../../store/parking/paymentThunks';
-import { useIsScreenVisible } from '../../flights/useLiveRefresh';
 import { describeParkingError } from '../parkingErrors';
 
 const CHECK_INTERVAL_MS = 3000;

@@ -1,12 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 
-import { getErrorMessage } from '../../api/apiError';
-import { showToast } from '../../components';
-import { selectIsForeground, selectIsOnline } from '../../store/device/deviceSelectors';
-import { selectStreamConnectionCount } from '../../store/flights/flightsSelectors';
-import type { RefreshResult } from '../../store/flights/flightsThunks';
-import { useAppSelector } from '../../store/hooks';
+import { getErrorMessage } from '../api/apiError';
+import { showToast } from '../components';
+import { selectIsForeground, selectIsOnline } from '../store/device/deviceSelectors';
+import { selectStreamConnectionCount } from '../store/flights/flightsSelectors';
+import type { RefreshResult } from '../store/flights/flightsThunks';
+import { useAppSelector } from '../store/hooks';
 
 const REFRESH_INTERVAL_MS = 60_000;
 
