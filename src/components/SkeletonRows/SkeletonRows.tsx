@@ -1,9 +1,9 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { radii, sizes, spacing } from '../../theme';
+import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 import { ListCard } from '../ListCard';
-import { Shimmer } from '../Shimmer';
+import { ShimmerOverlay } from '../Shimmer';
 
 const TITLE_WIDTHS = [110, 76, 130, 90];
 const SUBTITLE_WIDTHS = [150, 116, 170, 128];
@@ -21,27 +21,34 @@ export const SkeletonRows = memo(function SkeletonRows({
   rowCount = 4,
   leading = 'icon',
 }: SkeletonRowsProps) {
+  const styles = useStyles();
   return (
-    <ListCard accessible role="progressbar" aria-label={label} aria-busy>
-      {Array.from({ length: rowCount }, (_, index) => (
-        <View key={index} style={styles.row}>
-          {leading === 'icon' ? (
-            <Shimmer width={sizes.touchTarget} height={sizes.touchTarget} radius={radii.tile} />
-          ) : (
-            <Shimmer width={48} />
-          )}
-          <View style={styles.text}>
-            <Shimmer width={TITLE_WIDTHS[index % TITLE_WIDTHS.length]} />
-            <Shimmer width={SUBTITLE_WIDTHS[index % SUBTITLE_WIDTHS.length]} height={10} />
+    <View accessible role="progressbar" aria-label={label} aria-busy style={styles.frame}>
+      <ListCard>
+        {Array.from({ length: rowCount }, (_, index) => (
+          <View key={index} style={styles.row}>
+            <View style={[styles.shape, styles[leading]]} />
+            <View style={styles.text}>
+              <View style={[styles.shape, { width: TITLE_WIDTHS[index % TITLE_WIDTHS.length] }]} />
+              <View
+                style={[
+                  styles.shape,
+                  styles.subtitle,
+                  { width: SUBTITLE_WIDTHS[index % SUBTITLE_WIDTHS.length] },
+                ]}
+              />
+            </View>
+            <View style={[styles.shape, styles.tag]} />
           </View>
-          <Shimmer width={64} height={24} />
-        </View>
-      ))}
-    </ListCard>
+        ))}
+      </ListCard>
+      <ShimmerOverlay />
+    </View>
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  frame: { borderRadius: radii.card, boxShadow: shadows.card, overflow: 'hidden' },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -50,4 +57,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   text: { flex: 1, gap: spacing.sm },
-});
+  shape: {
+    height: 14,
+    maxWidth: '100%',
+    borderRadius: radii.pill,
+    backgroundColor: colors.surfaceMuted,
+  },
+  icon: { width: sizes.touchTarget, height: sizes.touchTarget, borderRadius: radii.tile },
+  time: { width: 48 },
+  subtitle: { height: 10 },
+  tag: { width: 64, height: 24 },
+}));
