@@ -65,6 +65,11 @@ test('parking as a guest', async ({ app, page, captureScreen }) => {
   await captureScreen('parking-form-offline');
 
   await pressButton(page, 'Back');
+  await expectHeading(page, 'Discard changes?');
+  await captureScreen('parking-form-discard');
+
+  await pressButton(page, 'Discard');
+  await expectText(page, 'Car parks');
   await captureScreen('parking-guest-offline');
 
   await app.goOnline();

@@ -73,9 +73,9 @@ it('asks before Back discards a typed plate', async () => {
   expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
 });
 
-it('closes an unedited form without asking', async () => {
-  const { navigation, pressButton } = await renderForm();
-  await screen.findByLabelText('Licence plate');
+it('closes without asking after only a change of car park', async () => {
+  const { navigation, pressButton, user } = await renderForm();
+  await user.press(await screen.findByRole('radio', { name: /^Valet/ }));
 
   await pressButton('Back');
 

@@ -99,7 +99,8 @@ export function useBookingForm(
       findFieldError(quoteError, field) ?? findFieldError(checkout.error, field),
     change(changes: BookingChoices) {
       checkout.clearError();
-      setHasUnsentEdits(true);
+      // Switching car parks only compares prices, and takes one tap to repeat.
+      if (changes.productId === undefined) setHasUnsentEdits(true);
       changeValues(changes);
     },
   };
